@@ -1,0 +1,84 @@
+import {
+  QTY_DECIMALS,
+  ZERO,
+  dec,
+  floorToStep,
+  isMultipleOf,
+  isWhole,
+  roundDown,
+  roundUp,
+} from '../../decimal.js';
+import { formatQty } from '../../format.js';
+import { currencyOf, isFractionable, titleOf, unitOf } from '../../instruments.js';
+import { qtyForAmount } from '../costs.js';
+import { either, problem } from './problem.js';
+
+export const MINIMUM_USD = '1';
+export const MOST_HK_LOTS = 3000;
+
+const belowMinimum = (field, suggestion) =>
+  problem('below_minimum', field, `Minimum USD ${MINIMUM_USD}`, [suggestion]);
+
+/** The rule for any amount of US dollars to invest. */
+export function checkUsdAmount(amount, field = 'notionalUsd') {
+  if (dec(amount).lt(MINIMUM_USD)) return belowMinimum(field, MINIMUM_USD);
+  const cents = roundDown(amount, 2);
+  if (!cents.eq(amount)) return problem('decimals', field, 'Use whole cents', [cents]);
+}
+
+function checkLots(field, qty, instrument) {
+  const { lotSize } = instrument;
+  if (isMultipleOf(qty, lotSize)) return;
+  const below = floorToStep(qty, lotSize);
+  const nearest = [below, below.plus(lotSize)].filter((value) => value.gt(ZERO));
+  const rule =
+    lotSize === 1
+      ? `${field === 'qty' ? titleOf(instrument) : 'An iceberg'} trades in whole ${unitOf(instrument)}s`
+      : `Lot size is ${formatQty(lotSize)}`;
+  return problem('lot_size', field, `${rule}. Try ${either(nearest.map(formatQty))}`, nearest);
+}
+
+function sellsOddRemainder({ side, qty }, { instrument, holding }) {
+  if (side !== 'sell' || dec(qty).gt(holding.qty)) return false;
+  const leavesWholeLots = (held) => isMultipleOf(dec(held).minus(qty), instrument.lotSize);
+  return leavesWholeLots(holding.qty) && leavesWholeLots(holding.free);
+}
+
+export function checkQuantity(ticket, context) {
+  const { instrument } = context;
+  if (ticket.notionalUsd != null) return checkUsdAmount(ticket.notionalUsd);
+
+  const qty = dec(ticket.qty);
+  if (qty.lte(ZERO)) return problem('required', 'qty', 'Enter a quantity above zero');
+  if (isFractionable(instrument)) {
+    const cut = roundDown(qty, QTY_DECIMALS);
+    if (cut.eq(qty)) return;
+    return problem('decimals', 'qty', 'Use at most six decimals', cut.gt(ZERO) ? [cut] : []);
+  }
+  const most = MOST_HK_LOTS * instrument.lotSize;
+  if (currencyOf(instrument) === 'HKD' && floorToStep(qty, instrument.lotSize).gt(most)) {
+    const message = `An order is at most ${formatQty(MOST_HK_LOTS)} lots. Try ${formatQty(most)}`;
+    return problem('too_many_lots', 'qty', message, [most]);
+  }
+  if (!sellsOddRemainder(ticket, context)) return checkLots('qty', qty, instrument);
+}
+
+export function checkDisplayQty({ displayQty, qty }, { instrument }) {
+  if (displayQty == null) return;
+  if (dec(displayQty).lte(ZERO) || dec(displayQty).gte(qty)) {
+    const message = 'Display quantity must be above zero and less than the total quantity';
+    return problem('display_qty', 'displayQty', message);
+  }
+  return checkLots('displayQty', displayQty, instrument);
+}
+
+export function checkWorth({ side, qty, notionalUsd }, { holding, expectedPrice }) {
+  if (notionalUsd != null) {
+    if (qtyForAmount(notionalUsd, expectedPrice).gt(ZERO)) return;
+    const message = 'That amount is less than a millionth of a share, so it would trade nothing';
+    return problem('below_minimum', 'notionalUsd', message);
+  }
+  const sellsAll = side === 'sell' && dec(qty).eq(holding.qty);
+  if (isWhole(qty) || sellsAll || dec(qty).times(expectedPrice).gte(MINIMUM_USD)) return;
+  return belowMinimum('qty', roundUp(dec(MINIMUM_USD).div(expectedPrice), QTY_DECIMALS));
+}
