@@ -1,0 +1,38 @@
+import { addDays } from '@aliquot/core/dates';
+import { TZDate, tzOffset } from '@date-fns/tz';
+import { formatISO } from 'date-fns/formatISO';
+import { LRUCache } from 'lru-cache';
+
+const HOUR_MS = 3_600_000;
+
+const TIME_ZONES = {
+  US: 'America/New_York',
+  SG: 'Asia/Singapore',
+  HK: 'Asia/Hong_Kong',
+  HK_GREY: 'Asia/Hong_Kong',
+};
+
+// Intl is slow, and every order and quote asks. These zones' dates change only on the hour.
+const datesByHour = Object.fromEntries(
+  Object.entries(TIME_ZONES).map(([market, zone]) => {
+    const memoMethod = (hour) => {
+      const offsetMs = tzOffset(zone, new Date(hour * HOUR_MS)) * 60_000;
+      return new Date(hour * HOUR_MS + offsetMs).toISOString().slice(0, 10);
+    };
+    return [market, new LRUCache({ max: 1000, memoMethod })];
+  }),
+);
+
+/** The date in a market at a time in milliseconds. */
+export const dateIn = (market, ms) => datesByHour[market].memo(Math.floor(ms / HOUR_MS));
+
+/** The time in milliseconds of "09:30", "24:00" or "eve 20:00" on a market's date. */
+export function timeIn(market, date, time) {
+  if (time.startsWith('eve ')) return timeIn(market, addDays(date, -1), time.slice(4));
+  const [year, month, day] = date.split('-').map(Number);
+  const [hours, minutes] = time.split(':').map(Number);
+  return new TZDate(year, month - 1, day, hours, minutes, TIME_ZONES[market]).getTime();
+}
+
+/** A time as an instant with the market's offset, from which the app reads the market's wall time. */
+export const instantIn = (market, ms) => formatISO(new TZDate(ms, TIME_ZONES[market]));

@@ -1,0 +1,34 @@
+import { z } from 'zod';
+import { tokenGuard } from '../platform/http/bearer.js';
+import { createCalendar } from './calendar/calendar.js';
+import { exchangeSchedule } from './calendar/exchange-schedule.js';
+import { createInstruments } from './instruments.js';
+import { ExchangeRate, Instrument, SavedQuote } from './models.js';
+import { createQuotes } from './quotes.js';
+import { createRates } from './rates.js';
+import { marketRoutes } from './routes.js';
+import { loadRulebook } from './rulebook.js';
+
+export const models = { ExchangeRate, Instrument, SavedQuote };
+
+export const settings = {
+  FEED_TOKEN: z.string().min(16).optional().describe('a random secret of at least 16 characters'),
+};
+
+export function create(context) {
+  const rulebook = loadRulebook(context.settings);
+  const calendar = context.adapters.calendar ?? createCalendar(exchangeSchedule(rulebook.holidays));
+  const instruments = createInstruments(context);
+  const quotes = createQuotes(context, { instruments, calendar });
+  const rates = createRates(context);
+  const service = { rulebook, calendar, instruments, quotes, rates };
+
+  return {
+    service,
+    guards: { feed: tokenGuard(context.settings.FEED_TOKEN) },
+    routes: marketRoutes(service, context.clock),
+    start: () => Promise.all([instruments.load(), rates.load(), quotes.start()]),
+    settle: quotes.save,
+    stop: quotes.stop,
+  };
+}

@@ -1,0 +1,102 @@
+import { addDays, daysBetween } from '@aliquot/core/dates';
+import { CURRENCIES, MARKETS } from '@aliquot/core/instruments';
+import { z } from 'zod';
+import { PAGE_QUERY } from '../platform/http/paging.js';
+import {
+  currency,
+  date,
+  figure,
+  instant,
+  market,
+  symbolList,
+  text,
+} from '../platform/http/shapes.js';
+import { againstRule } from '../platform/refusal.js';
+import { instantIn } from './calendar/market-time.js';
+import { statusOf } from './calendar/status.js';
+import { feedRoute } from './feed-route.js';
+import { Instrument, InstrumentRow, MarketStatus, Quote, QuoteRow, RateRow } from './shapes.js';
+
+const MOST_DAYS = 3660;
+
+function tradingDays(calendar, marketName, { from, to }) {
+  if (from > to || daysBetween(from, to) > MOST_DAYS) {
+    throw againstRule({ code: 'range', field: 'to', message: 'Ask for one day to ten years' });
+  }
+  const days = [];
+  for (let day = from; day <= to; day = addDays(day, 1)) {
+    if (!calendar.knows(marketName, day)) {
+      const message = `The trading calendar for ${day.slice(0, 4)} is not known`;
+      throw againstRule({ code: 'calendar_unknown', message });
+    }
+    const hours = calendar.dayOf(marketName, day);
+    if (!hours) continue;
+    const [open, close] = [hours.open, hours.close].map((ms) => instantIn(marketName, ms));
+    days.push({ date: day, open, close });
+  }
+  return days;
+}
+
+export const marketRoutes = ({ instruments, quotes, rates, calendar }, clock) => [
+  feedRoute('quotes', 'Publish quotes, oldest first', QuoteRow, quotes.ingest),
+  feedRoute('instruments', 'Add or replace instruments', InstrumentRow, async (rows) => {
+    await instruments.save(rows);
+    return rows.length;
+  }),
+  feedRoute('fx', 'Publish exchange rates', RateRow, async (rows) => {
+    await rates.save(rows);
+    return rows.length;
+  }),
+  {
+    method: 'get',
+    path: '/rates',
+    access: 'customer',
+    summary: 'The exchange rates, as units of each currency for one US dollar',
+    reply: z.array(z.strictObject({ currency, perUsd: figure, asOf: instant })),
+    handle: () => CURRENCIES.flatMap((name) => rates.get(name) ?? []),
+  },
+  {
+    method: 'get',
+    path: '/quotes',
+    access: 'customer',
+    summary: 'The latest quotes. A symbol without one is left out',
+    query: z.object({ symbols: symbolList(1000) }),
+    reply: z.array(Quote),
+    handle: ({ query }) => quotes.getMany(query.symbols),
+  },
+  {
+    method: 'get',
+    path: '/instruments',
+    access: 'customer',
+    summary: 'Search by symbol or name, best match first',
+    query: z.object({ q: text(100), limit: PAGE_QUERY.limit }),
+    reply: z.array(Instrument),
+    handle: ({ query }) => instruments.search(query.q, query.limit),
+  },
+  {
+    method: 'get',
+    path: '/instruments/:symbol',
+    access: 'customer',
+    summary: 'One instrument',
+    reply: Instrument,
+    handle: ({ params }) => instruments.require(params.symbol),
+  },
+  {
+    method: 'get',
+    path: '/markets',
+    access: 'customer',
+    summary: 'Whether each market is in regular hours, with its current or next window',
+    reply: z.array(MarketStatus),
+    handle: () => MARKETS.map((name) => statusOf(calendar, name, clock.now())),
+  },
+  {
+    method: 'get',
+    path: '/markets/:market/days',
+    access: 'customer',
+    summary: 'Trading days with their regular hours, oldest first',
+    params: z.object({ market }),
+    query: z.object({ from: date, to: date }),
+    reply: z.array(z.strictObject({ date, open: instant, close: instant })),
+    handle: ({ params, query }) => tradingDays(calendar, params.market, query),
+  },
+];

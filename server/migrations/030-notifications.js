@@ -1,0 +1,15 @@
+import { instant, json, key, optional, reference, text } from '../platform/database/columns.js';
+
+export async function up(schema) {
+  await schema.createTable('notifications', {
+    id: key(),
+    userId: reference('users'),
+    kind: text(),
+    title: text(),
+    body: text(),
+    target: json(),
+    readAt: optional(instant()),
+    createdAt: instant(),
+  });
+  await schema.addIndex('notifications', ['userId', 'id']);
+}

@@ -1,0 +1,16 @@
+import pg from 'pg';
+import { Sequelize } from 'sequelize';
+
+const { INT8, TIMESTAMPTZ } = pg.types.builtins;
+const parseTimestamp = pg.types.getTypeParser(TIMESTAMPTZ);
+pg.types.setTypeParser(TIMESTAMPTZ, (value) => parseTimestamp(value).toISOString());
+pg.types.setTypeParser(INT8, Number);
+
+export function connectPostgres(url, options) {
+  const sequelize = new Sequelize(url, { ...options, dialectModule: pg, pool: { max: 10 } });
+  return {
+    sequelize,
+    write: (work) => sequelize.transaction(work),
+    close: () => sequelize.close(),
+  };
+}

@@ -1,0 +1,39 @@
+import { createDesk } from './desk.js';
+import { Fill, Order, TakenSize } from './models.js';
+import { createOrders } from './orders.js';
+import { createPreviewIds } from './preview-ids.js';
+import { createPreviews } from './previews.js';
+import { ORDERS_DUE_JOB, createReports } from './reports.js';
+import { orderRoutes } from './routes.js';
+import { createSimulatedVenue } from './simulated-venue/index.js';
+import { createGate } from './terms.js';
+
+export const models = { Order, Fill, TakenSize };
+
+export function create(context) {
+  const { db, market, accounts, jobs, settings, adapters } = context;
+  const reports = createReports(market);
+  const simulated = createSimulatedVenue(context, reports);
+  // By account kind. Without an adapter, `live` is left for an outside venue's feature to set.
+  const venues = { demo: simulated, live: adapters.liveVenue?.(simulated) };
+
+  const previewIds = createPreviewIds(settings.SECRET_KEY);
+  const gate = createGate({ market, venues, previewIds });
+  const desk = createDesk({ market, venues, reports, gate });
+  const previews = createPreviews({ market, venues, gate, previewIds });
+  const orders = createOrders(context, { desk, previews });
+
+  jobs.define(ORDERS_DUE_JOB, orders.advanceDue);
+  accounts.onReset(async (accountId, transaction) => {
+    for (const name of ['Fill', 'Order', 'TakenSize']) {
+      await db.models[name].destroy({ where: { accountId }, transaction });
+    }
+  });
+
+  return {
+    service: { orders, desk, previews, reports, venues },
+    capabilities: { liveTrading: Boolean(venues.live) },
+    routes: orderRoutes(orders),
+    start: simulated.start,
+  };
+}
