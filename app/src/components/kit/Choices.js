@@ -1,0 +1,102 @@
+// Three looks for choosing one of `options`, which are `[{value, label, color?}]`. Each takes
+// `label`, `value` and `onChange` too.
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { colors, shadows, space } from '../../theme';
+import { Text } from './Text';
+import { Touch } from './Touch';
+
+/** Options from a `{value: label}` table, optionally only some of its values. */
+export const optionsFrom = (labels, values = Object.keys(labels)) =>
+  values.map((value) => ({ value, label: labels[value] }));
+
+function Options({ label, options, value, onChange, look }) {
+  return (
+    <View role="radiogroup" aria-label={label} style={[styles.group, look.group]}>
+      {options.map((option) => {
+        const isChosen = option.value === value;
+        const ground = colors[option.color] ?? look.chosenGround;
+        const chosenInk = ground === colors.lavender ? 'indigo' : 'white';
+        return (
+          <Touch
+            key={String(option.value)}
+            role="radio"
+            aria-checked={isChosen}
+            onPress={() => onChange(option.value)}
+            style={look.target}
+          >
+            <View style={[look.face, isChosen && { backgroundColor: ground, borderColor: ground }]}>
+              <Text variant={look.text} color={isChosen ? chosenInk : look.ink} align="center">
+                {option.label}
+              </Text>
+            </View>
+          </Touch>
+        );
+      })}
+    </View>
+  );
+}
+
+/** `inset` pads the row by the gutter, for use outside a padded screen. */
+function Scrolling({ inset, ...props }) {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={inset && styles.inset}
+    >
+      <Options {...props} />
+    </ScrollView>
+  );
+}
+
+/** Two to four options that share the width. */
+export const Segments = (props) => <Options look={SEGMENTS} {...props} />;
+/** The sections of a screen. */
+export const Pills = (props) => <Scrolling look={PILLS} {...props} />;
+/** Filters beneath pills. */
+export const Chips = (props) => <Scrolling look={CHIPS} {...props} />;
+
+const styles = StyleSheet.create({
+  group: { flexDirection: 'row' },
+  scroller: { flexGrow: 0, flexShrink: 0 },
+  inset: { paddingHorizontal: space.gutter },
+  track: {
+    paddingHorizontal: 3,
+    borderRadius: 12,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.white,
+  },
+  share: { flexGrow: 1, flexShrink: 1, flexBasis: 0 },
+  segment: { minHeight: 38, justifyContent: 'center', paddingHorizontal: 4, borderRadius: 10 },
+  spaced: { gap: 8 },
+  pill: {
+    paddingVertical: 7,
+    paddingHorizontal: 16,
+    borderRadius: 40,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.white,
+    ...shadows.row,
+  },
+  chip: { paddingVertical: 6, paddingHorizontal: 12, borderRadius: 18 },
+});
+
+const SEGMENTS = {
+  group: styles.track,
+  target: styles.share,
+  face: styles.segment,
+  text: 'strong',
+  ink: 'grey',
+  chosenGround: colors.lavender,
+};
+const PILLS = {
+  group: styles.spaced,
+  face: styles.pill,
+  text: 'label',
+  ink: 'indigo',
+  chosenGround: colors.indigo,
+};
+const CHIPS = { face: styles.chip, text: 'label', ink: 'grey', chosenGround: colors.lavender };

@@ -1,0 +1,57 @@
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { colors } from '../../theme';
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+export function Loading({ label = 'Loading' }) {
+  return (
+    <View style={styles.state}>
+      <ActivityIndicator aria-label={label} size="large" color={colors.indigo} />
+    </View>
+  );
+}
+
+/** Says what is missing and, with `action` as `{label, onPress}`, what to do next. */
+export function Empty({ icon = 'file-tray-outline', title, message, action }) {
+  return (
+    <View style={styles.state}>
+      <View style={styles.disc}>
+        <Icon name={icon} size={32} />
+      </View>
+      <Text variant="heading" align="center">
+        {title}
+      </Text>
+      {Boolean(message) && (
+        <Text color="grey" align="center">
+          {message}
+        </Text>
+      )}
+      {action && <Button small style={styles.action} {...action} />}
+    </View>
+  );
+}
+
+export function Failure({ error, onRetry }) {
+  const isOffline = error.code === 'offline';
+  return (
+    <Empty
+      icon={isOffline ? 'cloud-offline-outline' : 'alert-circle-outline'}
+      title={isOffline ? 'You are offline' : 'That did not load'}
+      message={error.message}
+      action={{ label: 'Retry', onPress: () => onRetry() }}
+    />
+  );
+}
+
+/** Calls `children(data)` once a query has data, however old. Until then it spins or says why not. */
+export function Loaded({ query, children }) {
+  if (query.data !== undefined) return children(query.data);
+  return query.error ? <Failure error={query.error} onRetry={query.refetch} /> : <Loading />;
+}
+
+const styles = StyleSheet.create({
+  state: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 6, padding: 28 },
+  disc: { marginBottom: 8, padding: 18, borderRadius: 40, backgroundColor: colors.lavender },
+  action: { marginTop: 10 },
+});

@@ -1,0 +1,17 @@
+export { Avatar } from './Avatar';
+export { Button, FloatingButton, IconButton } from './Button';
+export { Chips, Pills, Segments, optionsFrom } from './Choices';
+export { DateField } from './DateField';
+export { Field, FieldFrame, FormError, FormField } from './Field';
+export { FigureColumns, FigureRow } from './Figures';
+export { Icon } from './Icon';
+export { Card, Column, Panel, Row, Rule, Section } from './Layout';
+export { List } from './List';
+export { MenuRow, SwitchRow } from './MenuRow';
+export { Disclosure, Notice, Tag } from './Notice';
+export { Screen, Scroll } from './Screen';
+export { Overlay, Sheet } from './Sheet';
+export { Empty, Failure, Loaded, Loading } from './States';
+export { Text } from './Text';
+export { showFailure, showToast } from './toast';
+export { Touch } from './Touch';

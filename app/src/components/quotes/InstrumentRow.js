@@ -1,0 +1,31 @@
+import { titleOf } from '@aliquot/core/instruments';
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { Card, Column, Row, Tag, Text } from '../kit';
+import { PriceCell } from './LivePrice';
+
+export const MarketTag = ({ market }) =>
+  market === 'HK_GREY' ? <Tag label="HK grey" tone="warning" /> : <Tag label={market} />;
+
+/** An instrument with its live price. It opens the stock page, unless given its own `onPress`. */
+export const InstrumentRow = memo(function InstrumentRow({ instrument, onPress, children }) {
+  const navigation = useNavigation();
+  const openPage = () => navigation.navigate('Stock', { symbol: instrument.symbol });
+  return (
+    <Card onPress={onPress ? () => onPress(instrument) : openPage}>
+      <Row>
+        <Column grow>
+          <Row gap={6} wrap>
+            <Text variant="strong">{titleOf(instrument)}</Text>
+            <MarketTag market={instrument.market} />
+          </Row>
+          <Text variant="fine" numberOfLines={1}>
+            {instrument.name}
+          </Text>
+        </Column>
+        {children}
+        <PriceCell instrument={instrument} />
+      </Row>
+    </Card>
+  );
+});

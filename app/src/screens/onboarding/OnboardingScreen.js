@@ -1,0 +1,34 @@
+import { ModeChoice } from '../../components/ModeChoice';
+import { Button, Column, Disclosure, Screen, Text } from '../../components/kit';
+import { useOpenDemo, useUser } from '../../hooks/useCustomer';
+
+export function OnboardingScreen({ navigation }) {
+  const { displayName } = useUser();
+  const openDemo = useOpenDemo();
+  const footer = (
+    <>
+      <Text variant="caption" align="center">
+        The demo comes with USD 100,000 of practice money.
+      </Text>
+      <Button label="Try demo" busy={openDemo.isPending} onPress={() => openDemo.mutate()} />
+      <Button
+        kind="quiet"
+        label="Open live account"
+        onPress={() => navigation.navigate('AccountOpening')}
+      />
+      <Disclosure />
+    </>
+  );
+  return (
+    <Screen footer={footer}>
+      <Column gap={4}>
+        <Text color="grey">Hello, {displayName}</Text>
+        <Text variant="title" role="heading">
+          How do you like to invest?
+        </Text>
+        <Text color="grey">You can change this at any time in Me.</Text>
+      </Column>
+      <ModeChoice />
+    </Screen>
+  );
+}

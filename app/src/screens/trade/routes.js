@@ -1,0 +1,8 @@
+import { TradeScreen } from './TradeScreen';
+
+export const tab = {
+  name: 'Trade',
+  path: 'trade',
+  icon: 'swap-horizontal',
+  component: TradeScreen,
+};

@@ -1,0 +1,29 @@
+import { randomUUID } from 'node:crypto';
+import { cleanup, configure, render, screen } from '@testing-library/react-native';
+import { App } from '../../src/App';
+import { api } from '../../src/api/client';
+import { queryClient } from '../../src/api/query-client';
+import { beginSession, endSession } from '../../src/store/session';
+
+configure({ asyncUtilTimeout: 30_000 });
+// The cache's day-long timers would keep Jest running.
+queryClient.setQueryDefaults([], { gcTime: Infinity });
+
+// A real server's replies and events arrive when they will, outside any `act`.
+beforeEach(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false));
+afterEach(() => {
+  cleanup();
+  return endSession();
+});
+
+export const newLogin = () => ({ email: `${randomUUID()}@example.com`, password: randomUUID() });
+
+/** Renders the whole app for a new customer who has a demo account. */
+export async function renderSignedIn({ mode = 'lite' } = {}) {
+  await beginSession(await api.post('/auth/register', { ...newLogin(), displayName: 'Mei Tan' }));
+  const user = await api.patch('/me', { mode });
+  const account = await api.post('/accounts', { kind: 'demo' });
+  render(<App />);
+  await screen.findByRole('tab', { name: 'Trade' });
+  return { user, account };
+}
