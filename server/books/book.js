@@ -117,6 +117,12 @@ export class Book {
     return this.save('Order', order);
   }
 
+  /** Stores a Transfer, and holds its `heldCash` in place of what `before`, if any, held. */
+  saveTransfer(before, transfer) {
+    this.#moveHold(transfer.currency, before, transfer);
+    return this.save('Transfer', transfer);
+  }
+
   /** Stores a position, or removes it at zero, and holds the cash that a written put needs. */
   savePosition(instrument, { qty, avgCost, lastDay }) {
     const written = dec(qty).lt(ZERO) ? dec(qty).neg() : ZERO;
