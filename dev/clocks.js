@@ -4,8 +4,12 @@ export function createStillClock(startMs) {
   return { now: () => nowMs, set: (ms) => void (nowMs = ms) };
 }
 
-/** Runs with the wall clock, from wherever it was last set. */
+/** Runs with the wall clock, from wherever it was last set. Setting it never turns it back. */
 export function createRunningClock() {
   let aheadMs = 0;
-  return { now: () => Date.now() + aheadMs, set: (ms) => void (aheadMs = ms - Date.now()) };
+  return {
+    now: () => Date.now() + aheadMs,
+    set: (ms) => void (aheadMs = Math.max(aheadMs, ms - Date.now())),
+    aheadMs: () => aheadMs,
+  };
 }

@@ -1,0 +1,71 @@
+import { toInstant } from '../../server/platform/clock.js';
+
+/** A symbol that nobody watches is quoted on one beat in so many, well before it turns stale. */
+const QUIET_BEATS = 8;
+
+/** Publishes the tapes' quotes through the feed's own service. */
+export function createQuoting(context, { timeline, board }) {
+  const { clock, market } = context;
+  let beat = 0;
+
+  function rowAt(tape, marketName, atMs) {
+    const { symbol, greyMarketDate, offerPrice } = tape.listing;
+    const moment = timeline.momentAt(marketName, atMs);
+    if (moment.date < (greyMarketDate ?? '')) return [];
+    const closeBefore = timeline.momentOn(timeline.dayBefore(marketName, moment.date), 1);
+    return {
+      symbol,
+      last: String(tape.lastAt(moment)),
+      ...tape.bookAt(moment),
+      volume: tape.volumeAt(moment),
+      prevClose: moment.date === greyMarketDate ? offerPrice : String(tape.lastAt(closeBefore)),
+      asOf: toInstant(atMs),
+    };
+  }
+
+  /** The last instant of a market's latest regular hours, and now if it is trading. */
+  function quoteTimesOf(marketName) {
+    const nowMs = clock.now();
+    const closed = timeline.lastClosedWindow(marketName, nowMs);
+    return [closed && closed.close - 1, timeline.isQuoting(marketName, nowMs) && nowMs].filter(
+      Boolean,
+    );
+  }
+
+  function publish(tapes) {
+    const times = {};
+    const rows = tapes.flatMap((tape) => {
+      const instrument = market.instruments.get(tape.listing.symbol);
+      if (instrument.delisted || instrument.halted) return [];
+      const held = market.quotes.get(instrument.symbol);
+      return (times[instrument.market] ??= quoteTimesOf(instrument.market))
+        .filter((atMs) => !held || atMs > Date.parse(held.asOf))
+        .flatMap((atMs) => rowAt(tape, instrument.market, atMs));
+    });
+    market.quotes.ingest(rows);
+  }
+
+  return {
+    publishAll: () => publish([...board.tapes.values()]),
+
+    /** Quotes what is being watched, itself or through an option, and the others whose turn it is. */
+    publishBeat() {
+      beat += 1;
+      const underlyingOf = (symbol) => market.instruments.get(symbol)?.underlying ?? symbol;
+      const watched = new Set(Array.from(context.socket.watchedSymbols(), underlyingOf));
+      const isDue = ({ listing }, index) =>
+        (index + beat) % QUIET_BEATS === 0 || watched.has(listing.symbol);
+      publish([...board.tapes.values()].filter(isDue));
+    },
+
+    /** Moves the latest price, which for a closed market is its close. */
+    move(tape, price) {
+      const { symbol } = tape.listing;
+      const marketName = market.instruments.get(symbol).market;
+      const heldMs = Date.parse(market.quotes.get(symbol)?.asOf ?? toInstant(0));
+      const atMs = Math.max(heldMs, ...quoteTimesOf(marketName));
+      tape.shiftTo(price, timeline.momentAt(marketName, atMs));
+      market.quotes.ingest([rowAt(tape, marketName, atMs)].flat());
+    },
+  };
+}

@@ -1,0 +1,93 @@
+import { ticksFor } from '@aliquot/core/ticks';
+import { bell, seedOf, uniform } from './noise.js';
+import { createPricePath } from './price-path.js';
+
+const DEPTH_LEVELS = 5;
+const INDEX_BANDS = [[null, '0.01']];
+const SPREAD_FRACTION = 0.00005;
+const DAILY_TURNOVER = { stock: 0.014, etf: 0.15, index: 0 };
+/** Each level is worth more than a demo account holds, so an ordinary order fills at one price. */
+const LEAST_LEVEL_VALUE = { US: 120_000, SG: 160_000, HK: 950_000, HK_GREY: 950_000 };
+const ROUNDING_SLACK = 1e-7;
+
+/** The tick table in floats, which five years of prices need for speed. Prices leave as strings. */
+function createGrid(bands) {
+  const steps = bands.map(([top, tick]) => ({
+    top: Number(top ?? Infinity),
+    tick: Number(tick),
+    places: tick.split('.')[1]?.length ?? 0,
+  }));
+  const stepAt = (price) => steps.find(({ top }) => price < top) ?? steps.at(-1);
+
+  function floor(price) {
+    const { tick, places } = stepAt(price + ROUNDING_SLACK);
+    const ticks = Math.max(Math.floor((price + ROUNDING_SLACK) / tick), 1);
+    return Math.round(ticks * tick * 10 ** places) / 10 ** places;
+  }
+  return {
+    floor,
+    above: (price) => floor(price + stepAt(price + ROUNDING_SLACK).tick),
+    below: (price) => floor(price - 2 * ROUNDING_SLACK),
+  };
+}
+
+/** Trading is busiest near the open and the close. */
+const tradedBy = (progress) => progress + 0.09 * Math.sin(2 * Math.PI * progress);
+
+/**
+ * One listing's trading at any moment. `shifts` are the moves made by hand, oldest first, as
+ * `{position, factor}`: from that position on, the path is multiplied by the factor.
+ */
+export function createTape(listing, { timeline, tickTables, today, shifts }) {
+  const isIndex = listing.type === 'index';
+  const grid = createGrid(isIndex ? INDEX_BANDS : ticksFor(listing, tickTables, today).bands);
+  const pathAt = createPricePath(listing, timeline.momentOn(listing.anchorDate, 0));
+  const seed = seedOf(`${listing.symbol} tape`);
+  const beatOf = ({ position }) => Math.floor(position * 2 ** 15);
+
+  function touchAt(moment) {
+    const factor = shifts.findLast(({ position }) => position <= moment.position)?.factor ?? 1;
+    const last = grid.floor(pathAt(moment) * factor);
+    const spread = last * SPREAD_FRACTION;
+    return uniform(seed, beatOf(moment)) < 0.5 || grid.below(last) === last
+      ? { last, bid: last, ask: grid.above(grid.floor(last + spread)) }
+      : { last, bid: grid.below(last - spread), ask: last };
+  }
+
+  function depthFrom(best, step, beat) {
+    const prices = [best];
+    while (prices.length < DEPTH_LEVELS) prices.push(step(prices.at(-1)));
+    return [...new Set(prices)].map((price, level) => {
+      const value = LEAST_LEVEL_VALUE[listing.market] * (1 + (2 + level) * uniform(beat, level));
+      const size = Math.ceil(value / price / listing.lotSize) * listing.lotSize;
+      return [String(price), String(size)];
+    });
+  }
+
+  return {
+    listing,
+    lastAt: (moment) => touchAt(moment).last,
+
+    /** The shares traded so far on the moment's date. */
+    volumeAt({ dayNumber, progress }) {
+      const usual = listing.shares * listing.volatility * DAILY_TURNOVER[listing.type];
+      const traded = usual * Math.exp(0.3 * bell(seed, dayNumber)) * tradedBy(progress);
+      return Math.round(traded / listing.lotSize) * listing.lotSize;
+    },
+
+    /** A quote's bid, ask, sizes and depth. An index has none. */
+    bookAt(moment) {
+      if (isIndex) return {};
+      const touch = touchAt(moment);
+      const bids = depthFrom(touch.bid, grid.below, seed + beatOf(moment));
+      const asks = depthFrom(touch.ask, grid.above, seed - beatOf(moment));
+      const [[bid, bidSize], [ask, askSize]] = [bids[0], asks[0]];
+      return { bid, ask, bidSize, askSize, bids, asks };
+    },
+
+    /** Makes the path pass through a price at a moment, and go on from there. */
+    shiftTo(price, moment) {
+      shifts.push({ position: moment.position, factor: price / pathAt(moment) });
+    },
+  };
+}
