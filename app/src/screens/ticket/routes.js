@@ -1,1 +1,5 @@
-export const routes = [];
+import { OrderStatusScreen } from './OrderStatusScreen';
+
+export const routes = [
+  { name: 'OrderStatus', path: 'order/:orderId', component: OrderStatusScreen },
+];

@@ -1,0 +1,118 @@
+import { ZERO } from '@aliquot/core/decimal';
+import { formatMoney, formatPrice, formatQty } from '@aliquot/core/format';
+import {
+  ORDER_TYPE_LABELS,
+  SESSION_LABELS,
+  SIDE_LABELS,
+  TIF_LABELS,
+} from '@aliquot/core/orders/labels';
+import { isWorking } from '@aliquot/core/orders/states';
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useOrderActions } from '../../hooks/orders/useOrderActions';
+import { colors } from '../../theme';
+import { SIDE_COLORS } from '../../utils/colors';
+import { formatMoment } from '../../utils/time';
+import { Card, Column, FigureColumns, Row, Text, Touch } from '../kit';
+import { OrderButtons } from './OrderButtons';
+import { OrderSwipe } from './OrderSwipe';
+import { WaitingReason } from './WaitingReason';
+import { lookOf } from './status-looks';
+
+const termsOf = ({ orderType, tif, session, source }) =>
+  [
+    source === 'auto_invest' ? 'Auto-invest' : ORDER_TYPE_LABELS[orderType],
+    tif !== 'day' && TIF_LABELS[tif],
+    session !== 'regular' && SESSION_LABELS[session],
+  ]
+    .filter(Boolean)
+    .join(' · ');
+
+function priceFigure({ avgPrice, limitPrice, stopPrice, stage }) {
+  if (avgPrice && stage !== 'working')
+    return { label: 'Average price', value: formatPrice(avgPrice) };
+  if (limitPrice) return { label: 'Limit', value: formatPrice(limitPrice) };
+  if (stopPrice) return { label: 'Stop', value: formatPrice(stopPrice) };
+  return { label: 'Price', value: 'Market' };
+}
+
+const figuresOf = (order) => [
+  order.notionalUsd === null
+    ? { label: 'Quantity', value: formatQty(order.qty) }
+    : { label: 'Amount', value: formatMoney(order.notionalUsd, 'USD') },
+  {
+    label: order.side === 'buy' ? 'Bought' : 'Sold',
+    value: formatQty(order.filledQty),
+    color: ZERO.eq(order.filledQty) ? 'grey' : 'ink',
+  },
+  priceFigure(order),
+];
+
+function Summary({ order }) {
+  const navigation = useNavigation();
+  const look = lookOf(order);
+  return (
+    <Touch
+      onPress={() => navigation.navigate('OrderStatus', { orderId: order.id })}
+      style={styles.summary}
+    >
+      <Column>
+        <Row gap={6}>
+          <Text variant="strong" weight={700} grow>
+            {order.title}
+          </Text>
+          <View style={[styles.dot, { backgroundColor: colors[look.text] }]} />
+          <Text variant="label" weight={600} color={look.text}>
+            {look.label}
+          </Text>
+        </Row>
+        <Row style={styles.top}>
+          <Text variant="caption" grow>
+            <Text variant="label" weight={700} color={SIDE_COLORS[order.side]}>
+              {SIDE_LABELS[order.side]}
+            </Text>
+            {` · ${termsOf(order)}`}
+          </Text>
+          <Text variant="caption">{formatMoment(order.createdAt)}</Text>
+        </Row>
+      </Column>
+      <FigureColumns figures={figuresOf(order)} />
+      {isWorking(order) && <WaitingReason order={order} variant="caption" />}
+      {order.rejectReason && (
+        <Text variant="caption" color={look.text}>
+          {order.rejectReason}
+        </Text>
+      )}
+    </Touch>
+  );
+}
+
+function WorkingCard({ order }) {
+  const actions = useOrderActions(order);
+  return (
+    <OrderSwipe actions={actions}>
+      <Card style={styles.card}>
+        <Summary order={order} />
+        <OrderButtons small actions={actions} style={styles.buttons} />
+      </Card>
+    </OrderSwipe>
+  );
+}
+
+export const OrderCard = memo(function OrderCard({ order }) {
+  if (isWorking(order)) return <WorkingCard order={order} />;
+  return (
+    <Card style={styles.card}>
+      <Summary order={order} />
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { gap: 0, padding: 0 },
+  summary: { gap: 8, padding: 14 },
+  top: { alignItems: 'flex-start' },
+  dot: { width: 8, height: 8, borderRadius: 4 },
+  buttons: { paddingHorizontal: 14, paddingBottom: 14 },
+});
