@@ -12,4 +12,15 @@ export async function up(schema) {
     createdAt: instant(),
   });
   await schema.addIndex('notifications', ['userId', 'id']);
+
+  await schema.createTable('devices', {
+    id: key(),
+    userId: reference('users'),
+    installationId: text(),
+    platform: text(),
+    createdAt: instant(),
+  });
+  await schema.addIndex('devices', ['userId', 'installationId'], { unique: true });
+
+  await schema.createTable('muted_topics', { userId: key(reference('users')), topic: key() });
 }

@@ -15,3 +15,20 @@ export const Notification = {
     createdAt: instant(),
   },
 };
+
+/** One installation of the app, from sign-in to sign-out. */
+export const Device = {
+  table: 'devices',
+  columns: {
+    id: key(),
+    userId: reference('users'),
+    installationId: text(),
+    platform: text(),
+    createdAt: instant(),
+  },
+};
+
+export const MutedTopic = {
+  table: 'muted_topics',
+  columns: { userId: key(reference('users')), topic: key() },
+};

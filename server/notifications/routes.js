@@ -1,20 +1,29 @@
+import { TOPICS } from '@aliquot/core/notification-topics';
 import { z } from 'zod';
-import { toInstant } from '../platform/clock.js';
-import { PAGE_QUERY, findPage } from '../platform/http/paging.js';
-import { id, instant } from '../platform/http/shapes.js';
+import { PAGE_QUERY } from '../platform/http/paging.js';
+import { id, instant, text } from '../platform/http/shapes.js';
+import { registerDevice } from './devices.js';
+import { upcomingReminders } from './reminders.js';
 
-const Notification = z.strictObject({
-  id,
-  userId: id,
+const NOTICE = {
   kind: z.string(),
   title: z.string(),
   body: z.string(),
   target: z.record(z.string(), z.string()),
+};
+const Notification = z.strictObject({
+  id,
+  userId: id,
+  ...NOTICE,
   readAt: instant.nullable(),
   createdAt: instant,
 });
+const AlertSettings = z.strictObject(
+  Object.fromEntries(TOPICS.map((topic) => [topic, z.boolean()])),
+);
+const INSTALLATION = { installationId: id, platform: z.enum(['ios', 'android', 'web']) };
 
-export const notificationRoutes = ({ db, clock }) => [
+const inboxRoutes = (inbox) => [
   {
     method: 'get',
     path: '/notifications',
@@ -22,18 +31,69 @@ export const notificationRoutes = ({ db, clock }) => [
     summary: 'The inbox',
     query: z.object(PAGE_QUERY),
     reply: z.array(Notification),
-    handle: ({ user, query }) => findPage(db, db.models.Notification, { userId: user.id }, query),
+    handle: ({ user, query }) => inbox.list(user, query),
+  },
+  {
+    method: 'get',
+    path: '/notifications/unread',
+    access: 'customer',
+    summary: 'How many notifications of each kind are unread',
+    reply: z.record(z.string(), z.int()),
+    handle: ({ user }) => inbox.unread(user),
   },
   {
     method: 'post',
     path: '/notifications/read',
     access: 'customer',
-    summary: 'Mark some notifications as read, or all of them',
-    body: z.object({ ids: z.array(id).max(200).optional() }),
-    handle({ user, body }) {
-      const where = { userId: user.id, readAt: null, ...(body.ids && { id: body.ids }) };
-      const read = { readAt: toInstant(clock.now()) };
-      return db.write((transaction) => db.models.Notification.update(read, { where, transaction }));
-    },
+    summary: 'Mark notifications as read: some, those of a kind, or all',
+    body: z.strictObject({ ids: z.array(id).max(200), kind: text(60).min(1) }).partial(),
+    handle: ({ user, body }) => inbox.markRead(user, body),
   },
+];
+
+const alertRoutes = (context, alertSettings) => [
+  {
+    method: 'post',
+    path: '/devices',
+    access: 'customer',
+    summary: 'Register an installation of the app. A repeat gives the same device',
+    body: z.object(INSTALLATION),
+    reply: z.strictObject({
+      id: id.describe('Notifications with a higher id came after the device was registered'),
+      userId: id,
+      ...INSTALLATION,
+      createdAt: instant,
+    }),
+    handle: ({ user, body }) => registerDevice(context, user, body),
+  },
+  {
+    method: 'get',
+    path: '/alert-settings',
+    access: 'customer',
+    summary: 'Which topics of notification raise an alert',
+    reply: AlertSettings,
+    handle: ({ user }) => alertSettings.get(user),
+  },
+  {
+    method: 'patch',
+    path: '/alert-settings',
+    access: 'customer',
+    summary: "Turn topics' alerts on or off. The inbox keeps everything",
+    body: AlertSettings.partial(),
+    reply: AlertSettings,
+    handle: ({ user, body }) => alertSettings.change(user, body),
+  },
+  {
+    method: 'get',
+    path: '/reminders',
+    access: 'customer',
+    summary: 'The next final-day reminders, soonest first, for a phone to schedule',
+    reply: z.array(z.strictObject({ ...NOTICE, at: instant })),
+    handle: ({ user }) => upcomingReminders(context, user),
+  },
+];
+
+export const notificationRoutes = (context, { inbox, alertSettings }) => [
+  ...inboxRoutes(inbox),
+  ...alertRoutes(context, alertSettings),
 ];

@@ -1,29 +1,25 @@
-import { z } from 'zod';
-import { currency, date, figure, id, symbol } from '../platform/http/shapes.js';
-import { presentPositions } from './positions.js';
+import { createActivity } from './activity.js';
+import { createHistory } from './history.js';
+import { ClosedPosition, ValueSnapshot } from './models.js';
+import { portfolioRoutes } from './routes.js';
+import { createSummaries } from './summary.js';
 
-const Position = z.strictObject({
-  accountId: id,
-  symbol,
-  title: z.string(),
-  currency,
-  qty: figure,
-  avgCost: figure,
-  heldCash: figure,
-  lastDay: z.strictObject({ date, openingQty: figure, netCost: figure }),
-});
+export const models = { ClosedPosition, ValueSnapshot };
 
-export const create = ({ books, market }) => ({
-  routes: [
-    {
-      method: 'get',
-      path: '/positions',
-      access: 'customer',
-      summary: "An account's positions",
-      query: z.object({ accountId: id }),
-      reply: z.array(Position),
-      handle: ({ user, query }) =>
-        books.run(query.accountId, (book) => presentPositions(market, book), { userId: user.id }),
-    },
-  ],
-});
+export function create(context) {
+  const { db, accounts } = context;
+  const summaries = createSummaries(context);
+  const activity = createActivity(context);
+  const history = createHistory(context, { summaries, activity });
+
+  accounts.onReset(async (accountId, transaction) => {
+    for (const name of Object.keys(models)) {
+      await db.models[name].destroy({ where: { accountId }, transaction });
+    }
+  });
+
+  return {
+    service: { summary: summaries.summary, activity: activity.list, history: history.list },
+    routes: portfolioRoutes(context, { summaries, history, activity }),
+  };
+}

@@ -29,3 +29,34 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (key) => void items.delete(key),
   };
 });
+
+jest.mock('expo-notifications', () => require('./notification-centre'));
+
+// A test chooses a picture with `launchImageLibraryAsync.mockResolvedValueOnce({assets})`.
+jest.mock('expo-image-picker', () => {
+  const granted = () => jest.fn(async () => ({ granted: true, canAskAgain: true }));
+  const cancelled = () => jest.fn(async () => ({ canceled: true, assets: null }));
+  return {
+    getCameraPermissionsAsync: granted(),
+    requestCameraPermissionsAsync: granted(),
+    getMediaLibraryPermissionsAsync: granted(),
+    requestMediaLibraryPermissionsAsync: granted(),
+    launchCameraAsync: cancelled(),
+    launchImageLibraryAsync: cancelled(),
+    UIImagePickerPreferredAssetRepresentationMode: { Compatible: 'compatible' },
+  };
+});
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
+
+jest.mock('expo-file-system', () => {
+  const contents = new Map();
+  class File {
+    constructor(...parts) {
+      this.uri = parts.join('/');
+    }
+    write = (text) => void contents.set(this.uri, text);
+    text = async () => contents.get(this.uri);
+  }
+  return { File, Paths: { cache: 'file:///cache' } };
+});
