@@ -47,7 +47,7 @@ export function changesFor(draft, chosen, context) {
 /** The draft that a ticket opens with. `wanted` is whatever the link to it asked for. */
 export function newDraft(wanted, context) {
   const { instrument, mode } = context;
-  const side = wanted.side === 'sell' ? 'sell' : 'buy';
+  const { side } = wanted;
   const isPlain = mode === 'lite' && !isOption(instrument) && !isGrey(instrument);
   const byAmount = isFractionable(instrument) && (wanted.notionalUsd || (isPlain && !wanted.qty));
   const usualType = (isPlain || byAmount) && !wanted.limitPrice ? 'market' : 'limit';

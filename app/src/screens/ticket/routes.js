@@ -1,5 +1,12 @@
 import { OrderStatusScreen } from './OrderStatusScreen';
+import { TicketScreen } from './TicketScreen';
 
 export const routes = [
+  {
+    name: 'Ticket',
+    path: 'ticket/:symbol',
+    component: TicketScreen,
+    options: { animation: 'slide_from_bottom' },
+  },
   { name: 'OrderStatus', path: 'order/:orderId', component: OrderStatusScreen },
 ];

@@ -1,0 +1,22 @@
+import { Column } from '../kit';
+import { NumberField, PriceFields } from './NumberField';
+import { QuickSizes } from './QuickSizes';
+import { Choice } from './TicketChoices';
+
+/** Every term of the order in view. An amendment shows only those that can change. */
+export function ProFields({ form }) {
+  const { sizeField, orderType } = form.draft;
+  const isNew = !form.order;
+  return (
+    <Column gap={8}>
+      {isNew && <Choice form={form} name="orderType" />}
+      <PriceFields form={form} />
+      {isNew && <Choice form={form} name="sizeField" />}
+      <NumberField form={form} name={sizeField} />
+      {isNew && <QuickSizes form={form} />}
+      {orderType === 'iceberg' && <NumberField form={form} name="displayQty" />}
+      <Choice form={form} name="tif" />
+      {isNew && <Choice form={form} name="session" />}
+    </Column>
+  );
+}

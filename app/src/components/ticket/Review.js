@@ -1,0 +1,60 @@
+import { ZERO } from '@aliquot/core/decimal';
+import { formatMoney, formatPrice, formatQty } from '@aliquot/core/format';
+import { totalOf } from '@aliquot/core/ticket/estimate';
+import { FigureRow, Panel, Rule, Text } from '../kit';
+import { FeeLines } from '../orders/FeeLines';
+import { OrderTerms } from '../orders/OrderTerms';
+import { Cautions } from './Estimate';
+import { Hours } from './Hours';
+import { Shortfall } from './Shortfall';
+
+function Charges({ ticket, preview }) {
+  const money = (amount) => formatMoney(amount, preview.currency);
+  const isBuy = ticket.side === 'buy';
+  return (
+    <Panel>
+      {ticket.notionalUsd && <FigureRow label="Estimated shares" value={formatQty(preview.qty)} />}
+      <FigureRow label="Expected price" value={formatPrice(preview.expectedPrice)} />
+      <FigureRow
+        label={isBuy ? 'Estimated cost' : 'Estimated proceeds'}
+        value={money(preview.estimatedCost)}
+      />
+      <FeeLines of={preview} />
+      <Rule />
+      <FigureRow
+        strong
+        label={isBuy ? 'Total' : 'You receive'}
+        value={money(totalOf(ticket.side, preview))}
+      />
+      <FigureRow
+        label="Buying power left"
+        value={money(preview.buyingPowerAfter)}
+        color={ZERO.gt(preview.buyingPowerAfter) ? 'red' : 'ink'}
+      />
+    </Panel>
+  );
+}
+
+/** The order spelt out, with the server's figures for it. */
+export function Review({ review, instrument, accountId }) {
+  const { ticket, preview } = review;
+  const order = { ...ticket, effect: preview.effect };
+  return (
+    <>
+      <OrderTerms raised variant="title" {...{ order, instrument, accountId }} />
+      {ZERO.lt(preview.shortfall) && !review.isUnanswered && (
+        <Shortfall ticket={ticket} preview={preview} onFunded={review.renew} />
+      )}
+      <Cautions order={order} instrument={instrument} warnings={preview.warnings} />
+      <Charges ticket={ticket} preview={preview} />
+      <Text variant="caption">
+        {ZERO.lt(ticket.filledQty ?? 0)
+          ? `These figures are for the whole order, with the ${formatQty(ticket.filledQty)} already filled.`
+          : 'The fees that you confirm are the fees that you pay, even if the price moves.'}
+      </Text>
+      {(preview.opensAt || ticket.orderType !== 'market') && (
+        <Hours market={instrument.market} opensAt={preview.opensAt} expiresAt={preview.expiresAt} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,68 @@
+import { useIsOffline } from '../../store/connection';
+import { Notice, Text } from '../kit';
+import { Depth } from './Depth';
+import { Estimate, EstimatedTotal } from './Estimate';
+import { LiteFields } from './LiteFields';
+import { OtherProblem } from './Problems';
+import { ProFields } from './ProFields';
+import { QuoteCard } from './QuoteCard';
+import { OFFLINE_REASON, StepRail } from './StepRail';
+import { SideChoice } from './TicketChoices';
+import { Hours } from './Hours';
+import { OrderTerms } from '../orders/OrderTerms';
+
+function hoursOf({ context, draft, order }) {
+  const hours = context.hours[draft.session];
+  // An order that stands until cancelled counts its days from when it was placed.
+  const expiresAt = order?.tif === draft.tif ? order.expiresAt : hours?.expiresAt[draft.tif];
+  // A market order in open hours is done at once, so its expiry would only puzzle.
+  const waits = hours?.opensAt || draft.orderType !== 'market';
+  return hours && waits ? { opensAt: hours.opensAt, expiresAt } : null;
+}
+
+export function TicketForm({ form }) {
+  const { order, context } = form;
+  const { instrument } = context;
+  const hours = hoursOf(form);
+  const Fields = context.mode === 'pro' || order ? ProFields : LiteFields;
+  return (
+    <>
+      <QuoteCard instrument={instrument}>
+        {context.mode === 'pro' && <Depth form={form} />}
+      </QuoteCard>
+      {order ? (
+        <OrderTerms
+          order={order}
+          instrument={instrument}
+          accountId={order.accountId}
+          variant="strong"
+        />
+      ) : (
+        <SideChoice form={form} />
+      )}
+      <OtherProblem form={form} />
+      <Fields form={form} />
+      <Estimate form={form} />
+      {hours && <Hours market={instrument.market} {...hours} />}
+    </>
+  );
+}
+
+export function FormFooter({ form }) {
+  const reason = useIsOffline() ? OFFLINE_REASON : form.blocker;
+  return (
+    <>
+      {form.failure && !reason && <Notice tone="bad">{form.failure}</Notice>}
+      {reason ? (
+        <Text variant="caption" align="center" numberOfLines={2}>
+          {reason}
+        </Text>
+      ) : (
+        <EstimatedTotal form={form} />
+      )}
+      <StepRail
+        first={{ disabled: Boolean(reason), busy: form.isSubmitting, onPress: form.submit }}
+      />
+    </>
+  );
+}
