@@ -13,7 +13,7 @@ export const queryClient = new QueryClient({
       gcTime: DAY_MS,
       retry: (failures, error) => failures < 1 && !error.isRefusal && error.code !== 'timeout',
     },
-    mutations: { networkMode: 'always', gcTime: 0 },
+    mutations: { networkMode: 'always' },
   },
 });
 

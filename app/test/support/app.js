@@ -8,6 +8,7 @@ import { beginSession, endSession } from '../../src/store/session';
 configure({ asyncUtilTimeout: 30_000 });
 // The cache's day-long timers would keep Jest running.
 queryClient.setQueryDefaults([], { gcTime: Infinity });
+queryClient.getDefaultOptions().mutations.gcTime = Infinity;
 
 // A real server's replies and events arrive when they will, outside any `act`.
 beforeEach(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false));

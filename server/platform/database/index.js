@@ -26,9 +26,10 @@ function decodeSqliteRows(model, rows) {
 /**
  * Opens the database with models given as `{Name: {table, columns, appendOnly?}}`. Every write goes
  * through `write((transaction) => …)`, and every query inside it must pass that transaction.
+ * `snapshot` is the same for reads that must see one state, and holds up no writer.
  */
 export async function openDatabase(settings, definitions) {
-  const { sequelize, write, close } = await connect(settings);
+  const { sequelize, ...connection } = await connect(settings);
   const isPostgres = sequelize.getDialect() === 'postgres';
   for (const [name, { table, columns, ...options }] of Object.entries(definitions)) {
     sequelize.define(name, columns, { tableName: table, ...options });
@@ -43,5 +44,5 @@ export async function openDatabase(settings, definitions) {
 
   const { models } = sequelize;
   const writers = bulkWriters(sequelize, isPostgres);
-  return { sequelize, models, isPostgres, write, close, find, findOne, ...writers };
+  return { sequelize, models, isPostgres, find, findOne, ...connection, ...writers };
 }

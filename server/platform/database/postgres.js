@@ -11,6 +11,7 @@ export function connectPostgres(url, options) {
   return {
     sequelize,
     write: (work) => sequelize.transaction(work),
+    snapshot: (work) => sequelize.transaction({ isolationLevel: 'REPEATABLE READ' }, work),
     close: () => sequelize.close(),
   };
 }

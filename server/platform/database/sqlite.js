@@ -53,6 +53,7 @@ export async function connectSqlite(dataDir, options) {
   return {
     sequelize,
     write: (work) => inTurn(() => sequelize.transaction(work)),
+    snapshot: (work) => sequelize.transaction({ type: 'DEFERRED' }, work),
     close: () => inTurn(() => sequelize.close().then(closeAll)),
   };
 }
@@ -67,9 +68,6 @@ export function connectMemory(options) {
     }
   }
   const sequelize = new OneAtATime({ ...options, dialect: 'sqlite', storage: ':memory:' });
-  return {
-    sequelize,
-    write: (work) => inTurn(() => sequelize.transaction(work)),
-    close: () => inTurn(() => sequelize.close()),
-  };
+  const write = (work) => inTurn(() => sequelize.transaction(work));
+  return { sequelize, write, snapshot: write, close: () => inTurn(() => sequelize.close()) };
 }
