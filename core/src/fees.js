@@ -1,12 +1,12 @@
 import { dec, max, min, roundUp, sum, toCents } from './decimal.js';
 import { isGrey } from './instruments.js';
 
-/** The rows of a schedule that concern an instrument and have begun by a date, oldest first. */
+/** The rows of a schedule that concern an instrument and are in force on a date, oldest first. */
 export function feeRulesFor(instrument, schedule, date) {
   const market = isGrey(instrument) ? 'HK' : instrument.market;
   return schedule
     .filter((row) => row.market === market && row.types.includes(instrument.type))
-    .filter((row) => row.from <= date)
+    .filter(({ from, replacedOn }) => from <= date && (replacedOn == null || date < replacedOn))
     .sort((a, b) => Number(a.from > b.from) - Number(a.from < b.from));
 }
 

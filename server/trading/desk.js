@@ -1,4 +1,4 @@
-import { ZERO, dec, toCents } from '@aliquot/core/decimal';
+import { ZERO, dec } from '@aliquot/core/decimal';
 import { formatMoney, formatQty } from '@aliquot/core/format';
 import { NOTHING_FILLED } from '@aliquot/core/orders/costs';
 import { toInstant } from '../platform/clock.js';
@@ -35,15 +35,9 @@ function unsecuredPut({ hold, shortfall }) {
 
 /** The ticket that an order would have been, had it been placed with these changes. */
 export function amendedTicket(order, changes) {
-  const refuse = (field, message) => againstRule({ code: 'not_amendable', field, message });
-  if (changes.qty && dec(changes.qty).lte(order.filledQty) && ZERO.lt(order.filledQty)) {
-    throw refuse('qty', `${formatQty(order.filledQty)} have filled. The total must be above that`);
-  }
-  if (changes.notionalUsd && toCents(order.filledValue).gte(changes.notionalUsd)) {
-    throw refuse('notionalUsd', 'The amount must be above what has filled');
-  }
   if (order.triggeredAt && changes.stopPrice && !dec(changes.stopPrice).eq(order.stopPrice)) {
-    throw refuse('stopPrice', 'This stop has triggered, so its stop price cannot change');
+    const message = 'This stop has triggered, so its stop price cannot change';
+    throw againstRule({ code: 'not_amendable', field: 'stopPrice', message });
   }
   return { ...order, qty: order.notionalUsd === null ? order.qty : null, ...changes };
 }
@@ -67,7 +61,19 @@ export function createDesk({ market, venues, reports, gate }) {
     );
   }
 
+  /** Opens or expires an order whose time has come. */
+  function advance(book, order) {
+    if (order.dueAt === null || order.dueAt > book.now) return order;
+    if (order.expiresAt <= book.now) {
+      return (isWithVenue(order) ? venueOf(book).expire : reports.expired)(book, order);
+    }
+    const released = reports.changed(book, order, { dueAt: order.expiresAt });
+    return keepTimed(book, venueOf(book).submit(book, released));
+  }
+
   return {
+    advance,
+
     /** Takes a whole `Ticket`. A buy that cash cannot cover is kept, and given back as rejected. */
     place(book, user, ticket, source = 'manual') {
       if (book.orders.size >= MOST_WORKING_ORDERS) {
@@ -99,12 +105,13 @@ export function createDesk({ market, venues, reports, gate }) {
     },
 
     amend(book, user, order, amendment) {
+      const { previewId, ...changes } = amendment;
+      if (Object.keys(changes).length === 0) return order;
       assertNoRequest(order);
       const checked = gate(book, user, amendedTicket(order, amendment));
       if (checked.shortfall.gt(ZERO)) {
         throw order.side === 'sell' ? unsecuredPut(checked) : insufficientFunds();
       }
-      const { previewId, ...changes } = amendment;
       const terms = { ...changes, ...checked.terms };
       if (!isWithVenue(order)) return reports.amended(book, order, terms);
       return venueOf(book).amend(
@@ -120,14 +127,15 @@ export function createDesk({ market, venues, reports, gate }) {
       return (isWithVenue(order) ? venueOf(book).cancel : reports.cancelled)(book, order, reason);
     },
 
-    /** Opens or expires an order whose time has come. */
-    advance(book, order) {
-      if (order.dueAt === null || order.dueAt > book.now) return order;
-      if (order.expiresAt <= book.now) {
-        return (isWithVenue(order) ? venueOf(book).expire : reports.expired)(book, order);
+    /** Moves an order's end, which may be now. */
+    expireAt(book, order, expiresAt) {
+      if (expiresAt === order.expiresAt) return order;
+      if (isWithVenue(order)) {
+        const moved = reports.changed(book, order, { expiresAt, dueAt: expiresAt });
+        return keepTimed(book, advance(book, moved));
       }
-      const released = reports.changed(book, order, { dueAt: order.expiresAt });
-      return keepTimed(book, venueOf(book).submit(book, released));
+      const moved = reports.changed(book, order, { expiresAt });
+      return expiresAt <= book.now ? reports.expired(book, moved) : moved;
     },
   };
 }

@@ -1,6 +1,9 @@
+import { formatWallTime } from '@aliquot/core/dates';
 import { dec } from '@aliquot/core/decimal';
 import { formatCount, formatMoney, formatPrice, formatQty } from '@aliquot/core/format';
-import { titleOf, unitOf } from '@aliquot/core/instruments';
+import { MARKET_CITIES, isOption, titleOf, unitOf } from '@aliquot/core/instruments';
+import { unfilledQty } from '@aliquot/core/orders/holdings';
+import { instantIn } from '../market/calendar/market-time.js';
 
 /** "Bought 0.005 shares of AAPL at 200.00". */
 export function describeTrade(instrument, { side, qty, price }) {
@@ -27,3 +30,19 @@ export const endingNotice = (order, instrument, reason) => ({
   body: outcomeOf(order, instrument, reason),
   target: { orderId: order.id },
 });
+
+/** The inbox row for an order that is still working on its instrument's last trading day. */
+export function finalDayNotice(order, instrument) {
+  const { market, symbol } = instrument;
+  const name = isOption(instrument) ? titleOf(instrument) : instrument.name;
+  const size = formatCount(unfilledQty(order), unitOf(instrument));
+  const end = formatWallTime(instantIn(market, Date.parse(order.expiresAt)));
+  return {
+    kind: 'final_day',
+    title: `Last trading day for ${titleOf(instrument)}`,
+    body:
+      `${name} (${symbol}) stops trading today. Your order to ${order.side} ${size} ` +
+      `expires on ${end} ${MARKET_CITIES[market]} time unless it fills.`,
+    target: { orderId: order.id },
+  };
+}

@@ -3,8 +3,8 @@ import { Op } from 'sequelize';
 import { toInstant } from '../platform/clock.js';
 import { findPage } from '../platform/http/paging.js';
 import { conflict, notFound } from '../platform/refusal.js';
-import { amendedTicket, insufficientFunds } from './desk.js';
-import { explainOrder, presentFill } from './present.js';
+import { INSUFFICIENT_FUNDS, amendedTicket, insufficientFunds } from './desk.js';
+import { explainOrder, marketTimesOf, presentFill } from './present.js';
 
 const definedOnly = (filters) =>
   Object.fromEntries(Object.entries(filters).filter(([, value]) => value !== undefined));
@@ -51,7 +51,8 @@ export function createOrders(context, { desk, previews }) {
     async place(user, ticket, idempotency) {
       const place = (book) => explain(desk.place(book, user, ticket));
       const order = await books.run(ticket.accountId, place, { userId: user.id, idempotency });
-      if (order.status === 'rejected' && order.openedAt === null) throw insufficientFunds();
+      const isUnfunded = order.rejectReason === INSUFFICIENT_FUNDS && order.openedAt === null;
+      if (isUnfunded) throw insufficientFunds();
       return order;
     },
 
@@ -66,7 +67,11 @@ export function createOrders(context, { desk, previews }) {
     cancel: (user, id) =>
       onWorkingOrder(user, id, (book, order) => explain(desk.cancel(book, order))),
 
-    get: async (user, id) => explain(await findOwn(user, id)),
+    async get(user, id) {
+      const order = await findOwn(user, id);
+      const marketTimes = marketTimesOf(order, market.instruments.get(order.symbol));
+      return { ...explain(order), marketTimes };
+    },
 
     list: async (user, query) => (await list(Order, user, query)).map(explain),
 

@@ -28,4 +28,12 @@ export function explainOrder({ market, clock }, row) {
   };
 }
 
+/** Each of an order's times with the market's offset, since the app knows no time zones. */
+export function marketTimesOf(order, { market }) {
+  const { createdAt, openedAt, triggeredAt, amendedAt, updatedAt, expiresAt } = order;
+  return [createdAt, openedAt, triggeredAt, amendedAt, updatedAt, expiresAt]
+    .filter(Boolean)
+    .map((at) => instantIn(market, Date.parse(at)));
+}
+
 export const presentFill = (fill, instrument) => ({ ...fill, title: titleOf(instrument) });

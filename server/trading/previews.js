@@ -55,6 +55,7 @@ export function createPreviews({ market, venues, gate, previewIds }) {
         hours: Object.fromEntries(
           sessions.map((name) => [name, hoursOf(instrument, name, book.nowMs)]),
         ),
+        priceMargin: venues[book.account.kind]?.priceMargin ?? null,
         lock: lockOf(venues, book.account, user),
       };
     },

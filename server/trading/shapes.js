@@ -84,6 +84,7 @@ export const Order = z.strictObject({
   awaiting: z.enum(['cancel', 'amend']).nullable(),
   waitingReason: z.string().nullish(),
   opensAt: instant.nullish(),
+  marketTimes: z.array(instant).optional().describe("The order's times, with the market's offset"),
   revision: z.int(),
   expiresAt: instant,
   openedAt: instant.nullable(),
@@ -146,6 +147,7 @@ export const TicketContext = z.strictObject({
   holding: z.strictObject({ qty: figure, free: figure, freeUnderlying: figure.optional() }),
   workingOrders: z.array(Order),
   availableCash: figure,
+  priceMargin: figure.nullable().describe('The fraction that a buy without a limit holds on top'),
   hours: z.partialRecord(session, SessionHours),
   lock: z.strictObject({ code: z.string(), message: z.string() }).nullable(),
 });

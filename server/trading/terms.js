@@ -4,7 +4,7 @@ import { checkOrder } from '@aliquot/core/orders/check';
 import { NOTHING_FILLED, cashHoldOf, priceOrder } from '@aliquot/core/orders/costs';
 import { isOnTick, tickBelow } from '@aliquot/core/ticks';
 import { toInstant } from '../platform/clock.js';
-import { Refusal, againstRule, forbidden } from '../platform/refusal.js';
+import { Refusal, againstRule, conflict, forbidden } from '../platform/refusal.js';
 import { expiryOf } from './hours.js';
 import { ticketContext } from './ticket-context.js';
 
@@ -36,12 +36,16 @@ function ceilingOf({ priceMargin }, { side, limitPrice }, expectedPrice, ticks) 
  * The one gate that previews, new orders and amendments pass. It refuses a ticket, or gives the
  * `terms` that confirming it fixes, the cash that it would `hold` and the `shortfall` of that cash.
  */
-export function createGate({ market, venues, previewIds }) {
+export function createGate({ market, venues, previewIds, isPaused }) {
   return (book, user, ticket) => {
     const lock = lockOf(venues, book.account, user);
     if (lock) throw forbidden(lock.code, lock.message);
 
     const context = ticketContext(market, book, user, ticket);
+    if (isPaused(context.instrument, book.nowMs)) {
+      const message = 'A corporate action is being applied to this stock. Try again in a moment';
+      throw conflict('corporate_action', message, 'symbol');
+    }
     if (ticket.previewId) {
       context.expectedPrice = previewIds.expectedPriceIn(ticket.previewId, ticket, book.nowMs);
     }

@@ -9,7 +9,7 @@ import {
   checkStop,
   checkTicks,
 } from './checks/price.js';
-import { checkDisplayQty, checkQuantity, checkWorth } from './checks/quantity.js';
+import { checkAboveFilled, checkDisplayQty, checkQuantity, checkWorth } from './checks/quantity.js';
 import { expectedPriceOf } from './prices.js';
 
 // In order: each rule may assume that those before it hold.
@@ -17,6 +17,7 @@ const FORM_RULES = [
   checkTradable,
   checkAccess,
   checkSizing,
+  checkAboveFilled,
   checkQuantity,
   checkChoices,
   checkFields,

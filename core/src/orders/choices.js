@@ -20,6 +20,9 @@ export const FIELDS_OF_TYPE = {
   enhanced_limit: ['limitPrice'],
 };
 
+/** The step of a whole order. US shares and contracts trade singly, whatever their round lot. */
+export const lotOf = ({ market, lotSize }) => (market === 'US' ? 1 : lotSize);
+
 /** How a ticket gives its size: `amount`, `fraction` or `whole`. */
 export function sizingOf({ qty, notionalUsd }) {
   if (notionalUsd != null) return 'amount';

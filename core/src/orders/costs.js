@@ -14,7 +14,8 @@ export function totalQtyOf({ qty, notionalUsd, filledQty = ZERO, filledValue = Z
 
 /** A fee row without the fields that chose it, which an order has no need to keep. */
 function formulaOf(rule) {
-  const { market, types, currency, side, from, valueFrom, valueBelow, ...formula } = rule;
+  const { market, types, currency, side, from, replacedOn, valueFrom, valueBelow, ...formula } =
+    rule;
   return formula;
 }
 

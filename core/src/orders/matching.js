@@ -2,7 +2,7 @@
 import { ZERO, dec, floorToStep, max, min } from '../decimal.js';
 import { isFractionable, isGrey } from '../instruments.js';
 import { oppositePrice, priceOrNull } from '../quotes.js';
-import { sizingOf } from './choices.js';
+import { lotOf, sizingOf } from './choices.js';
 import { qtyForAmount, unfilledAmount } from './costs.js';
 import { unfilledQty } from './holdings.js';
 import { reachesStop, withinLimit } from './prices.js';
@@ -56,7 +56,7 @@ export function nextExecution(order, instrument, quote, { taken, most }) {
     const from = max(levelStart, taken);
     levelStart = levelStart.plus(size);
     const offered = max(ZERO, levelStart.minus(from));
-    const partial = takesFractions ? offered : floorToStep(offered, instrument.lotSize);
+    const partial = takesFractions ? offered : floorToStep(offered, lotOf(instrument));
     const qty = wanted.lte(offered) ? wanted : partial;
     if (qty.gt(ZERO)) return { qty, price, taken: from.plus(qty) };
   }

@@ -1,5 +1,7 @@
 const ENDINGS = { cancel: 'cancelled', expire: 'expired', reject: 'rejected' };
 const FILLS = { fillPart: 'partially_filled', fillRest: 'filled' };
+// An outside venue's execution can cross our ending on the wire, and is booked all the same.
+const lateFills = (status) => ({ fillPart: status, fillRest: 'filled' });
 
 /** Every legal move of an order: status, then event, gives the next status. */
 const MOVES = {
@@ -7,9 +9,9 @@ const MOVES = {
   open: { ...FILLS, ...ENDINGS },
   partially_filled: { ...FILLS, ...ENDINGS },
   filled: {},
-  cancelled: {},
-  rejected: {},
-  expired: {},
+  cancelled: lateFills('cancelled'),
+  rejected: lateFills('rejected'),
+  expired: lateFills('expired'),
 };
 
 export const ORDER_STATUSES = Object.keys(MOVES);

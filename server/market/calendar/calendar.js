@@ -52,6 +52,12 @@ export function createCalendar(schedule) {
     windowAt,
     dayOf,
 
+    /** The time before which nothing trades for a date: in the US, the evening before. */
+    startOf(market, date) {
+      if (market !== 'US') return timeIn(market, date, '00:00');
+      return dayOf(market, date, 'overnight')?.open ?? timeIn(market, date, 'eve 20:00');
+    },
+
     /** The trade date that a time belongs to, or null outside all hours on a closed day. */
     tradeDateAt(market, ms) {
       const overnight = market === 'US' && windowAt(market, 'overnight', ms);

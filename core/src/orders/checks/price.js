@@ -10,6 +10,13 @@ import { either, problem } from './problem.js';
 const HK_PRICE_MULTIPLE = 5;
 const ENHANCED_LIMIT_TICKS = 9;
 
+/** A broken rule with the nearest valid prices. There is none past a tick table's end. */
+function withNearest(code, field, rule, prices) {
+  const nearest = prices.filter(Boolean);
+  const advice = either(nearest.map((price) => formatPrice(price)));
+  return problem(code, field, advice ? `${rule}. Try ${advice}` : rule, nearest);
+}
+
 export function checkTicks(ticket, { ticks }) {
   for (const field of ['stopPrice', 'limitPrice']) {
     const price = ticket[field];
@@ -19,12 +26,7 @@ export function checkTicks(ticket, { ticks }) {
       nearest.length === 2
         ? `The tick size at this price is ${tickAt(ticks, price)}`
         : 'That price is outside the tick table';
-    return problem(
-      'tick_size',
-      field,
-      `${rule}. Try ${either(nearest.map((value) => formatPrice(value)))}`,
-      nearest,
-    );
+    return withNearest('tick_size', field, rule, nearest);
   }
 }
 
@@ -38,8 +40,8 @@ export function checkHongKongBand({ limitPrice }, { instrument, quote, ticks }) 
   if (instrument.market !== 'HK' || limitPrice == null || !priceOrNull(quote?.last)) return;
   const last = dec(quote.last);
   const refuse = (bound, nearest) => {
-    const message = `Hong Kong refuses a price of ${bound} the last price, ${formatPrice(last)}`;
-    return problem('price_band', 'limitPrice', message, nearest ? [nearest] : []);
+    const rule = `Hong Kong refuses a price of ${bound} the last price, ${formatPrice(last)}`;
+    return withNearest('price_band', 'limitPrice', rule, [nearest]);
   };
   const [ceiling, floor] = [last.times(HK_PRICE_MULTIPLE), last.div(HK_PRICE_MULTIPLE)];
   if (ceiling.lte(limitPrice)) return refuse('five or more times', tickBelow(ticks, ceiling));
@@ -66,8 +68,8 @@ export function checkStop(ticket, { quote, ticks }) {
   if (last === null || !reachesStop(ticket.side, last, ticket.stopPrice)) return;
   const isBuy = ticket.side === 'buy';
   const nearest = (isBuy ? tickAbove : tickBelow)(ticks, last);
-  const message = `A ${ticket.side} stop must be ${isBuy ? 'above' : 'below'} the last price, ${formatPrice(last)}`;
-  return problem('stop_reached', 'stopPrice', message, nearest ? [nearest] : []);
+  const rule = `A ${ticket.side} stop must be ${isBuy ? 'above' : 'below'} the last price, ${formatPrice(last)}`;
+  return withNearest('stop_reached', 'stopPrice', rule, [nearest]);
 }
 
 const isLiveLimit = (order) => order.limitPrice != null && !awaitsTrigger(order);

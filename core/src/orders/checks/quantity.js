@@ -7,10 +7,12 @@ import {
   isWhole,
   roundDown,
   roundUp,
+  toCents,
 } from '../../decimal.js';
 import { formatQty } from '../../format.js';
 import { currencyOf, isFractionable, titleOf, unitOf } from '../../instruments.js';
-import { qtyForAmount } from '../costs.js';
+import { lotOf } from '../choices.js';
+import { totalQtyOf } from '../costs.js';
 import { either, problem } from './problem.js';
 
 export const MINIMUM_USD = '1';
@@ -19,15 +21,30 @@ export const MOST_HK_LOTS = 3000;
 const belowMinimum = (field, suggestion) =>
   problem('below_minimum', field, `Minimum USD ${MINIMUM_USD}`, [suggestion]);
 
-/** The rule for any amount of US dollars to invest. */
-export function checkUsdAmount(amount, field = 'notionalUsd') {
-  if (dec(amount).lt(MINIMUM_USD)) return belowMinimum(field, MINIMUM_USD);
+function checkCents(amount, field) {
   const cents = roundDown(amount, 2);
   if (!cents.eq(amount)) return problem('decimals', field, 'Use whole cents', [cents]);
 }
 
+/** The rule for any amount of US dollars to invest. */
+export function checkUsdAmount(amount, field = 'notionalUsd') {
+  if (dec(amount).lt(MINIMUM_USD)) return belowMinimum(field, MINIMUM_USD);
+  return checkCents(amount, field);
+}
+
+export function checkAboveFilled({ qty, notionalUsd, filledQty = ZERO, filledValue }) {
+  if (ZERO.eq(filledQty)) return;
+  if (qty != null && dec(qty).lte(filledQty)) {
+    const message = `${formatQty(filledQty)} have filled. The total must be above that`;
+    return problem('not_amendable', 'qty', message);
+  }
+  if (notionalUsd != null && toCents(filledValue).gte(notionalUsd)) {
+    return problem('not_amendable', 'notionalUsd', 'The amount must be above what has filled');
+  }
+}
+
 function checkLots(field, qty, instrument) {
-  const { lotSize } = instrument;
+  const lotSize = lotOf(instrument);
   if (isMultipleOf(qty, lotSize)) return;
   const below = floorToStep(qty, lotSize);
   const nearest = [below, below.plus(lotSize)].filter((value) => value.gt(ZERO));
@@ -38,15 +55,20 @@ function checkLots(field, qty, instrument) {
   return problem('lot_size', field, `${rule}. Try ${either(nearest.map(formatQty))}`, nearest);
 }
 
-function sellsOddRemainder({ side, qty }, { instrument, holding }) {
-  if (side !== 'sell' || dec(qty).gt(holding.qty)) return false;
-  const leavesWholeLots = (held) => isMultipleOf(dec(held).minus(qty), instrument.lotSize);
+function sellsOddRemainder({ side, qty, filledQty = ZERO }, { instrument, holding }) {
+  const unfilled = dec(qty).minus(filledQty);
+  if (side !== 'sell' || unfilled.gt(holding.qty)) return false;
+  const leavesWholeLots = (held) => isMultipleOf(dec(held).minus(unfilled), lotOf(instrument));
   return leavesWholeLots(holding.qty) && leavesWholeLots(holding.free);
 }
 
 export function checkQuantity(ticket, context) {
-  const { instrument } = context;
-  if (ticket.notionalUsd != null) return checkUsdAmount(ticket.notionalUsd);
+  const { instrument, holding } = context;
+  if (ticket.notionalUsd != null) {
+    // Whether a small sale takes the whole position depends on the price, so `checkWorth` decides.
+    const maySellAll = ticket.side === 'sell' && ZERO.lt(holding.qty);
+    return (maySellAll ? checkCents : checkUsdAmount)(ticket.notionalUsd, 'notionalUsd');
+  }
 
   const qty = dec(ticket.qty);
   if (qty.lte(ZERO)) return problem('required', 'qty', 'Enter a quantity above zero');
@@ -72,13 +94,17 @@ export function checkDisplayQty({ displayQty, qty }, { instrument }) {
   return checkLots('displayQty', displayQty, instrument);
 }
 
-export function checkWorth({ side, qty, notionalUsd }, { holding, expectedPrice }) {
-  if (notionalUsd != null) {
-    if (qtyForAmount(notionalUsd, expectedPrice).gt(ZERO)) return;
-    const message = 'That amount is less than a millionth of a share, so it would trade nothing';
-    return problem('below_minimum', 'notionalUsd', message);
+export function checkWorth(ticket, { holding, expectedPrice }) {
+  const { side, qty, notionalUsd, filledQty = ZERO } = ticket;
+  const unfilled = totalQtyOf(ticket, expectedPrice).minus(filledQty);
+  if (side === 'sell' && unfilled.gt(ZERO) && unfilled.eq(holding.qty)) return;
+
+  if (notionalUsd == null) {
+    if (isWhole(qty) || dec(qty).times(expectedPrice).gte(MINIMUM_USD)) return;
+    return belowMinimum('qty', roundUp(dec(MINIMUM_USD).div(expectedPrice), QTY_DECIMALS));
   }
-  const sellsAll = side === 'sell' && dec(qty).eq(holding.qty);
-  if (isWhole(qty) || sellsAll || dec(qty).times(expectedPrice).gte(MINIMUM_USD)) return;
-  return belowMinimum('qty', roundUp(dec(MINIMUM_USD).div(expectedPrice), QTY_DECIMALS));
+  if (dec(notionalUsd).lt(MINIMUM_USD)) return belowMinimum('notionalUsd', MINIMUM_USD);
+  if (unfilled.gt(ZERO)) return;
+  const message = 'That amount is less than a millionth of a share, so it would trade nothing';
+  return problem('below_minimum', 'notionalUsd', message);
 }
