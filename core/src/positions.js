@@ -2,7 +2,7 @@ import { ZERO, dec, min, percentChange, roundHalfUp, toCents } from './decimal.j
 import { valueOf } from './instruments.js';
 
 // More than is ever shown, so that a long run of small buys does not drift.
-const COST_DECIMALS = 12;
+export const COST_DECIMALS = 12;
 
 /**
  * A position after a signed quantity changes hands at a price, and the gain that this realises.
