@@ -129,6 +129,7 @@ export class Book {
     const position = {
       accountId: this.account.id,
       symbol: instrument.symbol,
+      serial: this.positions.get(instrument.symbol)?.serial ?? newId(),
       currency: currencyOf(instrument),
       qty: String(qty),
       avgCost: String(avgCost),
@@ -154,6 +155,10 @@ export class Book {
       netCost: valueOf(instrument, qty, price).plus(netCost).toString(),
     };
     this.savePosition(instrument, { ...after, lastDay });
+    if (after.qty.eq(ZERO)) {
+      const owner = { accountId: this.account.id, symbol: instrument.symbol };
+      this.save('ClosedPosition', { id: newId(), ...owner, ...lastDay });
+    }
     if (!realised.eq(ZERO)) this.realise(currencyOf(instrument), realised);
     return realised;
   }

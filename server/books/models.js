@@ -63,6 +63,8 @@ export const Position = {
   columns: {
     accountId: key(reference('accounts')),
     symbol: key(),
+    /** An id made when it opened, which orders the list. */
+    serial: text(),
     currency: text(),
     qty: decimal(),
     avgCost: decimal(),

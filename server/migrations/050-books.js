@@ -51,6 +51,7 @@ export async function up(schema) {
   await schema.createTable('positions', {
     accountId: key(reference('accounts')),
     symbol: key(),
+    serial: text(),
     currency: text(),
     qty: decimal(),
     avgCost: decimal(),

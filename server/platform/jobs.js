@@ -35,6 +35,7 @@ export function createJobs({ db, clock, log }) {
   const kinds = new Map();
   const lanes = new Map();
   const running = new Map();
+  const repeating = [];
   const inTurn = pLimit(1);
   let timers = [];
 
@@ -115,6 +116,26 @@ export function createJobs({ db, clock, log }) {
       kinds.set(kind, { handler, rank, lane: lanes.get(lane) });
     },
 
+    /**
+     * Defines a kind that recurs at the times that `nextAfter(ms)` gives, which must be the same on
+     * every server. The runs that an outage missed become one.
+     */
+    repeat(kind, nextAfter, handler, options = { lane: 'housekeeping' }) {
+      const scheduleNext = () => {
+        const runAt = toInstant(nextAfter(clock.now()));
+        return db.write((transaction) => this.schedule([{ kind, key: runAt, runAt }], transaction));
+      };
+      repeating.push(scheduleNext);
+      this.define(
+        kind,
+        async () => {
+          await handler();
+          await scheduleNext();
+        },
+        options,
+      );
+    },
+
     /** Stores `[{kind, key, runAt, payload?}]`. A kind and key name one job, which this replaces. */
     async schedule(jobs, transaction) {
       const distinct = new Map(jobs.map((job) => [`${job.kind}:${job.key}`, job]));
@@ -145,6 +166,7 @@ export function createJobs({ db, clock, log }) {
     async start() {
       // SQLite serves one process, so any lease there was left by a process that died.
       if (!db.isPostgres) await update({ leasedUntil: NOT_LEASED }, { attempts: { [Op.gt]: 0 } });
+      for (const scheduleNext of repeating) await scheduleNext();
       const renewLeases = () =>
         running.size > 0 &&
         update({ leasedUntil: wallTimeIn(LEASE_MS) }, { leaseId: [...running.keys()] }).catch(
