@@ -19,19 +19,23 @@ const FIELDS = {
 /** Headings that mark Nasdaq's and Investing.com's layouts. */
 const MONTH_FIRST_KEYS = ['closelast', 'change%'];
 const NO_VALUE = /^(?:|null|none|nan|#?n\/?a|[-–—]+)$/i;
+const SUMMARY = /^(?:ticker|(?:grand |sub)?totals?|sum|average)\b/i;
 
-const hasNoPrices = (row) => PRICES.every((field) => NO_VALUE.test(row[field]));
-
-/** The rest of yfinance's header, and words with no prices beside them, such as a footnote. */
+/** The rest of yfinance's header, a row of units or totals, or a footnote. */
 const isRemark = (row) =>
-  /^ticker$/i.test(row.date) || (hasNoPrices(row) && /^\D*$|^[^\d]{10}/.test(row.date));
+  SUMMARY.test(row.date) ||
+  (/^(?:\D*$|\D{25}|[^\d:]+:)/.test(row.date) && !PRICES.some((field) => /\d/.test(row[field])));
 
 function readFigure(row, field, mark) {
   const cell = row[field] ?? '';
   if (NO_VALUE.test(cell)) return '0';
   const number = readNumber(cell, mark);
   if (number !== null) return number;
-  const cause = readNumber(cell, mark === 'point' ? 'comma' : 'point')
+
+  const otherwise = readNumber(cell, mark === 'point' ? 'comma' : 'point');
+  // To a spreadsheet "1.15M" is text, so it keeps its mark when the numbers change theirs.
+  if (otherwise && /[KMB]$/i.test(cell)) return otherwise;
+  const cause = otherwise
     ? `does not use the decimal ${mark} that the rest of the file does`
     : 'is not a number of zero or more';
   throw refusalAt(row.line, `the ${field} ${quoted(cell)} ${cause}`);

@@ -1,4 +1,6 @@
 import { addDays } from '@aliquot/core/dates';
+import { MARKET_CITIES } from '@aliquot/core/instruments';
+import { dateIn } from '../market/calendar/market-time.js';
 import { date as dateShape } from '../platform/http/shapes.js';
 import { quoted, refusalAt } from './table.js';
 
@@ -13,7 +15,7 @@ const LONGEST_DATE = 60;
 const WEEKDAY = /^'?(?:(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? )?/i;
 const TIME =
   /(?:T|,? +)\d{1,2}:\d\d(?::\d\d(?:[.,]\d+)?)?(?: ?[AP]M)?(?: ?(?:Z|UTC|[+-]\d\d:?\d\d))?$/i;
-const ASIAN_MIDNIGHT_IN_UTC = /[T ]16:00(?::00(?:\.0+)?)? ?(?:Z|UTC|\+00:?00)$/i;
+const INSTANT_PAST_MIDNIGHT = /^\d{4}-\d\d-\d\d[T ](?!00:00)[\d:.]+(?:Z|[+-]\d\d:?\d\d)$/;
 
 const YEAR_FIRST = /^(\d{4})(?:[-/.年] ?(\d\d?)[-/.月] ?(\d\d?)[日.]?|(\d\d)(\d\d))$/;
 const YEAR_LAST = /^(\d\d?)([-/.]) ?(\d\d?)\2 ?(\d{4}|\d\d)$/;
@@ -81,14 +83,25 @@ export function dateOrderOf(rows, isUsuallyMonthFirst) {
   throw ambiguous(doubtful, 'day first or month first');
 }
 
+/** Vendors stamp a day with its market's midnight, which in another zone can be the day before. */
+function refuseShiftedMidnight(row, date) {
+  const ms = INSTANT_PAST_MIDNIGHT.test(row.date) && Date.parse(row.date);
+  for (const market of ms ? ['HK', 'US'] : []) {
+    const local = dateIn(market, ms);
+    if (local !== date && local !== dateIn(market, ms - 1)) {
+      throw ambiguous(row, `${date}, or ${local} in ${MARKET_CITIES[market]}`);
+    }
+  }
+}
+
 /** A row's date as `YYYY-MM-DD`. A time after it is dropped. */
 export function readDate(row, { isDayFirst, line }) {
-  if (ASIAN_MIDNIGHT_IN_UTC.test(row.date)) {
-    throw ambiguous(row, 'that day, or the next in Hong Kong and Singapore');
-  }
   const text = bare(row.date);
   const date = parseDate(text, isDayFirst);
-  if (date) return date;
+  if (date) {
+    refuseShiftedMidnight(row, date);
+    return date;
+  }
   const cause =
     line && parseDate(text, !isDayFirst)
       ? `has its day and month in another order than line ${line}`
