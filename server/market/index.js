@@ -5,6 +5,7 @@ import { exchangeSchedule } from './calendar/exchange-schedule.js';
 import { createInstruments } from './instruments.js';
 import { ExchangeRate, Instrument, SavedQuote } from './models.js';
 import { createQuotes } from './quotes.js';
+import { turnoverOf } from './ranking.js';
 import { createRates } from './rates.js';
 import { marketRoutes } from './routes.js';
 import { loadRulebook } from './rulebook.js';
@@ -18,7 +19,7 @@ export const settings = {
 export function create(context) {
   const rulebook = loadRulebook(context.settings);
   const calendar = context.adapters.calendar ?? createCalendar(exchangeSchedule(rulebook.holidays));
-  const instruments = createInstruments(context);
+  const instruments = createInstruments(context, (instrument) => turnoverOf(service, instrument));
   const quotes = createQuotes(context, { instruments, calendar });
   const rates = createRates(context);
   const service = { rulebook, calendar, instruments, quotes, rates };

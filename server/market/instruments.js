@@ -1,22 +1,32 @@
-import { isGrey } from '@aliquot/core/instruments';
+import { MARKETS, isGrey, isOption } from '@aliquot/core/instruments';
 import { toInstant } from '../platform/clock.js';
 import { notFound } from '../platform/refusal.js';
 import { dateIn, timeIn } from './calendar/market-time.js';
 import { createSearch } from './search.js';
+import { lastOfEach, writeInSlices } from './slices.js';
 
 const LISTING_JOB = 'instrument.listing';
 
 /** Every instrument, held in memory and kept current through the bus topic `instruments`. */
-export function createInstruments({ db, bus, jobs, clock }) {
+export function createInstruments({ db, bus, jobs, clock }, turnoverOf) {
   const bySymbol = new Map();
   const get = (symbol) => bySymbol.get(symbol);
-  const search = createSearch(get);
+  const listedByMarket = new Map(MARKETS.map((market) => [market, new Map()]));
+  const listedIn = (market) => [...listedByMarket.get(market).values()];
+  const search = createSearch({ instrumentOf: get, turnoverOf });
   const jobPlanners = [listingJobs];
 
   function remember(instruments) {
     for (const instrument of instruments) {
-      bySymbol.set(instrument.symbol, instrument);
-      search.update(instrument);
+      const { symbol, market } = instrument;
+      const isListed = !isOption(instrument) && !instrument.delisted;
+      const marketBefore = get(symbol)?.market;
+      if (!isListed || market !== marketBefore) listedByMarket.get(marketBefore)?.delete(symbol);
+      bySymbol.set(symbol, instrument);
+      if (isListed) {
+        listedByMarket.get(market).set(symbol, instrument);
+        search.add(instrument);
+      } else search.remove(symbol);
     }
   }
 
@@ -34,17 +44,20 @@ export function createInstruments({ db, bus, jobs, clock }) {
     return { ...row, market: hasListed ? 'HK' : row.market, lastTradingDate, delisted };
   }
 
-  /** Adds or replaces whole instruments. */
-  async function save(rows) {
-    const instruments = [...new Map(rows.map((row) => [row.symbol, complete(row)])).values()];
+  async function write(rows, transaction) {
+    const instruments = rows.map(complete);
     const due = jobPlanners.flatMap((plan) =>
       instruments.flatMap((row) => plan(row, get(row.symbol))),
     );
-    await db.write(async (transaction) => {
-      await db.saveAll(db.models.Instrument, instruments, transaction);
-      await jobs.schedule(due, transaction);
-    });
-    bus.publish('instruments', instruments);
+    await db.saveAll(db.models.Instrument, instruments, transaction);
+    transaction.afterCommit(() => bus.publish('instruments', instruments));
+    await jobs.schedule(due, transaction);
+  }
+
+  /** Adds or replaces whole instruments. */
+  function save(rows) {
+    const distinct = lastOfEach(rows, ({ symbol }) => symbol);
+    return writeInSlices(db, distinct, write);
   }
 
   bus.subscribe('instruments', remember);
@@ -54,6 +67,8 @@ export function createInstruments({ db, bus, jobs, clock }) {
     get,
     save,
     all: () => bySymbol.values(),
+    /** The stocks, funds and indices of one market or of all, without delisted ones. */
+    listed: (market) => (market ? listedIn(market) : [].concat(...MARKETS.map(listedIn))),
     search: search.find,
     load: async () => remember(await db.find(db.models.Instrument)),
 

@@ -1,27 +1,77 @@
-import { dec } from '@aliquot/core/decimal';
 import { priceOrNull } from '@aliquot/core/quotes';
-import { toInstant } from '../platform/clock.js';
+import pLimit from 'p-limit';
+import { changeFrom, closeBefore, nextQuote, regularWindowAt } from './next-quote.js';
+import { writeInSlices } from './slices.js';
 
 const FURTHEST_AHEAD_MS = 5000;
 const SAVE_EVERY_MS = 5000;
 
-const pricedLevels = (levels) => levels?.filter(([price]) => priceOrNull(price));
+/** Writes the quotes that `note` was told of, every few seconds. */
+function createSaver({ db, log }, bySymbol) {
+  const unsaved = new Set();
+  const inTurn = pLimit(1);
+  let timer;
 
-/** The close before a trade date: the last regular-hours price of an earlier one. */
-function carriedClose(held, tradeDate) {
-  if (!held) return null;
-  return held.tradeDate === tradeDate ? held.prevClose : (held.regularLast ?? held.prevClose);
+  async function write(symbols, transaction) {
+    const rows = symbols.map((symbol) => ({ symbol, quote: bySymbol.get(symbol) }));
+    await db.saveAll(db.models.SavedQuote, rows, transaction);
+    transaction.afterCommit(() => {
+      for (const { symbol, quote } of rows) {
+        if (bySymbol.get(symbol) === quote) unsaved.delete(symbol);
+      }
+    });
+  }
+  const save = () => inTurn(() => writeInSlices(db, [...unsaved].sort(), write));
+
+  return {
+    save,
+    note: ({ symbol }) => unsaved.add(symbol),
+
+    async start() {
+      for (const { symbol, quote } of await db.find(db.models.SavedQuote)) {
+        bySymbol.set(symbol, quote);
+      }
+      const complain = (error) => log.error({ err: error }, 'Quotes were not saved');
+      timer = setInterval(() => save().catch(complain), SAVE_EVERY_MS);
+    },
+
+    stop() {
+      clearInterval(timer);
+      return save();
+    },
+  };
+}
+
+/** Lets sources publish just before a read. What a source reads meanwhile asks nobody again. */
+function createDemand() {
+  const sources = [];
+  let isAsking = false;
+  return {
+    add: (source) => void sources.push(source),
+    ask(symbols) {
+      if (isAsking) return;
+      isAsking = true;
+      try {
+        for (const source of sources) source(symbols);
+      } finally {
+        isAsking = false;
+      }
+    },
+  };
 }
 
 /**
  * The latest quote of each instrument, held in memory and kept current through the bus topic
- * `quotes`. Beside the feed's fields a quote has its `tradeDate`, `regularLast` (the latest price in
- * regular hours, of any day) and `sequence`, which rises with each quote of its symbol.
+ * `quotes`. Beside the feed's fields a quote has its `tradeDate`, that day's `open`, `high` and `low`
+ * in regular hours, `regularLast` (the latest price in regular hours, of any day) and `sequence`,
+ * which rises with each quote of its symbol.
  */
-export function createQuotes({ db, bus, clock, log }, { instruments, calendar }) {
+export function createQuotes(context, { instruments, calendar }) {
+  const { bus, clock } = context;
   const bySymbol = new Map();
-  const unsaved = new Set();
-  let timer;
+  const closesBySymbol = new Map();
+  const { note, ...saver } = createSaver(context, bySymbol);
+  const demand = createDemand();
 
   function quoteFrom(row, held) {
     const instrument = instruments.get(row.symbol);
@@ -30,42 +80,20 @@ export function createQuotes({ db, bus, clock, log }, { instruments, calendar })
     if (held && atMs < Date.parse(held.asOf)) return null;
     const tradeDate = calendar.tradeDateAt(instrument.market, atMs);
     if (!tradeDate) return null;
-
-    const [bids, asks] = [pricedLevels(row.bids), pricedLevels(row.asks)];
-    const last = priceOrNull(row.last) ?? priceOrNull(held?.last);
-    const prevClose = priceOrNull(row.prevClose) ?? carriedClose(held, tradeDate);
-    const isRegular = calendar
-      .windowsOn(instrument.market, 'regular', tradeDate)
-      .some(({ open, close }) => open <= atMs && atMs <= close);
-    return {
-      ...row,
-      last: last ?? row.last,
-      bid: priceOrNull(row.bid ?? bids?.[0]?.[0]),
-      ask: priceOrNull(row.ask ?? asks?.[0]?.[0]),
-      bids,
-      asks,
-      asOf: toInstant(atMs),
-      prevClose,
-      change: last && prevClose && dec(last).minus(prevClose).toString(),
-      tradeDate,
-      regularLast: isRegular ? last : (held?.regularLast ?? null),
-      // From the time, so that it still rises after a restart that lost the latest quotes.
-      sequence: Math.max((held?.sequence ?? 0) + 1, atMs * 1000),
-    };
+    const isRegular = Boolean(regularWindowAt(calendar, instrument.market, tradeDate, atMs));
+    const closes = closesBySymbol.get(row.symbol);
+    return nextQuote(row, held, { atMs, tradeDate, isRegular, closes });
   }
 
   /** Replaces held quotes as they are, on every server. */
   function publish(quotes) {
-    for (const { symbol } of quotes) unsaved.add(symbol);
+    quotes.forEach(note);
     if (quotes.length > 0) bus.publish('quotes', quotes);
   }
 
-  async function save() {
-    const rows = [...unsaved].map((symbol) => ({ symbol, quote: bySymbol.get(symbol) }));
-    if (rows.length === 0) return;
-    await db.write((transaction) => db.saveAll(db.models.SavedQuote, rows, transaction));
-    for (const { symbol, quote } of rows)
-      if (bySymbol.get(symbol) === quote) unsaved.delete(symbol);
+  function getMany(symbols) {
+    demand.ask(symbols);
+    return symbols.flatMap((symbol) => bySymbol.get(symbol) ?? []);
   }
 
   bus.subscribe('quotes', (quotes) => {
@@ -73,10 +101,14 @@ export function createQuotes({ db, bus, clock, log }, { instruments, calendar })
   });
 
   return {
-    get: (symbol) => bySymbol.get(symbol),
-    getMany: (symbols) => symbols.flatMap((symbol) => bySymbol.get(symbol) ?? []),
+    ...saver,
     publish,
-    save,
+    getMany,
+    get: (symbol) => getMany([symbol])[0],
+    /** Adds `source(symbols)`, which may `ingest` their quotes just before they are read. */
+    onDemand: demand.add,
+    /** The quote as it stands, without asking any source. */
+    held: (symbol) => bySymbol.get(symbol),
 
     /** Takes the feed's rows in order, and gives how many it kept. */
     ingest(rows) {
@@ -92,16 +124,14 @@ export function createQuotes({ db, bus, clock, log }, { instruments, calendar })
       return kept.length;
     },
 
-    async start() {
-      for (const { symbol, quote } of await db.find(db.models.SavedQuote))
-        bySymbol.set(symbol, quote);
-      const complain = (error) => log.error({ err: error }, 'Quotes were not saved');
-      timer = setInterval(() => save().catch(complain), SAVE_EVERY_MS);
-    },
-
-    stop() {
-      clearInterval(timer);
-      return save();
+    /** Tells this server a symbol's last `[{date, close}]`, newest first, for quotes that lack one. */
+    noteCloses(symbol, closes) {
+      closesBySymbol.set(symbol, closes);
+      const held = bySymbol.get(symbol);
+      if (!held || held.prevClose) return;
+      const prevClose = closeBefore(held.tradeDate, held, closes);
+      const change = changeFrom(prevClose, priceOrNull(held.last));
+      bySymbol.set(symbol, { ...held, prevClose, change });
     },
   };
 }

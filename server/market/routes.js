@@ -1,5 +1,5 @@
 import { addDays, daysBetween } from '@aliquot/core/dates';
-import { CURRENCIES, MARKETS } from '@aliquot/core/instruments';
+import { CURRENCIES, MARKETS, isGrey, isOption } from '@aliquot/core/instruments';
 import { z } from 'zod';
 import { PAGE_QUERY } from '../platform/http/paging.js';
 import {
@@ -18,6 +18,19 @@ import { feedRoute } from './feed-route.js';
 import { Instrument, InstrumentRow, MarketStatus, Quote, QuoteRow, RateRow } from './shapes.js';
 
 const MOST_DAYS = 3660;
+
+const SearchQuery = z.object({
+  q: text(100).default(''),
+  limit: PAGE_QUERY.limit,
+  market: market.optional(),
+  autoInvestEligible: z.stringbool().optional(),
+  mode: z.enum(['lite', 'pro']).optional().describe('lite leaves out the grey market and options'),
+});
+
+const filterOf = (query) => (instrument) =>
+  (!query.market || instrument.market === query.market) &&
+  (!query.autoInvestEligible || (instrument.autoInvestEligible && !instrument.delisted)) &&
+  (query.mode !== 'lite' || !(isGrey(instrument) || isOption(instrument)));
 
 function tradingDays(calendar, marketName, { from, to }) {
   if (from > to || daysBetween(from, to) > MOST_DAYS) {
@@ -68,10 +81,10 @@ export const marketRoutes = ({ instruments, quotes, rates, calendar }, clock) =>
     method: 'get',
     path: '/instruments',
     access: 'customer',
-    summary: 'Search by symbol or name, best match first',
-    query: z.object({ q: text(100), limit: PAGE_QUERY.limit }),
+    summary: 'Search by symbol or name, best match first. No words give the most traded',
+    query: SearchQuery,
     reply: z.array(Instrument),
-    handle: ({ query }) => instruments.search(query.q, query.limit),
+    handle: ({ query }) => instruments.search(query.q, query.limit, filterOf(query)),
   },
   {
     method: 'get',

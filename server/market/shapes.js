@@ -11,9 +11,9 @@ import {
   text,
 } from '../platform/http/shapes.js';
 
-const orNull = (shape) => shape.nullable().default(null);
-const flag = z.boolean().nullish().transform(Boolean);
-const count = z.int().min(0);
+export const orNull = (shape) => shape.nullable().default(null);
+export const flag = z.boolean().nullish().transform(Boolean);
+export const count = z.int().min(0);
 const instrumentType = z.enum(['stock', 'etf', 'option', 'index']);
 const right = z.enum(['call', 'put']);
 

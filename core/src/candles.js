@@ -1,0 +1,58 @@
+import { dec, roundHalfUp } from './decimal.js';
+
+export const INTRADAY_CANDLE_MS = 5 * 60_000;
+
+const PRICES = ['open', 'high', 'low', 'close'];
+const RESCALED_DECIMALS = 6;
+
+// These give back one of their arguments, so a price keeps the spelling that it came with.
+export const higher = (a, b) => (a === b || dec(a).gte(b) ? a : b);
+export const lower = (a, b) => (a === b || dec(a).lte(b) ? a : b);
+
+/** The candle of a single trade. */
+export const candleAt = (price, volume = 0) => ({
+  open: price,
+  high: price,
+  low: price,
+  close: price,
+  volume,
+});
+
+/** A quote's trade date so far, or null before its first price in regular hours. */
+export function dayCandleOf(quote) {
+  if (!quote?.open) return null;
+  const { tradeDate: date, open, high, low, regularLast: close, volume } = quote;
+  return { date, open, high, low, close, volume };
+}
+
+/** Stretches the high and low to hold all four prices. */
+export function widened(candle) {
+  const prices = PRICES.map((name) => candle[name]);
+  return { ...candle, high: prices.reduce(higher), low: prices.reduce(lower) };
+}
+
+/** One candle that spans two. It keeps the earlier one's time. */
+export const merged = (earlier, later) => ({
+  ...earlier,
+  high: higher(earlier.high, later.high),
+  low: lower(earlier.low, later.low),
+  close: later.close,
+  volume: earlier.volume + later.volume,
+});
+
+/** Merges each run of neighbours that `keyOf` gives the same key. */
+export function mergedBy(candles, keyOf) {
+  const spans = new Map();
+  for (const candle of candles) {
+    const key = keyOf(candle);
+    spans.set(key, spans.has(key) ? merged(spans.get(key), candle) : candle);
+  }
+  return [...spans.values()];
+}
+
+/** A candle as it reads once `from` shares have become `to`. */
+export function rescaled(candle, { from, to }) {
+  const scale = (price) => roundHalfUp(dec(price).times(from).div(to), RESCALED_DECIMALS);
+  const prices = Object.fromEntries(PRICES.map((name) => [name, scale(candle[name]).toString()]));
+  return { ...candle, ...prices, volume: Math.round((candle.volume * to) / from) };
+}

@@ -1,0 +1,117 @@
+import { dayCandleOf, rescaled, widened } from '@aliquot/core/candles';
+import { addDays } from '@aliquot/core/dates';
+import { returnOver } from '@aliquot/core/returns';
+import { Op, QueryTypes } from 'sequelize';
+import { dateIn } from '../market/calendar/market-time.js';
+import { lastOfEach, writeInSlices } from '../market/slices.js';
+
+const FIELDS = ['date', 'open', 'high', 'low', 'close', 'volume'];
+// A close from further back than this says nothing of the price on a period's first day.
+const LONGEST_GAP_DAYS = 14;
+
+// Each of these is one seek in the key, however long the history.
+const latest = (column, offset) => `(SELECT "${column}" FROM daily_candles
+  WHERE symbol = i.symbol AND "date" <= $1 ORDER BY "date" DESC LIMIT 1 OFFSET ${offset})`;
+const LAST_TWO_CLOSES = `SELECT symbol, ${latest('date', 0)} AS "date", ${latest('close', 0)} AS "close",
+  ${latest('date', 1)} AS "dateBefore", ${latest('close', 1)} AS "closeBefore"
+  FROM instruments AS i WHERE type <> 'option'`;
+
+/** Keeps each server's quotes told of the last two closes, through the bus topic `closes`. */
+function createCloses({ db, bus, clock, market }) {
+  async function read(symbol, transaction) {
+    const bind = [dateIn('HK', clock.now()), ...(symbol ? [symbol] : [])];
+    const sql = symbol ? `${LAST_TWO_CLOSES} AND symbol = $2` : LAST_TWO_CLOSES;
+    return db.sequelize.query(sql, { bind, type: QueryTypes.SELECT, transaction });
+  }
+
+  function note(rows) {
+    for (const { symbol, date, close, dateBefore, closeBefore } of rows) {
+      const earlier = dateBefore ? [{ date: dateBefore, close: closeBefore }] : [];
+      if (date) market.quotes.noteCloses(symbol, [{ date, close }, ...earlier]);
+    }
+  }
+  bus.subscribe('closes', note);
+
+  return {
+    load: async () => note(await read()),
+    async announce(symbol, transaction) {
+      const rows = await read(symbol, transaction);
+      transaction.afterCommit(() => bus.publish('closes', rows));
+    },
+  };
+}
+
+/** One candle for each instrument and trading day. */
+export function createDaily(context) {
+  const { db, clock, market } = context;
+  const model = db.models.DailyCandle;
+  const closes = createCloses(context);
+
+  function stored(symbol, { from = '1900-01-01', to = '2999-12-31' } = {}) {
+    const where = { symbol, date: { [Op.between]: [from, to] } };
+    return db.find(model, { attributes: FIELDS, where, order: ['date'] });
+  }
+
+  /** The stored candles from a date on, and after them the day that is still trading. */
+  async function untilNow({ symbol, market: marketName }, from) {
+    const candles = await stored(symbol, { from, to: dateIn(marketName, clock.now()) });
+    const live = dayCandleOf(market.quotes.held(symbol));
+    if (!live || live.date < from || live.date < candles.at(-1)?.date) return candles;
+    if (live.date !== candles.at(-1)?.date) return [...candles, live];
+    return live.date > lastClosedDate(marketName) ? candles.with(-1, live) : candles;
+  }
+
+  function lastClosedDate(marketName) {
+    const today = dateIn(marketName, clock.now());
+    const isToCome = market.calendar.dayOf(marketName, today)?.close > clock.now();
+    return isToCome ? addDays(today, -1) : today;
+  }
+
+  return {
+    stored,
+    untilNow,
+    load: closes.load,
+
+    /** The price return from the close on `from` to the close on `to`, or to the live price. */
+    async performance(symbol, period) {
+      const from = addDays(period.from, -LONGEST_GAP_DAYS);
+      return returnOver(await untilNow(market.instruments.require(symbol), from), period);
+    },
+
+    /** Adds or replaces the feed's candles, and gives how many it kept. */
+    async save(symbol, rows) {
+      const instrument = market.instruments.get(symbol);
+      if (!instrument) return 0;
+      const closedDate = lastClosedDate(instrument.market);
+      const rowOf = (row) => widened({ ...row, symbol, isOfficial: row.date <= closedDate });
+      const priced = rows.filter(({ close }) => close);
+      const days = lastOfEach(priced, ({ date }) => date);
+      await writeInSlices(db, days, async (slice, transaction) => {
+        await db.saveAll(model, slice.map(rowOf), transaction);
+        if (slice.at(-1) === days.at(-1)) await closes.announce(symbol, transaction);
+      });
+      return priced.length;
+    },
+
+    /** Stores the days that these quotes ended, except where the feed has sent the official one. */
+    saveDaysOf(quotes) {
+      const keyOf = ({ symbol, date }) => `${symbol} ${date}`;
+      const rowOf = (quote) => ({ ...dayCandleOf(quote), symbol: quote.symbol, isOfficial: false });
+      return writeInSlices(db, lastOfEach(quotes.map(rowOf), keyOf), async (slice, transaction) => {
+        const valuesOf = (name) => [...new Set(slice.map((row) => row[name]))];
+        const where = { symbol: valuesOf('symbol'), date: valuesOf('date'), isOfficial: true };
+        const official = new Set((await db.find(model, { where, transaction })).map(keyOf));
+        const built = slice.filter((row) => !official.has(keyOf(row)));
+        await db.saveAll(model, built, transaction);
+      });
+    },
+
+    async rescale(symbol, split, transaction) {
+      const where = { symbol, date: { [Op.lt]: split.exDate } };
+      const before = await db.find(model, { where, transaction });
+      const after = before.map((candle) => rescaled(candle, split));
+      await db.saveAll(model, after, transaction);
+      await closes.announce(symbol, transaction);
+    },
+  };
+}
