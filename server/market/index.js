@@ -18,7 +18,9 @@ export const settings = {
 
 export function create(context) {
   const rulebook = loadRulebook(context.settings);
-  const calendar = context.adapters.calendar ?? createCalendar(exchangeSchedule(rulebook.holidays));
+  const calendar =
+    context.adapters.calendar ??
+    createCalendar(exchangeSchedule(rulebook.holidays, rulebook.hours));
   const instruments = createInstruments(context, (instrument) => turnoverOf(service, instrument));
   const quotes = createQuotes(context, { instruments, calendar });
   const rates = createRates(context);

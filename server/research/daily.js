@@ -93,16 +93,16 @@ export function createDaily(context) {
       return priced.length;
     },
 
-    /** Stores the days that these quotes ended, except where the feed has sent the official one. */
-    saveDaysOf(quotes) {
+    /** Stores candles that were built from quotes, except where the feed has sent the official one. */
+    saveBuilt(candles) {
       const keyOf = ({ symbol, date }) => `${symbol} ${date}`;
-      const rowOf = (quote) => ({ ...dayCandleOf(quote), symbol: quote.symbol, isOfficial: false });
-      return writeInSlices(db, lastOfEach(quotes.map(rowOf), keyOf), async (slice, transaction) => {
+      const rowOf = (candle) => ({ ...candle, isOfficial: false });
+      return writeInSlices(db, lastOfEach(candles, keyOf), async (slice, transaction) => {
         const valuesOf = (name) => [...new Set(slice.map((row) => row[name]))];
         const where = { symbol: valuesOf('symbol'), date: valuesOf('date'), isOfficial: true };
         const official = new Set((await db.find(model, { where, transaction })).map(keyOf));
         const built = slice.filter((row) => !official.has(keyOf(row)));
-        await db.saveAll(model, built, transaction);
+        await db.saveAll(model, built.map(rowOf), transaction);
       });
     },
 

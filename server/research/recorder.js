@@ -1,4 +1,4 @@
-import { INTRADAY_CANDLE_MS, candleAt, merged, rescaled } from '@aliquot/core/candles';
+import { INTRADAY_CANDLE_MS, candleAt, dayCandleOf, merged, rescaled } from '@aliquot/core/candles';
 import { MARKETS, isOption } from '@aliquot/core/instruments';
 import pLimit from 'p-limit';
 import { Op } from 'sequelize';
@@ -39,7 +39,8 @@ export function createRecorder({ bus, clock, market }, { intraday, daily }) {
   const previousQuotes = new Map();
   const currentHours = new Map();
   const changedHours = createBacklog(intraday.saveHours);
-  const endedDays = createBacklog(daily.saveDaysOf);
+  const endedDays = createBacklog(daily.saveBuilt);
+  const endDay = (quote) => endedDays.add({ symbol: quote.symbol, ...dayCandleOf(quote) });
   const inTurn = pLimit(1);
 
   function recordTrade({ symbol, market: marketName }, quote, volume) {
@@ -67,7 +68,7 @@ export function createRecorder({ bus, clock, market }, { intraday, daily }) {
     if (!instrument || isOption(instrument)) return;
     const previous = previousQuotes.get(quote.symbol);
     previousQuotes.set(quote.symbol, quote);
-    if (previous?.open && previous.tradeDate < quote.tradeDate) endedDays.add(previous);
+    if (previous?.open && previous.tradeDate < quote.tradeDate) endDay(previous);
     if (quote.open) recordTrade(instrument, quote, volumeSince(previous, quote));
   }
 
@@ -83,6 +84,10 @@ export function createRecorder({ bus, clock, market }, { intraday, daily }) {
 
   function rescale({ symbol, split }) {
     if (previousQuotes.get(symbol)?.tradeDate < split.exDate) previousQuotes.delete(symbol);
+    for (const day of endedDays.all()) {
+      if (day.symbol === symbol && day.date < split.exDate)
+        Object.assign(day, rescaled(day, split));
+    }
     for (const hour of new Set([...changedHours.all(), currentHours.get(symbol)])) {
       if (hour?.symbol !== symbol || hour.date >= split.exDate) continue;
       hour.candles = hour.candles.map((candle) => rescaled(candle, split));
@@ -95,7 +100,7 @@ export function createRecorder({ bus, clock, market }, { intraday, daily }) {
 
   return {
     /** Has the day that this quote ends stored with the next `save`. */
-    endDay: endedDays.add,
+    endDay,
     save: () => inTurn(() => endedDays.flush().then(changedHours.flush)),
 
     /** Some symbols' hours from a date on, stored or not, by symbol and then oldest first. */

@@ -1,1 +1,9 @@
-export const create = () => ({});
+import { watchlistRoutes } from './routes.js';
+import { createWatchlist } from './service.js';
+
+export * as models from './models.js';
+
+export function create(context) {
+  const service = createWatchlist(context);
+  return { service, routes: watchlistRoutes(service) };
+}

@@ -1,0 +1,40 @@
+import { scaleLinear } from 'd3-scale';
+import { useState } from 'react';
+
+export const TIME_AXIS_HEIGHT = 20;
+
+const VALUE_TICKS = 4;
+const DIGIT_WIDTH = 6.2;
+const LABEL_GAP = 8;
+
+/** The width of the view that is given `onLayout`. It is zero until that view has been laid out. */
+export function useWidth() {
+  const [width, setWidth] = useState(0);
+  return [width, ({ nativeEvent }) => setWidth((before) => nativeEvent.layout.width || before)];
+}
+
+/** From a point's index to the middle of its slot. Closed hours and days take no room. */
+export const slotScale = (slots, width) => scaleLinear([-0.5, slots - 0.5], [0, width]);
+
+export const widthOf = (x) => x.range()[1];
+
+/** From a value to its height, between `top` and `bottom`. A flat series runs through the middle. */
+export function valueScale(values, top, bottom) {
+  const known = values.filter((value) => value !== null);
+  const [least, most] = known.length > 0 ? [Math.min(...known), Math.max(...known)] : [0, 0];
+  const margin = least === most ? Math.abs(most) / 100 || 1 : 0;
+  return scaleLinear([least - margin, most + margin], [bottom, top]);
+}
+
+/** Round values to label a scale with, as `[{value, label}]`, and the width that they need. */
+export function valueTicks(y, format) {
+  const ticks = y.ticks(VALUE_TICKS).map((value) => ({ value, label: format(value) }));
+  const longest = Math.max(0, ...ticks.map(({ label }) => label.length));
+  return { ticks, gutter: longest * DIGIT_WIDTH + LABEL_GAP };
+}
+
+/** The colour's name for a series that went from one value to another. */
+export function trendColor(from, to) {
+  if (Number(from) === Number(to)) return 'grey';
+  return Number(to) > Number(from) ? 'green' : 'red';
+}
