@@ -40,7 +40,8 @@ export function createConfirmations({ db, books, trading }) {
       return rows.map(({ payload, confirmedAt, ...shown }) => shown);
     },
 
-    async confirm(id) {
+    /** What `within(transaction)` writes is committed with the booking. */
+    async confirm(id, { within } = {}) {
       const found = await db.findOne(Confirmation, { where: { id } });
       if (!found) throw notFound('Confirmation');
       const bookOnce = (book) => {
@@ -49,7 +50,8 @@ export function createConfirmations({ db, books, trading }) {
         bookers.get(row.kind)(book, row.payload);
         book.save('Confirmation', { ...row, confirmedAt: book.now });
       };
-      await books.run(found.accountId, bookOnce, { needs: [['Confirmation', id]] });
+      const prepare = within && ((_account, transaction) => within(transaction));
+      await books.run(found.accountId, bookOnce, { needs: [['Confirmation', id]], prepare });
     },
   };
 }

@@ -24,12 +24,14 @@ function outcomeOf(order, instrument, reason) {
 }
 
 /** The inbox row for an order that has just ended. */
-export const endingNotice = (order, instrument, reason) => ({
-  kind: `order_${order.status}`,
-  title: `${titleOf(instrument)} ${order.side} order ${order.status}`,
-  body: outcomeOf(order, instrument, reason),
-  target: { orderId: order.id },
-});
+export function endingNotice(order, instrument, reason) {
+  const { id: orderId, side, status, source, filledQty } = order;
+  const isSkippedPlan = source === 'auto_invest' && dec(filledQty).eq(0);
+  const heading = isSkippedPlan
+    ? { kind: 'auto_invest_skipped', title: `Auto-invest skipped ${titleOf(instrument)}` }
+    : { kind: `order_${status}`, title: `${titleOf(instrument)} ${side} order ${status}` };
+  return { ...heading, body: outcomeOf(order, instrument, reason), target: { orderId } };
+}
 
 /** The inbox row for an order that is still working on its instrument's last trading day. */
 export function finalDayNotice(order, instrument) {
