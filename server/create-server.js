@@ -1,28 +1,21 @@
 import { once } from 'node:events';
 import { createServer as createHttpServer } from 'node:http';
 import { FEATURES } from './features.js';
-import { createLocalBus } from './platform/bus.js';
 import { systemClock } from './platform/clock.js';
-import { openDatabase } from './platform/database/index.js';
-import { migrate } from './platform/database/migrate.js';
-import { Property, claimDatabase } from './platform/database/origin.js';
 import { createHttpApp } from './platform/http/app.js';
-import { IdempotencyKey } from './platform/idempotency.js';
-import { Job, createJobs } from './platform/jobs.js';
-import { createLog } from './platform/log.js';
-import { createRateLimits } from './platform/rate-limits.js';
+import { drain } from './platform/http/drain.js';
+import { PLATFORM_MODELS, openPlatform } from './platform/open.js';
+import { reloadOnResync } from './platform/resync.js';
 import { PLATFORM_SETTINGS, readSettings } from './platform/settings.js';
 import { createSocket } from './platform/socket/index.js';
+
+// Longer than a proxy's usual minute, so that the proxy is the one to close an idle connection.
+const KEEP_ALIVE_MS = 65_000;
 
 const gather = (features, part) =>
   Object.assign({}, ...Object.values(features).map((feature) => feature[part]));
 
-export const modelsOf = (features) => ({
-  Property,
-  Job,
-  IdempotencyKey,
-  ...gather(features, 'models'),
-});
+export const modelsOf = (features) => ({ ...PLATFORM_MODELS, ...gather(features, 'models') });
 export const settingsOf = (features) => ({ ...PLATFORM_SETTINGS, ...gather(features, 'settings') });
 
 /** Creates each feature in turn, and adds its service to the context under the feature's name. */
@@ -43,39 +36,41 @@ async function createFeatures(features, context) {
  * Builds the server, for production and the sandbox alike.
  *
  * `origin` is `production` or `sandbox`. `adapters` replace what features otherwise build from the
- * settings: `calendar`, `liveVenue`, `payments`, `sms` and `mail`. `moreFeatures` follow our own.
+ * settings, such as `calendar` and `liveVenue`. `moreFeatures` follow our own.
  */
 export async function createServer({
   env,
   origin,
   clock = systemClock,
-  bus = createLocalBus(),
-  rateLimits = createRateLimits(),
+  rateLimits,
   adapters = {},
   moreFeatures = {},
   checksReplies = false,
 }) {
   const features = { ...FEATURES, ...moreFeatures };
   const settings = readSettings(settingsOf(features), env);
-  const log = createLog(settings.LOG_LEVEL);
-  const db = await openDatabase(settings, modelsOf(features));
-  try {
-    await migrate(db);
-    await claimDatabase(db, origin);
-  } catch (error) {
-    await db.close();
-    throw error;
-  }
+  const { platform, close } = await openPlatform({
+    settings,
+    origin,
+    clock,
+    models: modelsOf(features),
+  });
+  const { jobs, duties } = platform;
 
-  const jobs = createJobs({ db, clock, log });
-  const platform = { origin, settings, log, db, clock, bus, jobs, rateLimits, adapters };
+  const httpServer = createHttpServer({ keepAliveTimeout: KEEP_ALIVE_MS });
   const api = { routes: [], guards: { public: () => ({}) }, capabilities: {}, checksReplies };
-  const context = { ...platform, ...api };
+  const context = { ...platform, ...api, httpServer, adapters, ...(rateLimits && { rateLimits }) };
   const created = await createFeatures(features, context);
+  const inEachFeature = async (step, order = created) => {
+    for (const parts of order) await parts[step]?.();
+  };
 
   const mounts = created.flatMap((parts) => parts.mounts ?? []);
-  const httpServer = createHttpServer(createHttpApp(context, mounts));
+  httpServer.on('request', createHttpApp(context, mounts));
   context.socket = createSocket(httpServer, context);
+  const stopReloading = reloadOnResync(platform, () =>
+    inEachFeature('resync').then(context.socket.announceGap),
+  );
 
   /** Resolves once all matching and all work that is due has been committed. */
   context.settle = async () => {
@@ -83,7 +78,7 @@ export async function createServer({
       await context.books.settle();
       await jobs.settle();
     } while (context.books.isBusy());
-    for (const parts of created) await parts.settle?.();
+    await inEachFeature('settle');
   };
 
   return {
@@ -91,7 +86,8 @@ export async function createServer({
 
     /** Starts the features and listens. Gives the server's address. */
     async start() {
-      for (const parts of created) await parts.start?.();
+      await inEachFeature('start');
+      await duties.start();
       await jobs.start();
       await once(httpServer.listen(settings.PORT, settings.HOST), 'listening');
       const { address, family, port } = httpServer.address();
@@ -102,10 +98,12 @@ export async function createServer({
     /** Finishes the requests and jobs under way, then lets go of everything. */
     async stop() {
       context.socket.stop();
-      await new Promise((resolve) => httpServer.close(resolve));
+      await drain(httpServer);
+      await stopReloading();
       await jobs.stop();
-      for (const parts of created.toReversed()) await parts.stop?.();
-      await db.close();
+      await duties.stop();
+      await inEachFeature('stop', created.toReversed());
+      await close();
     },
   };
 }

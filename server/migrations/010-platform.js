@@ -15,6 +15,8 @@ export async function up(schema) {
   });
   await schema.addIndex('jobs', ['runAt']);
 
+  await schema.createTable('leases', { name: key(), holder: text(), heldUntil: instant() });
+
   await schema.createTable('idempotency_keys', {
     id: key(),
     fingerprint: text(),

@@ -12,6 +12,11 @@ export const PLATFORM_SETTINGS = {
     .regex(/^(memory$|postgres(ql)?:\/\/)/)
     .optional()
     .describe('a postgres:// address, or unset for SQLite'),
+  REDIS_URL: z
+    .string()
+    .regex(/^rediss?:\/\//)
+    .optional()
+    .describe('a redis:// address, or unset for a single server'),
   SECRET_KEY: z.string().min(32).describe('a random secret of at least 32 characters'),
   TRUSTED_PROXIES: z.coerce
     .number()

@@ -20,18 +20,11 @@ const webAppHeaders = helmet({
   },
 });
 
-/** What is not about one feature: health, capabilities, the API's description and the web app. */
+/** What is not about one feature: capabilities, the API's description and the web app. */
 export function create({ routes, capabilities, origin }) {
   return {
     capabilities: { simulatedPrices: origin === 'sandbox' },
     routes: [
-      {
-        method: 'get',
-        path: '/health',
-        access: 'public',
-        summary: 'Answers once the server is up',
-        handle: () => {},
-      },
       {
         method: 'get',
         path: '/capabilities',

@@ -28,3 +28,6 @@ export async function renderSignedIn({ mode = 'lite' } = {}) {
   await screen.findByRole('tab', { name: 'Trade' });
   return { user, account };
 }
+
+// Lets the cache's last throttled save finish.
+afterAll(() => new Promise((resolve) => setTimeout(resolve, 3000)));

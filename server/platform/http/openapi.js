@@ -3,7 +3,7 @@ import { RefusalShape } from './shapes.js';
 
 const JSON_TYPE = 'application/json';
 const BEARER = { type: 'http', scheme: 'bearer' };
-const SECURITY_SCHEMES = { customer: BEARER, feed: BEARER };
+const SECURITY_SCHEMES = { customer: BEARER, feed: BEARER, monitor: BEARER };
 
 function schemaOf(shape, io) {
   const { $schema, ...schema } = z.toJSONSchema(shape, {

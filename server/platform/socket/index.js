@@ -30,6 +30,9 @@ export function createSocket(httpServer, { auth, market, bus, clock, log, rateLi
   const fanout = createQuoteFanout(market.quotes.getMany);
   const clientsByUser = new Map();
 
+  const sendReady = (client) =>
+    client.send(JSON.stringify([{ type: 'ready', data: { serverTime: toInstant(clock.now()) } }]));
+
   async function signIn(client, token) {
     const session = await auth.sessions.find(token);
     const { socket } = client;
@@ -40,7 +43,7 @@ export function createSocket(httpServer, { auth, market, bus, clock, log, rateLi
     if (siblings.size >= MOST_SOCKETS_A_USER) return socket.close(CLOSE.tooMany);
     Object.assign(client, { token, userId: session.user.id });
     clientsByUser.set(client.userId, siblings.add(client));
-    client.send(JSON.stringify([{ type: 'ready', data: { serverTime: toInstant(clock.now()) } }]));
+    sendReady(client);
   }
 
   async function receive(client, frame) {
@@ -123,6 +126,8 @@ export function createSocket(httpServer, { auth, market, bus, clock, log, rateLi
 
   return {
     watchedSymbols: fanout.watchedSymbols,
+    /** Events may have been lost. A second `ready` has each client refetch, as after a reconnect. */
+    announceGap: () => clientsByUser.forEach((clients) => clients.forEach(sendReady)),
     stop() {
       fanout.stop();
       server.close();
