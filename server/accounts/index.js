@@ -3,5 +3,5 @@ import { createAccounts } from './service.js';
 
 export function create(context) {
   const service = createAccounts(context);
-  return { service, routes: accountRoutes(service) };
+  return { service, routes: accountRoutes(context, service) };
 }

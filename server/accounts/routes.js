@@ -1,5 +1,7 @@
 import { z } from 'zod';
+import { PROOF } from '../auth/shapes.js';
 import { currency, figure, id, instant } from '../platform/http/shapes.js';
+import { closeUser } from './closing.js';
 
 const CashBalance = z.strictObject({
   accountId: id,
@@ -19,7 +21,7 @@ export const Account = z.strictObject({
   balances: z.array(CashBalance),
 });
 
-export const accountRoutes = (accounts) => [
+export const accountRoutes = (context, accounts) => [
   {
     method: 'get',
     path: '/accounts',
@@ -44,5 +46,13 @@ export const accountRoutes = (accounts) => [
     summary: 'Take a demo account back to USD 100,000 and nothing else',
     reply: Account,
     handle: ({ user, params }) => accounts.reset(user, params.id),
+  },
+  {
+    method: 'post',
+    path: '/me/close',
+    access: 'customer',
+    summary: 'Close the user and end every token. Refused while anything live remains',
+    body: z.object(PROOF),
+    handle: ({ user, body }) => closeUser(context, user, body),
   },
 ];

@@ -1,15 +1,27 @@
 import { bearerTokenOf } from '../platform/http/bearer.js';
 import { notSignedIn } from '../platform/refusal.js';
-import { SignIn, User } from './models.js';
+import { createClosing } from './closing.js';
+import { createCodes } from './codes.js';
+import { createContacts } from './contacts.js';
+import { createEntry } from './entry.js';
+import { contactRoutes, profileRoutes } from './me-routes.js';
+import { Code, SignIn, User } from './models.js';
 import { authRoutes } from './routes.js';
+import { createSecurity } from './security.js';
 import { createSessions } from './sessions.js';
 import { createUsers } from './users.js';
 
-export const models = { User, SignIn };
+export const models = { User, SignIn, Code };
 
 export function create(context) {
   const sessions = createSessions(context);
-  const service = { sessions, users: createUsers(context, sessions) };
+  const users = createUsers(context);
+  const codes = createCodes(context);
+  const security = createSecurity(context, { users, sessions, codes });
+  const entry = createEntry(context, { users, sessions, codes, security });
+  const contacts = createContacts(context, { users, codes, security });
+  const closing = createClosing(context, { users, sessions });
+  const service = { sessions, users, security, entry, ...closing };
 
   async function customer(request) {
     const token = bearerTokenOf(request);
@@ -18,5 +30,13 @@ export function create(context) {
     return session;
   }
 
-  return { service, guards: { customer }, routes: authRoutes(context, service) };
+  return {
+    service,
+    guards: { customer },
+    routes: [
+      ...authRoutes(context, service),
+      ...profileRoutes(context, service),
+      ...contactRoutes(contacts),
+    ],
+  };
 }

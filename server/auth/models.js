@@ -1,4 +1,4 @@
-import { instant, key, optional, reference, text } from '../platform/database/columns.js';
+import { instant, integer, key, optional, reference, text } from '../platform/database/columns.js';
 
 export const User = {
   table: 'users',
@@ -20,4 +20,9 @@ export const User = {
 export const SignIn = {
   table: 'sign_ins',
   columns: { tokenHash: key(), userId: reference('users'), expiresAt: instant() },
+};
+
+export const Code = {
+  table: 'codes',
+  columns: { id: key(), hash: text(), tries: integer(), expiresAt: instant() },
 };

@@ -1,52 +1,56 @@
-import { checkDisplayName, checkEmail, checkPassword } from '@aliquot/core/credentials';
 import { z } from 'zod';
-import { id, instant, ruled, text } from '../platform/http/shapes.js';
-import { presentUser } from './users.js';
+import { readInput } from '../platform/http/input.js';
+import { TRIES_FROM_AN_ADDRESS } from './passwords.js';
+import { PHONE, User, code, displayName, email, newPassword, password } from './shapes.js';
 
-const TRIES_FROM_AN_ADDRESS = { name: 'sign-in-ip', most: 60, perSeconds: 60 };
-const TRIES_ON_AN_ACCOUNT = { name: 'sign-in-account', most: 20, perSeconds: 300 };
-
-const mode = z.enum(['lite', 'pro']);
-const email = ruled(text(300).trim().toLowerCase(), checkEmail);
-const displayName = ruled(text(300).trim(), checkDisplayName);
-
-const User = z.strictObject({
-  id,
-  email: z.string().nullable(),
-  phone: z.string().nullable(),
-  displayName: z.string(),
-  mode,
-  kycState: z.enum(['none', 'pending', 'approved', 'rejected']),
-  kycRejectReason: z.string().nullable(),
-  emailVerifiedAt: instant.nullable(),
-  createdAt: instant,
-});
 const SignedIn = z.strictObject({ token: z.string(), user: User });
+const PasswordLogin = z.object({ email, password });
+const PhoneLogin = z.object({ ...PHONE, code });
 
-export const authRoutes = ({ db, rateLimits }, { users, sessions }) => [
+const VISITOR_POST = { method: 'post', access: 'public', rate: TRIES_FROM_AN_ADDRESS };
+
+export const authRoutes = ({ db }, { entry, sessions }) => [
   {
-    method: 'post',
+    ...VISITOR_POST,
     path: '/auth/register',
-    access: 'public',
     summary: 'Create a user and sign in',
-    rate: TRIES_FROM_AN_ADDRESS,
-    body: z.object({ email, password: ruled(text(300), checkPassword), displayName }),
+    body: z.object({ email, password: newPassword, displayName }),
     status: 201,
     reply: SignedIn,
-    handle: ({ body }) => users.register(body),
+    handle: ({ body }) => entry.register(body),
   },
   {
-    method: 'post',
+    ...VISITOR_POST,
     path: '/auth/login',
-    access: 'public',
-    summary: 'Sign in',
-    rate: TRIES_FROM_AN_ADDRESS,
-    body: z.object({ email, password: text(300) }),
+    summary: 'Sign in with email and password, or with phone and code',
+    body: PasswordLogin.extend(PhoneLogin.shape).partial(),
     reply: SignedIn,
-    async handle({ body }) {
-      await rateLimits.take(TRIES_ON_AN_ACCOUNT, body.email);
-      return users.signInWithPassword(body);
-    },
+    handle: ({ body }) =>
+      body.phone === undefined
+        ? entry.withPassword(readInput(PasswordLogin, body))
+        : entry.withPhoneCode(readInput(PhoneLogin, body)),
+  },
+  {
+    ...VISITOR_POST,
+    path: '/auth/phone-code',
+    summary: 'Text a sign-in code to a linked number. Any other number gets the same reply',
+    body: z.object(PHONE),
+    handle: ({ body }) => entry.sendPhoneCode(body),
+  },
+  {
+    ...VISITOR_POST,
+    path: '/auth/reset-code',
+    summary: "Mail a reset code to a user's address. Any other address gets the same reply",
+    body: z.object({ email }),
+    handle: ({ body }) => entry.sendResetCode(body),
+  },
+  {
+    ...VISITOR_POST,
+    path: '/auth/reset',
+    summary: 'Set a new password with a reset code, end every token and sign in',
+    body: z.object({ email, code, password: newPassword }),
+    reply: SignedIn,
+    handle: ({ body }) => entry.withNewPassword(body),
   },
   {
     method: 'post',
@@ -55,23 +59,5 @@ export const authRoutes = ({ db, rateLimits }, { users, sessions }) => [
     summary: 'End this token and its sockets',
     handle: ({ user, tokenHash }) =>
       db.write((transaction) => sessions.end(user.id, { tokenHash }, transaction)),
-  },
-  {
-    method: 'get',
-    path: '/me',
-    access: 'customer',
-    summary: 'The signed-in user',
-    reply: User,
-    handle: ({ user }) => presentUser(user),
-  },
-  {
-    method: 'patch',
-    path: '/me',
-    access: 'customer',
-    summary: 'Change the mode or the display name',
-    body: z.object({ mode, displayName }).partial(),
-    reply: User,
-    handle: ({ user, body }) =>
-      db.write((transaction) => users.update(user.id, body, transaction)).then(presentUser),
   },
 ];

@@ -1,4 +1,4 @@
-import { instant, key, optional, reference, text } from '../platform/database/columns.js';
+import { instant, integer, key, optional, reference, text } from '../platform/database/columns.js';
 
 export async function up(schema) {
   await schema.createTable('users', {
@@ -23,4 +23,12 @@ export async function up(schema) {
     expiresAt: instant(),
   });
   await schema.addIndex('sign_ins', ['userId']);
+
+  await schema.createTable('codes', {
+    id: key(),
+    hash: text(),
+    tries: integer(),
+    expiresAt: instant(),
+  });
+  await schema.addIndex('codes', ['expiresAt']);
 }
