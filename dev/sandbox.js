@@ -1,12 +1,14 @@
 import { createServer } from '../server/create-server.js';
 import { readSettings } from '../server/platform/settings.js';
+import { runServer } from '../server/run-server.js';
 import { createAlwaysOpenCalendar } from './always-open.js';
 import { createRunningClock, createStillClock } from './clocks.js';
 import { SANDBOX_DEFAULTS, SANDBOX_SETTINGS } from './settings.js';
 import * as optionChains from './option-chains/index.js';
 import * as samples from './samples/index.js';
 import * as simulator from './simulator/index.js';
-import * as standIns from './stand-ins/index.js';
+import { createStandIns } from './stand-ins/index.js';
+import { localUrlOf } from './stand-ins/this-machine.js';
 import * as timeTravel from './time-travel.js';
 
 const NO_RATE_LIMITS = { take: () => {} };
@@ -17,18 +19,38 @@ export function createSandbox(env, options) {
   const isManual = SANDBOX_MARKET === 'manual';
   const isAlwaysOpen = !isManual && SANDBOX_HOURS === 'always';
   const startMs = SANDBOX_CLOCK ? Date.parse(SANDBOX_CLOCK) : Date.now();
+  const standIns = createStandIns();
 
   return createServer({
     origin: 'sandbox',
     env: { ...SANDBOX_DEFAULTS, ...env },
     clock: isManual ? createStillClock(startMs) : createRunningClock(),
     rateLimits: isManual ? NO_RATE_LIMITS : undefined,
-    moreFeatures: { timeTravel, standIns, ...(!isManual && { simulator, optionChains, samples }) },
+    moreFeatures: {
+      timeTravel,
+      standIns: standIns.feature,
+      ...(!isManual && { simulator, optionChains, samples }),
+    },
     ...options,
     adapters: {
+      ...standIns.adapters,
       calendar: isAlwaysOpen ? createAlwaysOpenCalendar() : undefined,
       liveVenue: (simulatedVenue) => simulatedVenue,
       ...options?.adapters,
     },
   });
 }
+
+function greet(address) {
+  const url = localUrlOf(address);
+  console.log(`
+Aliquot is running with simulated prices.
+
+  The app                  ${url}/app/
+  Logins, codes, controls  ${url}/dev
+  Back office              ${url}/office
+`);
+}
+
+/** Runs the sandbox as this process, and prints its addresses. */
+export const runSandbox = (env = process.env) => runServer(() => createSandbox(env), greet);

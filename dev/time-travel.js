@@ -2,19 +2,7 @@ import pLimit from 'p-limit';
 import { z } from 'zod';
 import { toInstant } from '../server/platform/clock.js';
 import { instant } from '../server/platform/http/shapes.js';
-import { againstRule, forbidden } from '../server/platform/refusal.js';
-
-const LOOPBACK_ADDRESS = /^(127\.|::1$|::ffff:127\.)/;
-const LOOPBACK_NAME = /^(localhost|127(\.\d+){3}|\[::1\])$/;
-
-/** Admits this machine only. The name and origin keep out other sites open in its browser. */
-export function onlyThisMachine({ socket, hostname, headers }) {
-  const isOwnPage = !headers.origin || headers.origin === `http://${headers.host}`;
-  if (LOOPBACK_ADDRESS.test(socket.remoteAddress) && LOOPBACK_NAME.test(hostname) && isOwnPage) {
-    return {};
-  }
-  throw forbidden('not_local', 'This answers only on the machine that runs the sandbox');
-}
+import { againstRule } from '../server/platform/refusal.js';
 
 export function create(context) {
   const { clock, jobs } = context;
@@ -46,5 +34,5 @@ export function create(context) {
       return { now: toInstant(clock.now()) };
     },
   };
-  return { service: { advanceTo }, guards: { local: onlyThisMachine }, routes: [route] };
+  return { service: { advanceTo }, routes: [route] };
 }

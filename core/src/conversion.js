@@ -1,6 +1,7 @@
 import { dec, roundDown, roundUp } from './decimal.js';
 
 const RATE_DECIMALS = 6;
+const LARGEST_TRANSFER = '1000000000';
 
 // `from` and `to` are each `{perUsd}`.
 
@@ -16,3 +17,10 @@ export const amountToYield = (wanted, from, to) =>
 export const shownRate = (from, to) => roundDown(dec(to.perUsd).div(from.perUsd), RATE_DECIMALS);
 
 export const isWorseThan = (rate, from, to) => dec(rate).times(from.perUsd).gt(to.perUsd);
+
+/** The message for an amount that cannot be deposited, withdrawn or converted. Null is no number. */
+export function checkAmount(amount) {
+  if (amount === null || dec(amount).lte(0)) return 'Enter an amount';
+  if (!roundDown(amount, 2).eq(amount)) return 'Use whole cents';
+  if (dec(amount).gt(LARGEST_TRANSFER)) return 'One transfer can be at most 1,000,000,000';
+}

@@ -1,8 +1,9 @@
 import { convert, isWorseThan, shownRate } from '@aliquot/core/conversion';
 import { ZERO, dec } from '@aliquot/core/decimal';
-import { newId } from '../platform/ids.js';
 import { againstRule } from '../platform/refusal.js';
 import { insufficientFunds } from '../trading/desk.js';
+import { freeCashByDate, sameSettlementIn, todayOf } from './settlement.js';
+import { newTransfer } from './transfer-rows.js';
 
 const LIVE_RATE_LIFE_MS = 60_000;
 
@@ -14,8 +15,19 @@ function usableRate(book, rate) {
   throw refuse('no_rate', 'toCurrency', 'There is no current exchange rate. Try again shortly');
 }
 
-/** Sells `amount` of one currency for another, inside a command. Gives the Transfer. */
-export function convertCash(book, rates, { amount, currency, toCurrency, rate: promised }) {
+/** Both legs settle when the cash that is sold does, so converting frees no unsettled proceeds. */
+function settlementDatesOf(book, unsettled, { amount, currency, toCurrency }) {
+  const { date } = freeCashByDate(book, unsettled, currency).find(({ free }) => free.gte(amount));
+  const isSettled = date === todayOf(book, currency);
+  return [
+    date,
+    isSettled ? todayOf(book, toCurrency) : sameSettlementIn(toCurrency, currency, date),
+  ];
+}
+
+/** Sells `amount` of one currency for another, inside a command. Gives the Transfer to record. */
+export function convertCash(book, { rates, unsettled = [] }, request) {
+  const { amount, currency, toCurrency, rate: promised } = request;
   if (currency === toCurrency) throw refuse('same_currency', 'toCurrency', 'Choose two currencies');
   const [from, to] = [currency, toCurrency].map((name) => usableRate(book, rates.get(name)));
   const rate = shownRate(from, to).toString();
@@ -26,25 +38,12 @@ export function convertCash(book, rates, { amount, currency, toCurrency, rate: p
   if (ZERO.eq(toAmount)) throw refuse('too_small', 'amount', 'That amount yields less than a cent');
   if (dec(amount).gt(book.cash(currency).available)) throw insufficientFunds();
 
-  const id = newId();
+  const terms = { amount, currency, toCurrency, toAmount, rate };
+  const transfer = newTransfer(book, { kind: 'fx', status: 'completed', ...terms });
+  const [soldOn, boughtOn] = settlementDatesOf(book, unsettled, terms);
   const description = `Converted ${currency} to ${toCurrency} at ${rate}`;
-  const entry = { kind: 'fx', counterparty: 'fx', description, sourceId: id };
-  book.post({ ...entry, currency, amount: dec(amount).neg() });
-  book.post({ ...entry, currency: toCurrency, amount: toAmount });
-
-  const transfer = book.save('Transfer', {
-    id,
-    accountId: book.account.id,
-    kind: 'fx',
-    amount: dec(amount).toFixed(2),
-    currency,
-    toCurrency,
-    toAmount,
-    rate,
-    status: 'completed',
-    providerRef: null,
-    createdAt: book.now,
-  });
-  book.emit('transfer.update', transfer);
+  const entry = { kind: 'fx', counterparty: 'fx', description, sourceId: transfer.id };
+  book.post({ ...entry, currency, amount: dec(amount).neg(), settlesOn: soldOn });
+  book.post({ ...entry, currency: toCurrency, amount: toAmount, settlesOn: boughtOn });
   return transfer;
 }

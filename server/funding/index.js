@@ -1,36 +1,43 @@
-import { roundDown } from '@aliquot/core/decimal';
-import { z } from 'zod';
-import { currency, decimal, figure, id, instant, ruled } from '../platform/http/shapes.js';
-import { idempotencyOf } from '../platform/idempotency.js';
-import { convertCash } from './conversion.js';
-import { Transfer } from './models.js';
+import { notEmpty } from '../accounts/closing.js';
+import { createBankAccounts } from './bank-accounts.js';
+import { BankAccount, Transfer } from './models.js';
+import { CARD_LAPSE_JOB, createOutcomes } from './outcomes.js';
+import { createQueries } from './queries.js';
+import { createRequests } from './requests.js';
+import { bankAccountRoutes, transferRoutes } from './routes.js';
+import { railsOf } from './settings.js';
+import { recorderFor } from './transfer-rows.js';
 
-export const models = { Transfer };
+export { settings } from './settings.js';
+export const models = { BankAccount, Transfer };
 
-const checkCents = (amount) => (roundDown(amount, 2).eq(amount) ? undefined : 'Use whole cents');
+export function create(context) {
+  const { db, jobs, auth, accounts } = context;
+  const rails = railsOf(context);
+  const record = recorderFor(rails);
+  const bankAccounts = createBankAccounts(context);
+  const service = {
+    bankAccounts,
+    request: createRequests(context, { rails, record, bankAccounts }),
+    ...createOutcomes(context, { rails, record }),
+    ...createQueries(context, rails),
+  };
 
-export const create = ({ books, market }) => ({
-  routes: [
-    {
-      method: 'post',
-      path: '/transfers',
-      access: 'customer',
-      summary: 'Convert currency. Takes an Idempotency-Key header',
-      body: z.object({
-        accountId: id,
-        kind: z.literal('fx'),
-        amount: ruled(decimal, checkCents),
-        currency,
-        toCurrency: currency,
-        rate: decimal.nullish(),
-      }),
-      status: 201,
-      reply: z.looseObject({ id, amount: figure, currency, createdAt: instant }),
-      handle: (input) =>
-        books.run(input.body.accountId, (book) => convertCash(book, market.rates, input.body), {
-          userId: input.user.id,
-          idempotency: idempotencyOf(input),
-        }),
-    },
-  ],
-});
+  jobs.define(CARD_LAPSE_JOB, service.lapse, { lane: 'funding' });
+  accounts.onReset((accountId, transaction) =>
+    db.models.Transfer.destroy({ where: { accountId }, transaction }),
+  );
+  auth.onClose(async (userId, transaction) => {
+    const owned = await db.find(db.models.Account, { where: { userId }, transaction });
+    const where = { accountId: owned.map(({ id }) => id), status: 'pending' };
+    if (await db.findOne(db.models.Transfer, { where, transaction })) {
+      throw notEmpty('A transfer is still under way. Close your account once it has ended');
+    }
+  });
+
+  return {
+    service,
+    capabilities: { bankDeposits: Boolean(rails.bank), cardDeposits: Boolean(rails.card) },
+    routes: [...transferRoutes(service), ...bankAccountRoutes(bankAccounts)],
+  };
+}

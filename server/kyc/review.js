@@ -1,5 +1,5 @@
 import { findPage } from '../platform/http/paging.js';
-import { againstRule, conflict, notFound } from '../platform/refusal.js';
+import { conflict, notFound } from '../platform/refusal.js';
 
 const APPROVED = { title: 'Your live account is open', body: 'Make a deposit to start investing.' };
 
@@ -34,13 +34,6 @@ export function createReview({ db, auth, notifications }, cipher) {
     /** Decides a submission. `within(transaction)` joins the commit, for the audit log. */
     async decide({ id, userId }, { decision, reason, within }) {
       const rejectReason = decision === 'rejected' ? reason : null;
-      if (decision === 'rejected' && !reason) {
-        throw againstRule({
-          code: 'invalid',
-          field: 'reason',
-          message: 'Give the applicant a reason',
-        });
-      }
       await db.write(async (transaction) => {
         const changes = { kycState: decision, kycRejectReason: rejectReason };
         await auth.users.update(userId, changes, transaction);

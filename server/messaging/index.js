@@ -19,8 +19,8 @@ function sendersOf({ settings, adapters }) {
   const smtp = readTogether(settings, { url: 'SMTP_URL', from: 'MAIL_FROM' });
   const gateway = readTogether(settings, { url: 'SMS_GATEWAY_URL', token: 'SMS_GATEWAY_TOKEN' });
   return {
-    mail: adapters.mail ?? (smtp && smtpSender(smtp)),
-    sms: adapters.sms ?? (gateway && gatewaySender(gateway)),
+    mail: smtp ? smtpSender(smtp) : adapters.mail,
+    sms: gateway ? gatewaySender(gateway) : adapters.sms,
   };
 }
 
