@@ -4,6 +4,7 @@ import { createBoard } from './board.js';
 import { loadMemory } from './memory.js';
 import { createQuoting } from './quoting.js';
 import { ratesAt } from './rates.js';
+import { createFilling } from './research/index.js';
 import { createTimeline } from './timeline.js';
 
 const BEAT_MS = 1000;
@@ -21,6 +22,7 @@ export async function create(context) {
   const timeline = createTimeline(market.calendar);
   const board = createBoard(context, { timeline, memory });
   const quoting = createQuoting(context, { timeline, board });
+  const filling = createFilling(context, { timeline, board, memory, quoting });
   const inTurn = pLimit(1);
   let [lastBeatMs, lastRatesMs] = [-Infinity, -Infinity];
   let timer;
@@ -31,6 +33,7 @@ export async function create(context) {
     await board.offerGreyListing();
     if (isAfterGap()) quoting.publishAll();
     else quoting.publishBeat();
+    filling.catchUp(isAfterGap());
     lastBeatMs = clock.now();
     if (lastBeatMs - lastRatesMs < RATES_EVERY_MS) return;
     await market.rates.save(ratesAt(lastBeatMs));
@@ -56,6 +59,8 @@ export async function create(context) {
   return {
     service: {
       movePrice,
+      /** Resolves once history, news and reports have caught up with the clock. */
+      whenFilled: filling.whenFilled,
       /** A listing's yearly volatility, as a fraction. */
       volatilityOf: (symbol) => board.tapes.get(symbol)?.listing.volatility,
       /** The listings that have options, each with its `symbol`, `volatility` and `isPopular`. */
@@ -81,7 +86,8 @@ export async function create(context) {
 
     async stop() {
       clearInterval(timer);
-      await inTurn(memory.save);
+      await inTurn(filling.stop);
+      await memory.save();
     },
   };
 }

@@ -7,15 +7,16 @@ function mix(seed, index) {
   let bits = Math.imul(seed ^ Math.imul(index, 0x9e3779b1), 0x85ebca6b);
   bits = Math.imul(bits ^ (bits >>> 15), 0xc2b2ae35);
   bits = Math.imul(bits ^ (bits >>> 13), 0x27d4eb2f);
-  return (bits ^ (bits >>> 16)) >>> 0;
+  return bits ^ (bits >>> 16);
 }
 
 export const seedOf = (name) => [...name].reduce((seed, char) => mix(seed, char.charCodeAt(0)), 1);
 
 /** From 0 up to 1. */
-export const uniform = (seed, index) => mix(seed, index) / 2 ** 32;
+export const uniform = (seed, index) => (mix(seed, index) >>> 0) / 2 ** 32;
 
-export const pick = (choices, seed, index) => choices[mix(seed, index) % choices.length];
+export const pick = (choices, seed, index) =>
+  choices[Math.floor(uniform(seed, index) * choices.length)];
 
 /** Bunched around 0, with a variance of 1. */
 export function bell(seed, index) {

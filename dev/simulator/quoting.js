@@ -1,3 +1,4 @@
+import { higher, lower } from '@aliquot/core/candles';
 import { toInstant } from '../../server/platform/clock.js';
 
 /** A symbol that nobody watches is quoted on one beat in so many, well before it turns stale. */
@@ -12,13 +13,13 @@ export function createQuoting(context, { timeline, board }) {
     const { symbol, greyMarketDate, offerPrice } = tape.listing;
     const moment = timeline.momentAt(marketName, atMs);
     if (moment.date < (greyMarketDate ?? '')) return [];
-    const closeBefore = timeline.momentOn(timeline.dayBefore(marketName, moment.date), 1);
+    const dayBefore = timeline.dayBefore(marketName, moment.date);
     return {
       symbol,
       last: String(tape.lastAt(moment)),
       ...tape.bookAt(moment),
       volume: tape.volumeAt(moment),
-      prevClose: moment.date === greyMarketDate ? offerPrice : String(tape.lastAt(closeBefore)),
+      prevClose: moment.date === greyMarketDate ? offerPrice : tape.closeOn(dayBefore),
       asOf: toInstant(atMs),
     };
   }
@@ -37,7 +38,7 @@ export function createQuoting(context, { timeline, board }) {
     const rows = tapes.flatMap((tape) => {
       const instrument = market.instruments.get(tape.listing.symbol);
       if (instrument.delisted || instrument.halted) return [];
-      const held = market.quotes.get(instrument.symbol);
+      const held = market.quotes.held(instrument.symbol);
       return (times[instrument.market] ??= quoteTimesOf(instrument.market))
         .filter((atMs) => !held || atMs > Date.parse(held.asOf))
         .flatMap((atMs) => rowAt(tape, instrument.market, atMs));
@@ -58,11 +59,23 @@ export function createQuoting(context, { timeline, board }) {
       publish([...board.tapes.values()].filter(isDue));
     },
 
+    /** Tells the server of a day's open, high and low from before it heard any quote. */
+    widenRange({ listing }, { date, open, high, low }) {
+      const held = market.quotes.held(listing.symbol);
+      if (held?.tradeDate !== date) return;
+      const range = {
+        open,
+        high: higher(high, held.high ?? high),
+        low: lower(low, held.low ?? low),
+      };
+      market.quotes.ingest([{ ...held, ...range }]);
+    },
+
     /** Moves the latest price, which for a closed market is its close. */
     move(tape, price) {
       const { symbol } = tape.listing;
       const marketName = market.instruments.get(symbol).market;
-      const heldMs = Date.parse(market.quotes.get(symbol)?.asOf ?? toInstant(0));
+      const heldMs = Date.parse(market.quotes.held(symbol)?.asOf ?? toInstant(0));
       const atMs = Math.max(heldMs, ...quoteTimesOf(marketName));
       tape.shiftTo(price, timeline.momentAt(marketName, atMs));
       market.quotes.ingest([rowAt(tape, marketName, atMs)].flat());

@@ -8,6 +8,7 @@ const SPREAD_FRACTION = 0.00005;
 const DAILY_TURNOVER = { stock: 0.014, etf: 0.15, index: 0 };
 /** Each level is worth more than a demo account holds, so an ordinary order fills at one price. */
 const LEAST_LEVEL_VALUE = { US: 120_000, SG: 160_000, HK: 950_000, HK_GREY: 950_000 };
+const WICK_REACH = 0.055;
 const ROUNDING_SLACK = 1e-7;
 
 /** The tick table in floats, which five years of prices need for speed. Prices leave as strings. */
@@ -45,9 +46,13 @@ export function createTape(listing, { timeline, tickTables, today, shifts }) {
   const seed = seedOf(`${listing.symbol} tape`);
   const beatOf = ({ position }) => Math.floor(position * 2 ** 15);
 
-  function touchAt(moment) {
+  function lastAt(moment) {
     const factor = shifts.findLast(({ position }) => position <= moment.position)?.factor ?? 1;
-    const last = grid.floor(pathAt(moment) * factor);
+    return grid.floor(pathAt(moment) * factor);
+  }
+
+  function touchAt(moment) {
+    const last = lastAt(moment);
     const spread = last * SPREAD_FRACTION;
     return uniform(seed, beatOf(moment)) < 0.5 || grid.below(last) === last
       ? { last, bid: last, ask: grid.above(grid.floor(last + spread)) }
@@ -66,13 +71,25 @@ export function createTape(listing, { timeline, tickTables, today, shifts }) {
 
   return {
     listing,
-    lastAt: (moment) => touchAt(moment).last,
+    lastAt,
+    closeOn: (date) => String(lastAt(timeline.momentOn(date, 1))),
 
     /** The shares traded so far on the moment's date. */
     volumeAt({ dayNumber, progress }) {
       const usual = listing.shares * listing.volatility * DAILY_TURNOVER[listing.type];
       const traded = usual * Math.exp(0.3 * bell(seed, dayNumber)) * tradedBy(progress);
       return Math.round(traded / listing.lotSize) * listing.lotSize;
+    },
+
+    /** A likely `[low, high]` for a day of which only the open and close were worked out. */
+    rangeAround(prices, { dayNumber }) {
+      const reach = (side) =>
+        listing.volatility * WICK_REACH * uniform(seed + side, dayNumber) ** 2;
+      const [low, high] = [
+        Math.min(...prices) * (1 - reach(1)),
+        Math.max(...prices) * (1 + reach(2)),
+      ];
+      return [grid.floor(low), grid.floor(high)];
     },
 
     /** A quote's bid, ask, sizes and depth. An index has none. */

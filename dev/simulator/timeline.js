@@ -58,6 +58,11 @@ export function createTimeline(calendar) {
     isQuoting: (market, ms) =>
       calendar.windowAt(market, market === 'US' ? 'overnight' : 'regular', ms) !== null,
 
+    lastClosedDate(market, ms) {
+      const today = dateIn(market, ms);
+      return calendar.dayOf(market, today)?.close <= ms ? today : dayBefore(market, today);
+    },
+
     /** The latest window of regular hours to have closed, if the calendar knows it. */
     lastClosedWindow(market, ms) {
       const today = dateIn(market, ms);

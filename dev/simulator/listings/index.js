@@ -3,6 +3,8 @@ import { readFileSync } from 'node:fs';
 import { parse } from 'csv-parse/sync';
 import { InstrumentRow } from '../../../server/market/shapes.js';
 
+export const HOME_MARKETS = ['US', 'HK', 'SG'];
+
 /** The date on which each simulated price passes through the level in its file. */
 const ANCHOR_DATE = '2027-01-04';
 
@@ -13,6 +15,7 @@ function listingFrom(market, row) {
     symbol: row.symbol,
     name: row.name,
     market,
+    home: market,
     type: row.type,
     sector: row.sector || null,
     lotSize: Number(row.lotSize),
@@ -32,7 +35,7 @@ function listingFrom(market, row) {
 
 /** The established listings. Volatility, growth, earnings and dividends are yearly. */
 export const readListings = () =>
-  ['US', 'HK', 'SG'].flatMap((market) =>
+  HOME_MARKETS.flatMap((market) =>
     parse(readFileSync(new URL(`${market}.csv`, import.meta.url)), { columns: true }).map((row) =>
       listingFrom(market, row),
     ),

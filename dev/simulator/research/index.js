@@ -1,0 +1,46 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { MARKETS } from '@aliquot/core/instruments';
+import { planFilling } from './plan.js';
+
+const PAUSE_MS = 2;
+
+/** Keeps the research filled in, a step at a time, so that requests pass in between. */
+export function createFilling(context, parts) {
+  const { clock, log } = context;
+  let steps = [];
+  let plannedFor;
+  let hasGap = false;
+  let running = null;
+
+  const complain = (error) => log.error({ err: error }, 'Sample research was not saved');
+
+  async function run() {
+    while (steps.length > 0) {
+      await sleep(PAUSE_MS);
+      const isListening = Boolean(context.url);
+      if (isListening) await steps.shift()?.().catch(complain);
+    }
+    [hasGap, running] = [false, null];
+  }
+
+  return {
+    /** Plans anew after a gap in the quotes, or when a market has closed another day. */
+    catchUp(isAfterGap) {
+      const closedDates = MARKETS.map((name) =>
+        parts.timeline.lastClosedDate(name, clock.now()),
+      ).join();
+      if (!isAfterGap && closedDates === plannedFor) return;
+      plannedFor = closedDates;
+      hasGap ||= isAfterGap;
+      steps = planFilling(context, { ...parts, hasGap });
+      running ??= run();
+    },
+
+    whenFilled: async () => running,
+
+    async stop() {
+      steps = [];
+      await running;
+    },
+  };
+}
