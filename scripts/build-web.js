@@ -1,5 +1,8 @@
 import { run, whenStale } from './stamp.js';
 
+// npm runs this as `prepare` after each install, so that a package made from git holds the web app.
+if (process.env.SKIP_WEB_BUILD) process.exit();
+
 const sources = [
   'app/src',
   'app/assets',

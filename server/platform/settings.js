@@ -1,6 +1,7 @@
 import { z } from 'zod';
+import { OperatorError } from './operator-error.js';
 
-export class SettingsError extends Error {}
+export class SettingsError extends OperatorError {}
 
 /** A setting's description says what is expected, and is shown when its value is bad. */
 export const PLATFORM_SETTINGS = {
