@@ -1,5 +1,6 @@
 // Three looks for choosing one of `options`, which are `[{value, label, color?}]`. Each takes
 // `label`, `value` and `onChange` too.
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, shadows, space } from '../../theme';
 import { Text } from './Text';
@@ -9,7 +10,7 @@ import { Touch } from './Touch';
 export const optionsFrom = (labels, values = Object.keys(labels)) =>
   values.map((value) => ({ value, label: labels[value] }));
 
-function Options({ label, options, value, onChange, look }) {
+function Options({ label, options, value, onChange, onPlace, look }) {
   return (
     <View role="radiogroup" aria-label={label} style={[styles.group, look.group]}>
       {options.map((option) => {
@@ -22,6 +23,7 @@ function Options({ label, options, value, onChange, look }) {
             role="radio"
             aria-checked={isChosen}
             onPress={() => onChange(option.value)}
+            onLayout={onPlace && (({ nativeEvent }) => onPlace(option.value, nativeEvent.layout))}
             style={look.target}
           >
             <View style={[look.face, isChosen && { backgroundColor: ground, borderColor: ground }]}>
@@ -36,17 +38,29 @@ function Options({ label, options, value, onChange, look }) {
   );
 }
 
-/** `inset` pads the row by the gutter, for use outside a padded screen. */
+/** Keeps the chosen option in view. `inset` pads the row, for use outside a padded screen. */
 function Scrolling({ inset, ...props }) {
+  const scroller = useRef(null);
+  const [width, setWidth] = useState(0);
+  const [centres, setCentres] = useState({});
+  const centre = centres[props.value];
+  useEffect(() => {
+    if (centre && width) scroller.current.scrollTo({ x: Math.max(0, centre - width / 2) });
+  }, [centre, width]);
+  const place = (value, layout) =>
+    setCentres((all) => ({ ...all, [value]: layout.x + layout.width / 2 }));
+
   return (
     <ScrollView
+      ref={scroller}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scroller}
       contentContainerStyle={inset && styles.inset}
     >
-      <Options {...props} />
+      <Options onPlace={place} {...props} />
     </ScrollView>
   );
 }
