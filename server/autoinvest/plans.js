@@ -1,4 +1,4 @@
-import { instantIn } from '../market/calendar/market-time.js';
+import { dateIn, instantIn } from '../market/calendar/market-time.js';
 import { Page, findPage } from '../platform/http/paging.js';
 import { newId } from '../platform/ids.js';
 import { againstRule, notFound } from '../platform/refusal.js';
@@ -76,7 +76,8 @@ export function createPlans(context, schedule) {
     },
 
     /** The next runs of a new plan, or of an old one with these dates. */
-    async preview(user, { planId, ...dates }) {
+    async preview(user, { planId, frequency, startDate = dateIn('US', clock.now()) }) {
+      const dates = { frequency, startDate };
       const plan = terms.timed(planId ? await findOwn(user, planId) : {}, dates, clock.now());
       const runs = [schedule.upcoming(plan, clock.now())];
       while (runs.length < RUNS_PREVIEWED) runs.push(schedule.after(plan, runs.at(-1).dueDate));

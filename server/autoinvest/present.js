@@ -1,4 +1,5 @@
-import { ZERO } from '@aliquot/core/decimal';
+import { ZERO, toCents } from '@aliquot/core/decimal';
+import { NOTHING_FILLED } from '@aliquot/core/orders/costs';
 import { isWorking } from '@aliquot/core/orders/states';
 import { instantIn } from '../market/calendar/market-time.js';
 import { INSUFFICIENT_FUNDS } from '../trading/desk.js';
@@ -29,8 +30,9 @@ export function createPresenter({ db, market, clock }, schedule) {
     const orders = byId(await findAll(Order, orderIds));
     return rows.map((run) => {
       const order = orders.get(run.orderId);
-      const { filledQty = '0', avgPrice = null, feePaid: fee = '0.00' } = order ?? {};
-      return { ...run, ...outcomeOf(run, order), filledQty, avgPrice, fee };
+      const { filledQty, filledValue, avgPrice, feePaid: fee } = order ?? NOTHING_FILLED;
+      const cost = toCents(filledValue).toFixed(2);
+      return { ...run, ...outcomeOf(run, order), filledQty, avgPrice, cost, fee };
     });
   }
 

@@ -18,6 +18,7 @@ const Run = z.strictObject({
   orderId: id.nullable(),
   filledQty: figure,
   avgPrice: figure.nullable(),
+  cost: figure,
   fee: figure,
   at: instant,
 });
@@ -62,7 +63,7 @@ export const planRoutes = (plans) => [
     path: '/autoinvest/schedule',
     access: 'customer',
     summary: 'The next three runs of a new plan, or of `planId` with these dates',
-    query: z.object({ frequency, startDate: date, planId: id.optional() }),
+    query: z.object({ frequency, startDate: date.optional(), planId: id.optional() }),
     reply: z.array(z.strictObject({ dueDate: date, runAt: instant })),
     handle: ({ user, query }) => plans.preview(user, query),
   },

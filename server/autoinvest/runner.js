@@ -10,6 +10,8 @@ import { pauseNotice, skipNotice } from './notices.js';
 export const PLANS_DUE_JOB = 'plans.due';
 
 const DAY_LOST = 'Trading was not available that day';
+// These last only until the next quote, so the run waits for it.
+const PASSING_REFUSALS = ['no_quote', 'corporate_action'];
 
 /** Stores a plan, and makes sure that a job will look at it when it is next due. */
 export function savePlan(book, plan) {
@@ -63,7 +65,7 @@ export function createRunner({ market, trading }, schedule) {
 
   function buy(book, user, plan) {
     const { order, refusal } = tryOrder(book, user, plan);
-    if (refusal?.code === 'no_quote') return true;
+    if (PASSING_REFUSALS.includes(refusal?.code)) return true;
     savePlan(book, record(book, plan, { orderId: order?.id, reason: refusal?.message }));
     const reason = order?.status === 'rejected' ? shortfallOf(book, order) : refusal?.message;
     if (reason) notifyOwner(book, skipNotice(plan, reason));

@@ -11,7 +11,7 @@ export async function upcomingReminders({ db, market, clock }, user) {
   const accounts = await db.find(Account, { attributes: ['id'], where: { userId: user.id } });
   const orders = await db.find(Order, {
     attributes: ['id', 'accountId', 'symbol', 'side', 'expiresAt'],
-    where: { accountId: accounts.map(({ id }) => id), stage: 'working', remindedAt: null },
+    where: { accountId: accounts.map(({ id }) => id), stage: 'working' },
   });
 
   const reminders = orders.flatMap(({ id, accountId, symbol, side, expiresAt }) => {

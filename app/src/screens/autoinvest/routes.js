@@ -1,1 +1,7 @@
-export const routes = [];
+import { PlanEditorScreen } from './PlanEditorScreen';
+import { PlanHistoryScreen } from './PlanHistoryScreen';
+
+export const routes = [
+  { name: 'PlanEditor', path: 'plan', component: PlanEditorScreen },
+  { name: 'PlanHistory', path: 'plan/:planId/history', component: PlanHistoryScreen },
+];

@@ -1,0 +1,68 @@
+import { checkPlanAmount, checkStartDate } from '@aliquot/core/plans';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+import { string } from 'yup';
+import { api } from '../../api/client';
+import { showToast } from '../../components/kit';
+import { offerAlerts } from '../../services/notifications/permission';
+import { confirm } from '../../store/dialog';
+import { readNumber, ruledBy, writeNumber } from '../../utils/forms';
+import { refresh } from '../useApi';
+import { useForm } from '../useForm';
+import { usePostOnce } from '../usePostOnce';
+
+const DISCARD = {
+  title: 'Discard your changes?',
+  message: 'What you entered has not been saved.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+  isDestructive: true,
+};
+
+export function amountProblem(typed) {
+  const amount = readNumber(typed);
+  return amount === null ? 'Enter an amount, such as 25' : checkPlanAmount(amount)?.message;
+}
+
+const rulesFrom = (earliest) => ({
+  symbol: string().required('Choose a stock or fund'),
+  amountUsd: ruledBy(amountProblem),
+  startDate: ruledBy((date) => (date ? checkStartDate(date, earliest)?.message : 'Choose a date')),
+});
+
+/** The form of a `plan`, or of a new one. `finish` leaves for the list without asking. */
+export function usePlanForm({ plan, accountId, symbol = '', earliest }) {
+  const navigation = useNavigation();
+  const startPlan = usePostOnce('/autoinvest');
+  const isFinished = useRef(false);
+
+  function finish() {
+    isFinished.current = true;
+    navigation.navigate('Tabs', { screen: 'Trade', params: { section: 'plans' } }, { pop: true });
+  }
+
+  const form = useForm({
+    initialValues: {
+      symbol: plan?.symbol ?? symbol,
+      amountUsd: writeNumber(plan?.amountUsd),
+      frequency: plan?.frequency ?? 'weekly',
+      startDate: plan?.startDate ?? earliest,
+    },
+    rules: rulesFrom(earliest),
+    async onSubmit({ symbol: chosen, amountUsd, ...dates }) {
+      const terms = { amountUsd: readNumber(amountUsd), ...dates };
+      if (plan) await api.patch(`/autoinvest/${plan.id}`, terms);
+      else await startPlan({ accountId, symbol: chosen, ...terms });
+      await refresh('/autoinvest');
+      showToast(plan ? 'Plan saved' : 'Plan started');
+      finish();
+      offerAlerts();
+    },
+  });
+
+  usePreventRemove(form.dirty, async ({ data: { action } }) => {
+    if (isFinished.current || (await confirm(DISCARD))) navigation.dispatch(action);
+  });
+
+  return { form, finish };
+}

@@ -1,0 +1,36 @@
+import { queryClient } from '../../api/query-client';
+import { keyOf } from '../../hooks/useApi';
+import { chooseAccount } from '../../hooks/useCustomer';
+import { navigationRef } from '../../layout/navigation';
+
+const CONTRACT_SYMBOL = /\d{6}[CP]\d{8}$/;
+
+const tab = (screen, params) => ['Tabs', { screen, params }, { pop: true }];
+
+function destinationOf(target) {
+  const { orderId, questionId, postId, userId, symbol, screen } = target;
+  if (orderId) return ['OrderStatus', { orderId }];
+  if (questionId) return ['Assistant', { questionId }];
+  if (target.planId) return tab('Trade', { section: 'plans' });
+  if (target.transferId) return tab('Trade', { section: 'funding' });
+  if (postId) return ['Post', { postId }];
+  if (userId) return ['Profile', { userId }];
+  if (symbol) return [CONTRACT_SYMBOL.test(symbol) ? 'OptionContract' : 'Stock', { symbol }];
+  if (!screen) return tab('Trade', { section: 'activity' });
+  return navigationRef.getRootState().routeNames.includes(screen) ? [screen] : tab(screen);
+}
+
+/** Opens what a notification is about, in the account that it belongs to. */
+export function openTarget(target) {
+  if (!navigationRef.isReady()) {
+    const stop = navigationRef.addListener('ready', () => {
+      stop();
+      openTarget(target);
+    });
+    return;
+  }
+  const accounts = queryClient.getQueryData(keyOf('/accounts'));
+  const account = accounts.find(({ id }) => id === target.accountId);
+  if (account) chooseAccount(account.kind);
+  navigationRef.navigate(...destinationOf(target));
+}
