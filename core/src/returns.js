@@ -3,6 +3,7 @@ import { percentChange } from './decimal.js';
 
 const MONTHS_IN = { '1M': 1, '3M': 3, '6M': 6, '1Y': 12, '3Y': 36, '5Y': 60 };
 
+export const MOST_COMPARED = 4;
 export const PERIODS = ['1W', 'YTD', ...Object.keys(MONTHS_IN)];
 
 /** The date whose close a period's return is measured from. A month before 31 March is 28 February. */

@@ -13,12 +13,14 @@ export function createInstruments({ db, bus, jobs, clock }, turnoverOf) {
   const get = (symbol) => bySymbol.get(symbol);
   const listedByMarket = new Map(MARKETS.map((market) => [market, new Map()]));
   const listedIn = (market) => [...listedByMarket.get(market).values()];
+  const lastExpiries = new Map();
   const search = createSearch({ instrumentOf: get, turnoverOf });
   const jobPlanners = [listingJobs];
 
   function remember(instruments) {
     for (const instrument of instruments) {
-      const { symbol, market } = instrument;
+      const { symbol, market, underlying, expiry } = instrument;
+      if (expiry > (lastExpiries.get(underlying) ?? '')) lastExpiries.set(underlying, expiry);
       const isListed = !isOption(instrument) && !instrument.delisted;
       const marketBefore = get(symbol)?.market;
       if (!isListed || market !== marketBefore) listedByMarket.get(marketBefore)?.delete(symbol);
@@ -69,6 +71,7 @@ export function createInstruments({ db, bus, jobs, clock }, turnoverOf) {
     all: () => bySymbol.values(),
     /** The stocks, funds and indices of one market or of all, without delisted ones. */
     listed: (market) => (market ? listedIn(market) : [].concat(...MARKETS.map(listedIn))),
+    hasOptions: (symbol) => lastExpiries.get(symbol) >= dateIn('US', clock.now()),
     search: search.find,
     load: async () => remember(await db.find(db.models.Instrument)),
 

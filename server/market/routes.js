@@ -91,8 +91,11 @@ export const marketRoutes = ({ instruments, quotes, rates, calendar }, clock) =>
     path: '/instruments/:symbol',
     access: 'customer',
     summary: 'One instrument',
-    reply: Instrument,
-    handle: ({ params }) => instruments.require(params.symbol),
+    reply: Instrument.extend({ hasOptions: z.boolean() }),
+    handle: ({ params: { symbol } }) => ({
+      ...instruments.require(symbol),
+      hasOptions: instruments.hasOptions(symbol),
+    }),
   },
   {
     method: 'get',

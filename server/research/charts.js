@@ -3,7 +3,7 @@ import { DAY_MS, addDays } from '@aliquot/core/dates';
 import { periodStart } from '@aliquot/core/returns';
 import { dateIn, instantIn } from '../market/calendar/market-time.js';
 
-export const RANGES = ['1D', '5D', '1M', '3M', '6M', 'YTD', '1Y', '5Y'];
+export const RANGES = ['1D', '5D', '1M', '1Y', '5Y'];
 
 const HALF_HOUR_MS = 30 * 60_000;
 // Enough closes before a chart's first for its studies to have settled.
@@ -15,7 +15,8 @@ const weekOf = ({ date }) => Math.floor((Date.parse(date) / DAY_MS - 4) / 7);
 
 const candlesIn = (hours) => hours.flatMap(({ candles }) => candles);
 
-function thinned(values, most) {
+/** At most so many values, evenly spaced, with the first and the last. */
+export function thinned(values, most) {
   if (values.length <= most) return values;
   const step = (values.length - 1) / (most - 1);
   return Array.from({ length: most }, (_, index) => values[Math.round(index * step)]);

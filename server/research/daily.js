@@ -7,7 +7,7 @@ import { lastOfEach, writeInSlices } from '../market/slices.js';
 
 const FIELDS = ['date', 'open', 'high', 'low', 'close', 'volume'];
 // A close from further back than this says nothing of the price on a period's first day.
-const LONGEST_GAP_DAYS = 14;
+export const LONGEST_GAP_DAYS = 14;
 
 // Each of these is one seek in the key, however long the history.
 const latest = (column, offset) => `(SELECT "${column}" FROM daily_candles

@@ -1,7 +1,8 @@
 import { higher, lower } from '@aliquot/core/candles';
 import { addDays } from '@aliquot/core/dates';
-import { dec, roundHalfUp, toCents } from '@aliquot/core/decimal';
+import { dec, roundHalfUp } from '@aliquot/core/decimal';
 import { priceOrNull } from '@aliquot/core/quotes';
+import { valuationAt } from '@aliquot/core/ratios';
 import { dateIn } from '../market/calendar/market-time.js';
 import { lastOfEach, writeInSlices } from '../market/slices.js';
 
@@ -15,16 +16,6 @@ const UNKNOWN = {
   dividendPerShare: null,
   isSample: false,
 };
-
-/** The figures that follow the price. A company that makes a loss has no P/E. */
-export function valuationAt(price, { sharesOutstanding, eps, dividendPerShare }) {
-  const figure = (input, work) => (price && input ? toCents(work(dec(input))).toString() : null);
-  return {
-    marketValue: figure(sharesOutstanding, (shares) => shares.times(price)),
-    peRatio: figure(priceOrNull(eps), (earnings) => dec(price).div(earnings)),
-    dividendYieldPct: figure(dividendPerShare, (dividend) => dividend.times(100).div(price)),
-  };
-}
 
 function yearFigures(candles, today) {
   const extreme = (name, pick) =>

@@ -1,5 +1,6 @@
 import { createCharts } from './charts.js';
 import { createClosing } from './closing.js';
+import { createComparison } from './comparison.js';
 import { createDaily } from './daily.js';
 import { researchFeedRoutes } from './feed-routes.js';
 import { createFigures } from './figures.js';
@@ -22,12 +23,14 @@ export function create(context) {
   const closing = createClosing(context, { recorder, intraday });
   const figures = createFigures(context, { daily });
   const news = createNews(context);
+  const { present, ...rankings } = createRankings(context, { figures });
   let timer;
 
   const service = {
     ...createCharts(context, { daily, intraday, recorder }),
-    ...createRankings(context, { figures }),
+    ...rankings,
     ...createReports(context),
+    compare: createComparison(context, { daily, present }),
     dailyCandles: daily.stored,
     performance: daily.performance,
     saveCandles: daily.save,

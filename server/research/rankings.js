@@ -1,9 +1,9 @@
 import { percentChange, roundHalfUp } from '@aliquot/core/decimal';
 import { isGrey } from '@aliquot/core/instruments';
 import { priceOrNull } from '@aliquot/core/quotes';
+import { valuationAt } from '@aliquot/core/ratios';
 import { dateIn } from '../market/calendar/market-time.js';
 import { roughUsd, topBy } from '../market/ranking.js';
-import { valuationAt } from './figures.js';
 
 const MOVERS_SHOWN = 10;
 // Lets a figure that is exactly on a bound pass it, whichever way its float rounds.
@@ -82,11 +82,14 @@ export function createRankings({ clock, market: { instruments, quotes, rates } }
   }
 
   return {
+    present,
+
+    /** Shortest symbol first, which is how a market's main index is named. */
     indices: (market) =>
       instruments
         .listed(market)
         .filter(({ type }) => type === 'index')
-        .sort((a, b) => a.symbol.localeCompare(b.symbol))
+        .sort((a, b) => a.symbol.length - b.symbol.length || a.symbol.localeCompare(b.symbol))
         .map(present),
 
     greyMarket: () =>

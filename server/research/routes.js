@@ -1,3 +1,4 @@
+import { MOST_COMPARED, PERIODS } from '@aliquot/core/returns';
 import { z } from 'zod';
 import { PAGE_QUERY } from '../platform/http/paging.js';
 import { date, market, symbol, symbolList, text } from '../platform/http/shapes.js';
@@ -7,6 +8,7 @@ import {
   Article,
   Candle,
   Chart,
+  Comparison,
   Earnings,
   Filing,
   Headline,
@@ -96,6 +98,13 @@ const marketRoutes = (research) => [
     query: ScreenerQuery,
     reply: Ranked,
     handle: ({ query }) => research.screen(query),
+  },
+  {
+    path: '/comparison',
+    summary: 'The price returns of up to four instruments over a period',
+    query: z.object({ symbols: symbolList(MOST_COMPARED), period: z.enum(PERIODS) }),
+    reply: Comparison,
+    handle: ({ query }) => research.compare(query.symbols, query.period),
   },
   {
     path: '/news',

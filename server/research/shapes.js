@@ -139,3 +139,14 @@ export const Ranked = z.array(
     volume: count.nullable(),
   }),
 );
+
+export const Comparison = z.strictObject({
+  dates: z.array(date),
+  series: z.array(
+    z.strictObject({
+      instrument: Ranked.element,
+      since: date.nullable().describe('Its first day, if its history is shorter than the period'),
+      returnsPct: z.array(maybe).describe('The return up to each of the dates'),
+    }),
+  ),
+});

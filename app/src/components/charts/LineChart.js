@@ -15,11 +15,12 @@ import {
 const READOUT_HEIGHT = 22;
 const INSET = 10;
 
-function Plot({ points, width, height, formatValue, formatTick = formatValue, formatAt, label }) {
+function Plot({ points, width, height, leastSpan, label, ...formats }) {
+  const { formatAt, formatValue, formatTick = formatValue } = formats;
   const values = points.map(({ value }) => Number(value));
   const color = trendColor(values[0], values.at(-1));
   const floor = height - TIME_AXIS_HEIGHT;
-  const y = valueScale(values, INSET, floor - INSET);
+  const y = valueScale(values, INSET, floor - INSET, leastSpan);
   const { ticks, gutter } = valueTicks(y, formatTick);
   const x = slotScale(points.length, width - gutter);
   const timeAt = (index) => formatAt(points[index].at);
@@ -50,7 +51,7 @@ function Plot({ points, width, height, formatValue, formatTick = formatValue, fo
 
 /**
  * `points` are `[{at, value}]`, oldest first, and `label` is spoken. `formatTick` may give the axis
- * shorter labels than `formatValue` does.
+ * shorter labels than `formatValue` does, and `leastSpan` keeps a tiny change from filling it.
  */
 export function LineChart({ height = 180, ...props }) {
   const [width, onLayout] = useWidth();

@@ -26,16 +26,17 @@ function scrubGesture(onMove) {
 
 /**
  * Lays a crosshair over a drawing of `count` points. `readout(index)` goes above it, and gets null
- * while nothing is touched. `dotsAt(index)` gives `[{y, color}]`. The finger's place is this
- * component's own state, so the drawing that it is handed is not rendered again as the finger moves.
+ * while nothing is touched. `dotsAt(index)` gives `[{y, color}]`, and `keysAt(index)` any words to set
+ * over the drawing. The finger's place is this component's own state, so the drawing that it is
+ * handed is not rendered again as the finger moves.
  */
-export function Scrubber({ x, count, height, label, readout, speak, dotsAt, children }) {
+export function Scrubber({ x, count, height, label, readout, speak, dotsAt, keysAt, children }) {
   const [touchX, setTouchX] = useState(null);
   const gesture = useMemo(() => scrubGesture(setTouchX), []);
   const within = (place) => Math.min(Math.max(place, 0), count - 1);
   const index = touchX === null ? null : within(Math.round(x.invert(touchX)));
-  const spokenIndex = index ?? count - 1;
-  const step = ({ nativeEvent }) => setTouchX(x(spokenIndex + STEPS[nativeEvent.actionName]));
+  const shownIndex = index ?? count - 1;
+  const step = ({ nativeEvent }) => setTouchX(x(shownIndex + STEPS[nativeEvent.actionName]));
 
   return (
     <View>
@@ -44,12 +45,13 @@ export function Scrubber({ x, count, height, label, readout, speak, dotsAt, chil
         <View
           accessible
           role="img"
-          aria-label={`${label}. ${speak(spokenIndex)}`}
+          aria-label={`${label}. ${speak(shownIndex)}`}
           accessibilityActions={STEP_ACTIONS}
           onAccessibilityAction={step}
           collapsable={false}
         >
           {children}
+          {keysAt?.(shownIndex)}
           {index !== null && (
             <View style={[styles.hair, { height, transform: [{ translateX: x(index) }] }]}>
               {dotsAt(index).map(({ y, color }) => (

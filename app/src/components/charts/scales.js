@@ -18,11 +18,12 @@ export const slotScale = (slots, width) => scaleLinear([-0.5, slots - 0.5], [0, 
 
 export const widthOf = (x) => x.range()[1];
 
-/** From a value to its height, between `top` and `bottom`. A flat series runs through the middle. */
-export function valueScale(values, top, bottom) {
+/** From a value to its height. A series flatter than `leastSpan` is centred. */
+export function valueScale(values, top, bottom, leastSpan = 0) {
   const known = values.filter((value) => value !== null);
   const [least, most] = known.length > 0 ? [Math.min(...known), Math.max(...known)] : [0, 0];
-  const margin = least === most ? Math.abs(most) / 100 || 1 : 0;
+  const span = Math.max(most - least, leastSpan) || Math.abs(most) / 50 || 2;
+  const margin = (span - (most - least)) / 2;
   return scaleLinear([least - margin, most + margin], [bottom, top]);
 }
 

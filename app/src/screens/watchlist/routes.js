@@ -1,1 +1,8 @@
-export const routes = [];
+import { WatchlistScreen } from './WatchlistScreen';
+
+export const tab = {
+  name: 'Watchlist',
+  path: 'watchlist',
+  icon: 'star',
+  component: WatchlistScreen,
+};
