@@ -9,7 +9,7 @@ const WEEKLIES = 5;
 const WEEKS_OF_MONTHLIES = 27;
 const STRIKES_EACH_SIDE = { weekly: 12, monthly: 20 };
 const STRIKE_STEPS = [0.5, 1, 2.5, 5, 10, 25, 50, 100, 250, 500, 1000];
-const WIDEST_STEP_OF_PRICE = 0.02;
+const WIDEST_STEP_OF_PRICE = 0.018;
 
 const isThirdOfMonth = (friday) => Math.ceil(Number(friday.slice(8)) / 7) === 3;
 

@@ -1,6 +1,6 @@
 import { formatDate } from '@aliquot/core/dates';
 import { ZERO, dec, max } from '@aliquot/core/decimal';
-import { formatNumber, formatPrice } from '@aliquot/core/format';
+import { formatAmount, formatNumber, formatPrice } from '@aliquot/core/format';
 import { SHARES_PER_CONTRACT } from '@aliquot/core/instruments';
 import { midPrice } from '@aliquot/core/options/analysis';
 import { intrinsicValue, isInTheMoney } from '@aliquot/core/options/payoff';
@@ -47,8 +47,8 @@ function ValueParts({ instrument }) {
   const timeValue = price && intrinsic && max(ZERO, dec(price).minus(intrinsic));
   return (
     <>
-      <FigureRow label="Intrinsic value" value={formatPrice(intrinsic)} />
-      <FigureRow label="Time value" value={formatPrice(timeValue)} />
+      <FigureRow label="Intrinsic value" value={formatAmount(intrinsic)} />
+      <FigureRow label="Time value" value={formatAmount(timeValue)} />
     </>
   );
 }

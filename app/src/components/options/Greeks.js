@@ -1,6 +1,6 @@
 import { formatNumber, formatPercent } from '@aliquot/core/format';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Column, Icon, Row, Text, Touch } from '../kit';
 import { useAnalysis } from './useContract';
 
@@ -22,7 +22,7 @@ export function Greeks({ instrument }) {
   const [isExplained, setExplained] = useState(false);
   return (
     <Column>
-      <Row wrap gap={0} style={styles.grid}>
+      <View style={styles.grid}>
         {FIGURES.map(([name, label, meaning]) => (
           <Column key={name} accessible style={isExplained ? styles.whole : styles.third}>
             <Text variant="fine">{label}</Text>
@@ -30,7 +30,7 @@ export function Greeks({ instrument }) {
             {isExplained && <Text variant="caption">{meaning}</Text>}
           </Column>
         ))}
-      </Row>
+      </View>
       <Touch
         aria-expanded={isExplained}
         onPress={() => setExplained(!isExplained)}
@@ -46,7 +46,7 @@ export function Greeks({ instrument }) {
 }
 
 const styles = StyleSheet.create({
-  grid: { alignItems: 'flex-start', rowGap: 10 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 10 },
   third: { width: '33.3%' },
   whole: { width: '100%' },
   toggle: { marginBottom: -10 },

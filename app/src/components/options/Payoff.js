@@ -13,19 +13,22 @@ function describeBasis({ qty, premium, shareCost }) {
   const count = dec(qty).abs();
   const how = dec(qty).lt(0) ? 'written' : 'bought';
   const shares = formatCount(count.times(SHARES_PER_CONTRACT), 'share');
-  const cover = shareCost ? `, with ${shares} at today's price` : '';
+  const cover = shareCost ? `, with ${shares} at ${formatPrice(shareCost)}` : '';
   return `For ${formatCount(count, 'contract')} ${how} at ${formatPrice(premium)}${cover}. Before fees.`;
 }
 
-/** What `qty` contracts, negative when written, at a `premium` can gain and lose by expiry. */
-export function Payoff({ instrument, qty, premium }) {
+/**
+ * What `qty` contracts, negative when written, at a `premium` can gain and lose by expiry. The shares
+ * that cover a written call count too, at their `shareCost` or else at today's price.
+ */
+export function Payoff({ instrument, qty, premium, shareCost }) {
   const spot = priceOrNull(useQuote(instrument.underlying)?.last);
   const isCoveredCall = instrument.right === 'call' && dec(qty).lt(0);
-  if (isCoveredCall && spot === null) {
+  if (isCoveredCall && !shareCost && !spot) {
     return <Text variant="caption">This shows once {instrument.underlying} has a price.</Text>;
   }
 
-  const holding = { qty, premium, shareCost: isCoveredCall ? spot : null };
+  const holding = { qty, premium, shareCost: isCoveredCall ? (shareCost ?? spot) : null };
   const { breakEven, greatestGain, greatestLoss } = payoffSummary(instrument, holding);
   return (
     <Column gap={8}>

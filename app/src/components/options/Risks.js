@@ -61,5 +61,12 @@ export function Risks({ accountKind }) {
 
 const styles = StyleSheet.create({
   risk: { alignItems: 'flex-start' },
-  disc: { padding: 10, borderRadius: 22, backgroundColor: colors.lavender },
+  disc: {
+    width: 40,
+    height: 40,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 20,
+    backgroundColor: colors.lavender,
+  },
 });

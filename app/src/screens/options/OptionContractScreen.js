@@ -28,15 +28,24 @@ import { usePortfolio } from '../../hooks/portfolio/usePortfolio';
 import { refresh, refreshAccounts, useApi } from '../../hooks/useApi';
 import { useQuote } from '../../hooks/useQuote';
 
+const usePosition = (symbol) =>
+  usePortfolio().data?.positions.find((each) => each.symbol === symbol);
+
 /** The payoff of the position or, without one, of buying a contract now. */
 function AtExpiry({ instrument, position }) {
   const quote = useQuote(instrument.symbol);
+  const shareCost = usePosition(instrument.underlying)?.avgCost;
   const premium = position?.avgCost ?? marketPrice(quote, 'buy');
   if (premium === null) return null;
   return (
     <Section title="At expiry">
       <Card>
-        <Payoff instrument={instrument} qty={position?.qty ?? '1'} premium={premium} />
+        <Payoff
+          instrument={instrument}
+          qty={position?.qty ?? '1'}
+          premium={premium}
+          shareCost={shareCost}
+        />
       </Card>
     </Section>
   );
@@ -110,9 +119,7 @@ function Actions({ instrument: { symbol, underlying }, position }) {
 export function OptionContractScreen({ route }) {
   const query = useContract(route.params.symbol);
   const { instrument, hasEnded } = query.data ?? {};
-  const position = usePortfolio().data?.positions.find(
-    ({ symbol }) => symbol === instrument?.symbol,
-  );
+  const position = usePosition(instrument?.symbol);
   return (
     <Screen
       title={instrument ? titleOf(instrument) : 'Option'}
