@@ -40,7 +40,8 @@ export function createInstruments({ db, bus, jobs, clock }, turnoverOf) {
   }
 
   function complete(row) {
-    const delisted = row.delisted ?? get(row.symbol)?.delisted ?? false;
+    // An option ends with its stock. Its own symbol, once retired by a split, may be listed afresh.
+    const delisted = row.delisted ?? get(row.underlying ?? row.symbol)?.delisted ?? false;
     const hasListed = isGrey(row) && !delisted && row.listingDate <= dateIn('HK', clock.now());
     const lastTradingDate = row.lastTradingDate ?? row.expiry;
     return { ...row, market: hasListed ? 'HK' : row.market, lastTradingDate, delisted };

@@ -29,8 +29,10 @@ export function closeBefore(tradeDate, held, closes = []) {
 export const changeFrom = (prevClose, last) =>
   last && prevClose && dec(last).minus(prevClose).toString();
 
-function dayRange(held, tradeDate, regularPrice) {
-  const { open, high, low } = held?.tradeDate === tradeDate ? held : NO_RANGE;
+/** The feed's own range if it sends a whole one, and otherwise that of the quotes seen so far. */
+function dayRange(row, held, tradeDate, regularPrice) {
+  const seen = held?.tradeDate === tradeDate ? held : NO_RANGE;
+  const { open, high, low } = [row.open, row.high, row.low].every(priceOrNull) ? row : seen;
   if (!regularPrice) return { open, high, low };
   if (!open) return { open: regularPrice, high: regularPrice, low: regularPrice };
   return { open, high: higher(high, regularPrice), low: lower(low, regularPrice) };
@@ -42,7 +44,7 @@ export function nextQuote(row, held, { atMs, tradeDate, isRegular, closes }) {
   const traded = priceOrNull(row.last);
   const last = traded ?? priceOrNull(held?.last);
   const prevClose = priceOrNull(row.prevClose) ?? closeBefore(tradeDate, held, closes);
-  const { open, high, low } = dayRange(held, tradeDate, isRegular && traded);
+  const { open, high, low } = dayRange(row, held, tradeDate, isRegular && traded);
   return {
     symbol: row.symbol,
     last: last ?? row.last,

@@ -97,7 +97,11 @@ export function createQuotes(context, { instruments, calendar }) {
   }
 
   bus.subscribe('quotes', (quotes) => {
-    for (const quote of quotes) bySymbol.set(quote.symbol, quote);
+    // Two servers may both be taking the feed, so an earlier quote can come later.
+    for (const quote of quotes) {
+      if (!(bySymbol.get(quote.symbol)?.sequence > quote.sequence))
+        bySymbol.set(quote.symbol, quote);
+    }
   });
 
   return {

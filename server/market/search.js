@@ -68,7 +68,7 @@ function matchersFor(typed, vocabulary) {
     (entry) =>
       wanted.every(({ start, near }) => entry.spaced.includes(start) || isNear(entry, near)),
     // Chinese names have no spaces, and "morgan" should find JPMorgan.
-    (entry) => joined.length > 1 && entry.spaced.includes(joined),
+    (entry) => joined.length > 1 && entry.joined.includes(joined),
   ];
 }
 

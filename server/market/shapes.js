@@ -49,7 +49,15 @@ export const InstrumentRow = z
     right: orNull(right),
     pennyProgram: flag,
   })
-  .superRefine(requireFields);
+  .superRefine(requireFields)
+  .refine((row) => row.type !== 'option' || row.market === 'US', {
+    path: ['market'],
+    error: 'must be US for an option',
+  })
+  .refine((row) => !(row.lastTradingDate > row.expiry), {
+    path: ['lastTradingDate'],
+    error: 'cannot be after the expiry',
+  });
 
 export const Instrument = z.looseObject({
   symbol,
@@ -78,6 +86,9 @@ export const QuoteRow = z.object({
   volume: count,
   asOf: instant,
   prevClose: decimalText.nullish(),
+  open: decimalText.nullish(),
+  high: decimalText.nullish(),
+  low: decimalText.nullish(),
   bidSize: decimalText.nullish(),
   askSize: decimalText.nullish(),
   bids: depth.nullish(),

@@ -53,6 +53,7 @@ export function create(context) {
   return {
     service,
     routes: [...researchFeedRoutes(service), ...researchRoutes(service, market.instruments)],
+    resync: () => Promise.all([daily.load(), figures.load()]),
     settle: recorder.save,
 
     async start() {

@@ -67,19 +67,31 @@ export function createRecorder({ bus, clock, market }, { intraday, daily }) {
     const instrument = instruments.get(quote.symbol);
     if (!instrument || isOption(instrument)) return;
     const previous = previousQuotes.get(quote.symbol);
+    if (previous?.sequence > quote.sequence) return;
     previousQuotes.set(quote.symbol, quote);
     if (previous?.open && previous.tradeDate < quote.tradeDate) endDay(previous);
     if (quote.open) recordTrade(instrument, quote, volumeSince(previous, quote));
   }
 
-  /** Takes up an hour that is stored. Candles that this server has built in it stay. */
-  function resume(hour) {
-    const current = currentHours.get(hour.symbol);
-    if (current?.hourMs > hour.hourMs) return;
-    if (current?.hourMs !== hour.hourMs) return void currentHours.set(hour.symbol, hour);
-    const earlier = hour.candles.filter(({ atMs }) => atMs < current.candles[0].atMs);
-    current.candles.unshift(...earlier);
-    changedHours.add(current);
+  const hoursInMemory = (symbol) =>
+    [...new Set([...changedHours.all(), currentHours.get(symbol)])].filter(
+      (hour) => hour?.symbol === symbol,
+    );
+
+  /** Takes up a symbol's backfilled hours. Of the candles built here in them, only later ones stay. */
+  function takeUp(hours) {
+    const latest = hours.at(-1);
+    for (const built of hoursInMemory(latest.symbol)) {
+      const candles = hours.find(({ hourMs }) => hourMs === built.hourMs)?.candles;
+      if (!candles) continue;
+      built.candles = [
+        ...candles,
+        ...built.candles.filter(({ atMs }) => atMs > candles.at(-1).atMs),
+      ];
+      changedHours.add(built);
+    }
+    if (!(currentHours.get(latest.symbol)?.hourMs >= latest.hourMs))
+      currentHours.set(latest.symbol, latest);
   }
 
   function rescale({ symbol, split }) {
@@ -88,14 +100,13 @@ export function createRecorder({ bus, clock, market }, { intraday, daily }) {
       if (day.symbol === symbol && day.date < split.exDate)
         Object.assign(day, rescaled(day, split));
     }
-    for (const hour of new Set([...changedHours.all(), currentHours.get(symbol)])) {
-      if (hour?.symbol !== symbol || hour.date >= split.exDate) continue;
+    for (const hour of hoursInMemory(symbol).filter(({ date }) => date < split.exDate)) {
       hour.candles = hour.candles.map((candle) => rescaled(candle, split));
     }
   }
 
   bus.subscribe('quotes', (batch) => batch.forEach(record));
-  bus.subscribe('intraday', resume);
+  bus.subscribe('intraday', takeUp);
   bus.subscribe('candles.rescaled', rescale);
 
   return {
@@ -113,11 +124,12 @@ export function createRecorder({ bus, clock, market }, { intraday, daily }) {
     },
 
     /** Stores candles from before the feed's quotes began, replacing each hour that they touch. */
-    async backfill(symbol, candles) {
+    async backfill(symbol, rows) {
+      const candles = rows.filter(({ at }) => Date.parse(at) <= clock.now());
       if (!instruments.get(symbol) || candles.length === 0) return 0;
       const hours = intraday.hoursOf(symbol, candles);
       await intraday.saveHours(hours);
-      bus.publish('intraday', hours.at(-1));
+      bus.publish('intraday', hours);
       return candles.length;
     },
 
@@ -126,7 +138,9 @@ export function createRecorder({ bus, clock, market }, { intraday, daily }) {
         previousQuotes.set(symbol, quotes.held(symbol));
       const hour = toInstant(hourOf(clock.now()));
       const date = MARKETS.map((name) => dateIn(name, clock.now()));
-      (await intraday.find({ market: MARKETS, date, hour })).forEach(resume);
+      for (const stored of await intraday.find({ market: MARKETS, date, hour })) {
+        currentHours.set(stored.symbol, stored);
+      }
     },
   };
 }

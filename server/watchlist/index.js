@@ -5,5 +5,6 @@ export * as models from './models.js';
 
 export function create(context) {
   const service = createWatchlist(context);
+  context.auth.onClose(service.clear);
   return { service, routes: watchlistRoutes(service) };
 }
