@@ -80,7 +80,7 @@ export function createRegister({ db, bus, jobs, clock, market }) {
       for (const [symbol, at] of firstPauses(await undone())) pausesAt.set(symbol, Date.parse(at));
     },
 
-    /** Adds the feed's rows, or replaces those that have not begun. Gives how many it kept. */
+    /** Adds the feed's rows, or replaces or withdraws those not begun. Gives how many it kept. */
     announce: (rows) =>
       db.write(async (transaction) => {
         const offered = rows.filter(concernsInstrument).map(actionOf);
@@ -101,7 +101,13 @@ export function createRegister({ db, bus, jobs, clock, market }) {
           }
           actions.set(id, { ...action, announcedAt: (known.get(id) ?? action).announcedAt });
         }
-        await db.saveAll(CorporateAction, [...actions.values()], transaction);
+        const latest = [...actions.values()];
+        await db.saveAll(CorporateAction, latest, transaction);
+        await db.removeAll(
+          CorporateAction,
+          latest.filter(({ withdrawn }) => withdrawn),
+          transaction,
+        );
         await planNext([...new Set(kept.map(({ symbol }) => symbol))], transaction);
         return kept.length;
       }),

@@ -4,7 +4,7 @@ import { PAGE_QUERY } from '../platform/http/paging.js';
 import { currency, date, decimal, figure, id, symbol, text } from '../platform/http/shapes.js';
 
 const shareCount = z.int().min(1).max(1_000_000);
-const NAME = { symbol, exDate: date, id: text(200).nullish() };
+const NAME = { symbol, exDate: date, id: text(200).nullish(), withdrawn: z.boolean().optional() };
 
 const ActionRow = z.discriminatedUnion(
   'kind',

@@ -1,4 +1,5 @@
 import { addDays } from '@aliquot/core/dates';
+import { dec } from '@aliquot/core/decimal';
 import { priceOrNull } from '@aliquot/core/quotes';
 import { splitPrice, splitQuote } from '@aliquot/core/splits';
 
@@ -21,6 +22,15 @@ async function hasOldCandles(research, action, newPrice) {
   return Boolean(before) && (!after || showsSplit(before, after, action));
 }
 
+/** Quotes that came before the news of their split carry an old share's close. */
+function correctPrevClose(quotes, action) {
+  const quote = quotes.get(action.symbol);
+  if (quote?.tradeDate !== action.exDate || !quote.change) return;
+  if (!showsSplit(quote.prevClose, quote.last, action)) return;
+  const prevClose = splitPrice(quote.prevClose, action).toString();
+  quotes.publish([{ ...quote, prevClose, change: dec(quote.last).minus(prevClose).toString() }]);
+}
+
 /** Rescales the held quote and earlier candles, each once. Gives an old share's last price. */
 export async function rescalePrices({ market, research }, register, action) {
   const { symbol, effectiveAt, from, to } = action;
@@ -32,7 +42,10 @@ export async function rescalePrices({ market, research }, register, action) {
   await register.once(action, 'candles', async (transaction) => {
     if (isDue) await research.rescaleCandles(symbol, action, transaction);
   });
-  if (!isOld) return last && splitPrice(last, { from: to, to: from });
+  if (!isOld) {
+    correctPrevClose(market.quotes, action);
+    return last && splitPrice(last, { from: to, to: from });
+  }
 
   if (market.quotes.get(symbol)?.sequence <= quote.sequence) {
     market.quotes.publish([{ ...splitQuote(quote, action), sequence: quote.sequence + 1 }]);

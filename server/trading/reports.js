@@ -13,7 +13,7 @@ import { presentFill, presentOrder } from './present.js';
 export const ORDERS_DUE_JOB = 'orders.due';
 
 /** While a venue considers an amendment, the order holds enough for either answer. */
-function holdOf(order, instrument) {
+export function holdOf(order, instrument) {
   const hold = cashHoldOf(order, instrument);
   const terms = order.request?.terms;
   return terms ? max(hold, cashHoldOf({ ...order, ...terms }, instrument)) : hold;
@@ -58,16 +58,14 @@ export function createReports({ instruments, calendar }) {
     post('fee', 'fees', dec(fill.fee).neg(), `Fees to ${side} ${titleOf(instrument)}`);
   }
 
-  /** Books an execution of `{qty, price}`. */
-  function executed(book, before, { qty, price }, changes) {
+  /** Books an execution of `{qty, price}`. A sale by amount may go on into its `spareQty`. */
+  function executed(book, before, execution, changes) {
+    const { qty, price } = execution;
     const { id: orderId, accountId, symbol, side, currency } = before;
     const instrument = instruments.get(symbol);
     const availableCash = max(ZERO, book.cash(currency).available);
-    const {
-      order: after,
-      amount,
-      fee,
-    } = applyFill(before, instrument, { qty, price, availableCash });
+    const filling = applyFill(before, instrument, { ...execution, availableCash });
+    const { order: after, amount, fee } = filling;
 
     const { market } = instrument;
     const date = calendar.tradeDateAt(market, book.nowMs) ?? dateIn(market, book.nowMs);

@@ -11,26 +11,28 @@ function feeSoFar(order, instrument, filledQty) {
   return min(totalFee(lines), order.fee);
 }
 
-/** An order by amount learns its quantity as it fills. A sale never reserves more than it did. */
-function qtyLeft(order, price) {
+/** An order by amount learns its quantity as it fills. A sale may go on into `spareQty`. */
+function qtyLeft(order, price, spareQty) {
   if (order.notionalUsd == null) return unfilledQty(order);
   const amount = unfilledAmount(order);
   if (toCents(amount).eq(ZERO)) return ZERO;
   const qty = qtyForAmount(amount, price);
-  return order.side === 'sell' ? min(qty, unfilledQty(order)) : qty;
+  if (order.side === 'buy') return qty;
+  return min(qty, max(ZERO, dec(order.qty).plus(spareQty).minus(order.filledQty)));
 }
 
 /**
  * An order after one execution, with the `amount` of cash that it moves and the `fee` that it pays.
  * Both are increases in the order's running totals, so no rounding adds up over partial fills.
+ * `spareQty` is how much of the position no order claims.
  */
-export function applyFill(order, instrument, { qty, price, availableCash }) {
+export function applyFill(order, instrument, { qty, price, availableCash, spareQty = ZERO }) {
   const filledQty = dec(order.filledQty).plus(qty);
   const filledValue = dec(order.filledValue).plus(valueOf(instrument, qty, price));
   const amount = toCents(filledValue).minus(toCents(order.filledValue));
 
   const filled = { ...order, filledQty: filledQty.toString(), filledValue: filledValue.toString() };
-  const left = qtyLeft(filled, price);
+  const left = qtyLeft(filled, price, spareQty);
   const isLast = left.eq(ZERO);
 
   const due = isLast ? dec(order.fee) : feeSoFar(order, instrument, filledQty);
