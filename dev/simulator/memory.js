@@ -4,7 +4,7 @@ const NAME = 'simulator';
 export async function loadMemory({ db }) {
   const model = db.models.Property;
   let saved = (await db.findOne(model, { where: { name: NAME } }))?.value ?? '{}';
-  const state = { clockAheadMs: 0, shifts: {}, filledTo: {}, newsTo: {}, ...JSON.parse(saved) };
+  const state = { clockAheadMs: 0, shifts: {}, filledTo: {}, reportedTo: {}, ...JSON.parse(saved) };
 
   async function save() {
     const value = JSON.stringify(state);

@@ -18,7 +18,7 @@ export function create(context) {
     people: createPeople(context),
     moderation: createModeration(context, posts),
   };
-  context.auth.onClose?.((userId, transaction) =>
+  context.auth.onClose((userId, transaction) =>
     removeMember(context.db, posts, userId, transaction),
   );
 

@@ -54,7 +54,7 @@ export function earningsOf(timeline, tape, closedDate) {
   });
 }
 
-export function filingOf({ home }, { symbol, reportDate }) {
+export function filingOf(home, { symbol, reportDate }) {
   const isAnnual = reportDate.slice(5) < '04';
   const usForm = isAnnual ? '10-K' : '10-Q';
   return {

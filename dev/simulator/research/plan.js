@@ -6,7 +6,8 @@ import { dividendsOf, earningsOf, filingOf, keyFiguresOf } from './company.js';
 import { NEWS_DAYS, storiesOn } from './news.js';
 import { pastDaysOf } from './past-days.js';
 
-const DAYS_A_SLICE = 250;
+/** Rows that are saved a few at a time are collected young, which keeps the heap small. */
+const DAYS_A_SLICE = 350;
 
 const intradayOf = (tape, days) =>
   days.flatMap(({ spans }) => spans.map((span) => ({ at: span.at, ...candleOver(tape, span) })));
@@ -50,36 +51,37 @@ async function fillDaily({ research }, tape, days) {
   }
 }
 
-async function fillPast(context, { timeline, memory, hasGap }, tape, days) {
-  const { research, corporate } = context;
-  const { listing } = tape;
+async function fillPast(context, { memory, hasGap }, tape, days) {
+  const { symbol } = tape.listing;
   const { filledTo } = memory.state;
-  const missing = days.filter(
-    ({ date, isClosed }) => isClosed && date > (filledTo[listing.symbol] ?? ''),
-  );
+  const missing = days.filter(({ date, isClosed }) => isClosed && date > (filledTo[symbol] ?? ''));
   if (missing.length === 0) return;
-  const closedDate = missing.at(-1).date;
-
   await fillDaily(context, tape, missing);
   const earlier = missing.filter((day) => day !== days.at(-1));
-  if (hasGap) await research.saveIntraday(listing.symbol, intradayOf(tape, earlier));
-
-  const earnings = earningsOf(timeline, tape, closedDate);
-  const reported = earnings.filter(({ upcoming }) => !upcoming);
-  await research.saveEarnings(earnings);
-  await research.saveFilings(reported.map((event) => filingOf(listing, event)));
-  await corporate.announce(dividendsOf(timeline, listing, closedDate));
-  filledTo[listing.symbol] = closedDate;
+  if (hasGap) await context.research.saveIntraday(symbol, intradayOf(tape, earlier));
+  filledTo[symbol] = missing.at(-1).date;
 }
 
-async function fillNews({ research, market, clock }, { timeline, board, memory }, home) {
+/** A market's news, earnings, filings and dividends. */
+async function fillReports(context, { timeline, board, memory }, home) {
+  const { research, corporate, market, clock } = context;
+  const { reportedTo } = memory.state;
   const closedDate = timeline.lastClosedDate(home, clock.now());
-  const after = [memory.state.newsTo[home] ?? '', addDays(closedDate, -NEWS_DAYS)].sort()[1];
+  if (reportedTo[home] === closedDate) return;
   const tapes = [...board.tapes.values()].filter(({ listing }) => listing.market === home);
+
+  const after = [reportedTo[home] ?? '', addDays(closedDate, -NEWS_DAYS)].sort()[1];
   for (let date = closedDate; date > after; date = timeline.dayBefore(home, date)) {
     await research.saveNews(storiesOn({ calendar: market.calendar, timeline }, tapes, date));
   }
-  memory.state.newsTo[home] = closedDate;
+  const earnings = tapes.flatMap((tape) => earningsOf(timeline, tape, closedDate));
+  const reported = earnings.filter(({ upcoming }) => !upcoming);
+  await research.saveEarnings(earnings);
+  await research.saveFilings(reported.map((event) => filingOf(home, event)));
+  await corporate.announce(
+    tapes.flatMap(({ listing }) => dividendsOf(timeline, listing, closedDate)),
+  );
+  reportedTo[home] = closedDate;
 }
 
 /**
@@ -96,7 +98,7 @@ export function planFilling(context, parts) {
   );
   return [
     () => context.research.saveKeyFigures(figures),
-    ...HOME_MARKETS.map((home) => () => fillNews(context, parts, home)),
+    ...HOME_MARKETS.map((home) => () => fillReports(context, parts, home)),
     ...(parts.hasGap ? byPopularity : []).map(
       (tape) => () => fillSession(context, parts, tape, daysOf(tape).at(-1)),
     ),
