@@ -1,42 +1,33 @@
-import pLimit from 'p-limit';
-import { dateIn } from '../../server/market/calendar/market-time.js';
+import { dateIn, timeIn } from '../../server/market/calendar/market-time.js';
+import { createListing } from './listing.js';
 import { createQuoting } from './quoting.js';
-import { contractsOn, instrumentOf } from './series.js';
 
 const BEAT_MS = 1000;
 
+const nextMidnight = (ms) => timeIn('US', dateIn('US', ms), '24:00');
+
 /**
- * Options on the simulator's US listings. A chain is listed, rolled forward and widened as it is
+ * Options on the simulator's US listings. A chain is filled in, rolled forward and widened as it is
  * read, and a contract is priced as it is read, so those that nobody looks at cost nothing.
  */
 export function create(context) {
-  const { clock, market, options, simulator, trading, books } = context;
-  const { instruments, quotes, calendar } = market;
+  const { jobs, market, options, simulator, trading, books } = context;
   const listings = new Map();
+  const listing = createListing(context, listings);
   const quote = createQuoting(context, listings);
-  const inTurn = pLimit(1);
   let timer;
-
-  async function listChain({ symbol, delisted }) {
-    const spot = Number(quotes.held(symbol)?.last);
-    if (!listings.has(symbol) || delisted || !spot) return;
-    const wanted = contractsOn(symbol, { calendar, today: dateIn('US', clock.now()), spot });
-    const missing = wanted.filter((terms) => instruments.get(terms.symbol)?.delisted ?? true);
-    const { isPopular } = listings.get(symbol);
-    await instruments.save(
-      missing.map((terms) => ({ ...instrumentOf(terms, isPopular), delisted: false })),
-    );
-  }
 
   const quoteAwaited = () =>
     quote([...context.socket.watchedSymbols(), ...trading.venues.demo.restingSymbols()]);
 
-  options.onDemand((underlying) => inTurn(listChain, underlying));
-  quotes.onDemand(quote);
+  options.onDemand(listing.completeChain);
+  market.quotes.onDemand(quote);
+  jobs.repeat('sandbox.chains', nextMidnight, listing.beginChains);
 
   return {
-    start() {
-      for (const listing of simulator.optionable()) listings.set(listing.symbol, listing);
+    async start() {
+      for (const each of simulator.optionable()) listings.set(each.symbol, each);
+      await listing.beginChains();
       timer = setInterval(quoteAwaited, BEAT_MS);
     },
 

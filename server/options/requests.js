@@ -9,11 +9,13 @@ const DECISION_NOTICES = {
     kind: 'options_approved',
     title: 'Options are enabled',
     body: 'You can now trade options in your live account.',
+    target: { screen: 'Markets' },
   },
   rejected: {
     kind: 'options_rejected',
     title: 'Options were not approved',
     body: 'You can ask again from any options chain.',
+    target: { screen: 'Inbox' },
   },
 };
 
@@ -36,11 +38,17 @@ function askOperator(book, latest) {
 }
 
 /** Who may trade options. A demo account enables them itself; a live one asks the operator. */
-export function createRequests({ db, books, accounts }) {
+export function createRequests({ db, auth, books, accounts }) {
   const { OptionsRequest } = db.models;
 
   const latestOf = ({ id }, transaction) =>
     db.findOne(OptionsRequest, { where: { accountId: id }, order: [['id', 'DESC']], transaction });
+
+  auth.onClose(async (userId, transaction) => {
+    const owned = await db.find(db.models.Account, { where: { userId }, transaction });
+    const where = { accountId: owned.map(({ id }) => id), state: 'pending' };
+    await OptionsRequest.destroy({ where, transaction });
+  });
 
   return {
     async ask(user, accountId) {

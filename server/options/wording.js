@@ -71,5 +71,5 @@ export const reminderFor = (contract, qty) => ({
   kind: 'option_reminder',
   title: `Last day for ${titleOf(contract)}`,
   body: `You have ${countContracts(qty)}. ${outlookOf(contract, qty)} To avoid that, trade out before the close.`,
-  target: { screen: 'OptionContract', symbol: contract.symbol },
+  target: { symbol: contract.symbol },
 });
