@@ -31,6 +31,7 @@ export function createBooks(context) {
       });
     } catch (error) {
       // Once COMMIT was sent it may have taken effect, so nothing is run again.
+      if (batch?.events.length > 0) bus.publish('commit.uncertain', {});
       if (batch || commands.length === 1) return commands.forEach(({ reject }) => reject(error));
       const half = Math.ceil(commands.length / 2);
       await commit(commands.slice(0, half));

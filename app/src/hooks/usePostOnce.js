@@ -9,10 +9,11 @@ import { api } from '../api/client';
 export function usePostOnce(path) {
   const key = useRef(null);
   return useCallback(
-    async (body) => {
+    async (body, options) => {
       key.current ??= randomUUID();
       try {
-        const reply = await api.post(path, body, { headers: { 'Idempotency-Key': key.current } });
+        const headers = { ...options?.headers, 'Idempotency-Key': key.current };
+        const reply = await api.post(path, body, { ...options, headers });
         key.current = null;
         return reply;
       } catch (error) {

@@ -1,4 +1,5 @@
 const BATCH_MS = 100;
+const GATHER_MS = 5;
 
 const eventOf = (quote) => JSON.stringify({ type: 'quote', data: quote });
 
@@ -10,13 +11,16 @@ export function createQuoteFanout(currentQuotes) {
   const watchersBySymbol = new Map();
   const watchers = new Map();
   const latest = new Map();
+  let timer = null;
 
   function sendCurrent(client, symbols) {
     const events = currentQuotes(symbols).map(eventOf);
     if (events.length > 0) client.send(`[${events}]`);
   }
 
+  /** A batch leaves soon after a lull, and then no more than once in BATCH_MS. */
   function flush() {
+    let isBusy = latest.size > 0;
     for (const [symbol, quote] of latest) {
       const event = eventOf(quote);
       for (const watcher of watchersBySymbol.get(symbol) ?? []) watcher.events.push(event);
@@ -31,9 +35,10 @@ export function createQuoteFanout(currentQuotes) {
       if (!watcher.isBehind && wasBehind) sendCurrent(client, [...watcher.symbols]);
       else if (!watcher.isBehind) client.send(`[${watcher.events}]`);
       watcher.events.length = 0;
+      isBusy = true;
     }
+    timer = isBusy ? setTimeout(flush, BATCH_MS) : null;
   }
-  const timer = setInterval(flush, BATCH_MS).unref();
 
   return {
     /** Replaces a client's symbols, and sends the current quotes of those that are new to it. */
@@ -61,9 +66,10 @@ export function createQuoteFanout(currentQuotes) {
       for (const quote of quotes) {
         if (watchersBySymbol.has(quote.symbol)) latest.set(quote.symbol, quote);
       }
+      if (latest.size > 0) timer ??= setTimeout(flush, GATHER_MS);
     },
 
     watchedSymbols: () => watchersBySymbol.keys(),
-    stop: () => clearInterval(timer),
+    stop: () => clearTimeout(timer),
   };
 }
