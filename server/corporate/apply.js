@@ -37,7 +37,7 @@ export function createApply(context, { register, effects, handlers }) {
     return parts;
   }
 
-  /** Cancels working orders for a `reason`, and lets other features and then `effect` change each account. */
+  /** Cancels working orders for a `reason`, and lets `effect` and then other features change each account. */
   async function restructure(action, { reason, effect, spares, accountIds = [], options }) {
     const parts = await partsOf(action);
     const symbols = new Set([action.symbol, ...parts.flatMap((part) => part.symbols ?? [])]);
@@ -47,8 +47,8 @@ export function createApply(context, { register, effects, handlers }) {
           trading.desk.cancel(book, order, reason);
         }
       }
-      for (const part of parts) part.adjust?.(book);
       effect(book, item);
+      for (const part of parts) part.adjust?.(book);
     };
 
     // Orders are read first, so one that fills meanwhile is found as a position.

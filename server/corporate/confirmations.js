@@ -19,6 +19,8 @@ export function createConfirmations({ db, books, trading }) {
   }
 
   return {
+    needsOperator,
+
     /** Names the `book(book, payload)` of a kind. */
     define: (kind, booker) => void bookers.set(kind, booker),
 

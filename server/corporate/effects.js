@@ -6,7 +6,7 @@ import { describeSplit, splitPosition, splitQty } from '@aliquot/core/splits';
 import { notifyOwner } from '../notifications/notify.js';
 import { newId } from '../platform/ids.js';
 
-const CASH = 'corporate_cash';
+export const CASH = 'corporate_cash';
 
 const shares = (qty) => formatCount(qty, 'share');
 

@@ -54,5 +54,6 @@ export function create(context) {
     },
     routes: corporateRoutes({ announce: register.announce, pageOf }),
     start: register.load,
+    resync: register.load,
   };
 }

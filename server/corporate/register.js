@@ -77,7 +77,9 @@ export function createRegister({ db, bus, jobs, clock, market }) {
     isPaused: ({ symbol, underlying }, nowMs) => pausesAt.get(underlying ?? symbol) <= nowMs,
 
     async load() {
-      for (const [symbol, at] of firstPauses(await undone())) pausesAt.set(symbol, Date.parse(at));
+      const pauses = firstPauses(await undone());
+      pausesAt.clear();
+      for (const [symbol, at] of pauses) pausesAt.set(symbol, Date.parse(at));
     },
 
     /** Adds the feed's rows, or replaces or withdraws those not begun. Gives how many it kept. */

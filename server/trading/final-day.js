@@ -9,7 +9,7 @@ import { finalDayNotice } from './notices.js';
 const REMINDERS_JOB = 'orders.final_day';
 const DATE_MOVED_JOB = 'orders.final_day_moved';
 
-const reminderTimeOf = (market, date) => toInstant(timeIn(market, date, '09:00'));
+export const reminderTimeOf = (market, date) => toInstant(timeIn(market, date, '09:00'));
 
 function jobsFor({ symbol, market, lastTradingDate: date, greyMarketDate }, before, nowMs) {
   const jobs = [];

@@ -51,6 +51,7 @@ export function create(context) {
     },
     capabilities: { liveTrading: Boolean(venues.live) },
     routes: orderRoutes(orders),
-    start: simulated.start,
+    resync: simulated.resync,
+    settle: simulated.settle,
   };
 }
