@@ -3,6 +3,7 @@
 import { dec } from '../decimal.js';
 import { isFractionable, isGrey, isOption } from '../instruments.js';
 import { FIELDS_OF_TYPE, durationsFor, orderTypesFor, sessionsFor } from '../orders/choices.js';
+import { effectOf } from '../orders/holdings.js';
 import { startingPrice } from './steps.js';
 
 export const NUMBER_FIELDS = ['qty', 'notionalUsd', 'limitPrice', 'stopPrice', 'displayQty'];
@@ -10,7 +11,10 @@ export const NUMBER_FIELDS = ['qty', 'notionalUsd', 'limitPrice', 'stopPrice', '
 /** The values with each number among them passed through `convert`. */
 export function mapNumbers(values, convert) {
   const present = NUMBER_FIELDS.filter((name) => name in values);
-  return { ...values, ...Object.fromEntries(present.map((name) => [name, convert(values[name])])) };
+  return {
+    ...values,
+    ...Object.fromEntries(present.map((name) => [name, convert(values[name], name)])),
+  };
 }
 
 export const fieldsOf = ({ orderType, sizeField }) => [...FIELDS_OF_TYPE[orderType], sizeField];
@@ -44,6 +48,12 @@ export function changesFor(draft, chosen, context) {
   return changes;
 }
 
+/** One lot to open a position, all of an option's to close it, and no guess at a sale of shares. */
+function startingQty(side, { instrument, holding }) {
+  if (effectOf(instrument, side, holding) === 'open') return String(instrument.lotSize);
+  return isOption(instrument) ? holding.free : null;
+}
+
 /** The draft that a ticket opens with. `wanted` is whatever the link to it asked for. */
 export function newDraft(wanted, context) {
   const { instrument, mode } = context;
@@ -52,11 +62,11 @@ export function newDraft(wanted, context) {
   const byAmount = isFractionable(instrument) && (wanted.notionalUsd || (isPlain && !wanted.qty));
   const usualType = (isPlain || byAmount) && !wanted.limitPrice ? 'market' : 'limit';
   const isOffered = orderTypesFor(instrument, { mode }).includes(wanted.orderType);
-  const startsAtOneLot = !byAmount && (side === 'buy' || isOption(instrument));
+
   const draft = {
     side,
     sizeField: byAmount ? 'notionalUsd' : 'qty',
-    qty: wanted.qty ?? (startsAtOneLot ? String(instrument.lotSize) : null),
+    qty: wanted.qty ?? (byAmount ? null : startingQty(side, context)),
     notionalUsd: wanted.notionalUsd ?? null,
     limitPrice: wanted.limitPrice ?? null,
     stopPrice: null,

@@ -72,7 +72,7 @@ export function isPriced(ticket, { quote, ticks }) {
  */
 export function portionOf(ticket, sizeField, part, context) {
   const { instrument, quote } = context;
-  const expectedPrice = expectedPriceOf(ticket, quote);
+  const expectedPrice = isPriced(ticket, context) ? expectedPriceOf(ticket, quote) : null;
   const [field, size] = sizeOf(ticket, sizeField, part, { ...context, expectedPrice });
   if (size.lte(ZERO)) return null;
   const most = currencyOf(instrument) === 'HKD' ? MOST_HK_LOTS * instrument.lotSize : size;

@@ -34,7 +34,7 @@ export function OrderCharges({ order }) {
     <Panel>
       <Text variant="label">Fees for the whole order</Text>
       <FeeLines of={order} />
-      {(hasFills || ZERO.lt(heldCash)) && <Text variant="label">So far</Text>}
+      {(hasFills || ZERO.lt(heldCash)) && <Rule />}
       {ZERO.lt(heldCash) && <FigureRow label="Cash set aside" value={money(heldCash)} />}
       {hasFills && (
         <>

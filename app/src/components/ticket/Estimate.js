@@ -53,21 +53,20 @@ export function Estimate({ form }) {
   );
 }
 
-/** The total in one line, which stays in view above the keyboard. */
-export function EstimatedTotal({ form }) {
-  const { side } = form.ticket;
-  const estimate = useEstimate(form);
-  const total = formatMoney(
-    estimate && totalOf(side, estimate),
-    currencyOf(form.context.instrument),
-  );
+/** The total of an estimate or preview in one line, which stays in view above the keyboard. */
+export function TotalLine({ side, terms, currency }) {
   return (
     <Text variant="caption" align="center">
       {side === 'buy' ? 'You pay about ' : 'You receive about '}
       <Text variant="label" weight={700}>
-        {total}
+        {formatMoney(terms && totalOf(side, terms), currency)}
       </Text>
-      {side === 'buy' ? ', fees included' : ' after fees'}
+      {side === 'buy' ? ' with fees' : ' after fees'}
     </Text>
   );
+}
+
+export function EstimatedTotal({ form }) {
+  const currency = currencyOf(form.context.instrument);
+  return <TotalLine side={form.ticket.side} terms={useEstimate(form)} currency={currency} />;
 }

@@ -24,7 +24,7 @@ function hintFor(name, instrument) {
 }
 
 /** A number of the ticket, with steppers that move it by a tick or a lot. */
-export function NumberField({ form, name }) {
+export function NumberField({ form, name, unit }) {
   const { context, ticket } = form;
   const label = name === 'qty' && isOption(context.instrument) ? 'Contracts' : LABELS[name];
   const problem = form.problems.find(({ field }) => field === name);
@@ -42,6 +42,7 @@ export function NumberField({ form, name }) {
         onChangeText={(text) => form.type(name, text)}
         after={
           <>
+            {unit}
             <IconButton
               icon="remove"
               label={`Lower ${label.toLowerCase()}`}

@@ -1,7 +1,7 @@
 import { Column } from '../kit';
 import { NumberField, PriceFields } from './NumberField';
 import { QuickSizes } from './QuickSizes';
-import { Choice } from './TicketChoices';
+import { Choice, UnitSwitch } from './TicketChoices';
 
 /** Every term of the order in view. An amendment shows only those that can change. */
 export function ProFields({ form }) {
@@ -11,8 +11,8 @@ export function ProFields({ form }) {
     <Column gap={8}>
       {isNew && <Choice form={form} name="orderType" />}
       <PriceFields form={form} />
-      {isNew && <Choice form={form} name="sizeField" />}
-      <NumberField form={form} name={sizeField} />
+
+      <NumberField form={form} name={sizeField} unit={isNew && <UnitSwitch form={form} />} />
       {isNew && <QuickSizes form={form} />}
       {orderType === 'iceberg' && <NumberField form={form} name="displayQty" />}
       <Choice form={form} name="tif" />

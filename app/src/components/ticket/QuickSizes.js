@@ -46,6 +46,7 @@ export function QuickSizes({ form }) {
     else showToast(`That is too little to trade. You have ${free}`);
   }
 
+  const mayConvert = !closes && currencyOf(context.instrument) !== 'USD';
   const offersAmounts = context.mode === 'lite' && side === 'buy' && sizeField !== 'qty';
   return (
     <Column gap={6}>
@@ -68,6 +69,7 @@ export function QuickSizes({ form }) {
       </Row>
       <Text variant="caption" align="center">
         {free}
+        {mayConvert && '. You can convert more at the next step'}
       </Text>
     </Column>
   );

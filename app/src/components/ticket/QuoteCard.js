@@ -1,10 +1,10 @@
 import { formatDate } from '@aliquot/core/dates';
-import { currencyOf, isOption, titleOf } from '@aliquot/core/instruments';
+import { isOption, titleOf } from '@aliquot/core/instruments';
 import { StyleSheet } from 'react-native';
 import { useIsDelayed, useQuote } from '../../hooks/useQuote';
 import { useIsOffline } from '../../store/connection';
 import { formatMoment } from '../../utils/time';
-import { Card, Column, Row, Text } from '../kit';
+import { Card, Column, Row, Tag, Text } from '../kit';
 import { MarketTag } from '../quotes/InstrumentRow';
 import { PriceCell } from '../quotes/LivePrice';
 
@@ -21,7 +21,7 @@ function QuoteAge({ instrument }) {
 }
 
 /** The instrument and its ticking price, over any `children`. */
-export function QuoteCard({ instrument, children }) {
+export function QuoteCard({ instrument, isClosed, children }) {
   const about = isOption(instrument) ? `Expires ${formatDate(instrument.expiry)}` : instrument.name;
   return (
     <Card style={styles.card}>
@@ -30,9 +30,10 @@ export function QuoteCard({ instrument, children }) {
           <Row gap={6} wrap>
             <Text variant="heading">{titleOf(instrument)}</Text>
             {!isOption(instrument) && <MarketTag market={instrument.market} />}
+            {isClosed && <Tag label="Closed" tone="warning" />}
           </Row>
           <Text variant="fine" numberOfLines={1}>
-            {currencyOf(instrument)} · {about}
+            {about}
           </Text>
         </Column>
         <Column>

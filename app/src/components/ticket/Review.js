@@ -6,6 +6,7 @@ import { FeeLines } from '../orders/FeeLines';
 import { OrderTerms } from '../orders/OrderTerms';
 import { Cautions } from './Estimate';
 import { Hours } from './Hours';
+import { QuoteCard } from './QuoteCard';
 import { Shortfall } from './Shortfall';
 
 function Charges({ ticket, preview }) {
@@ -41,7 +42,10 @@ export function Review({ review, instrument, accountId }) {
   const order = { ...ticket, effect: preview.effect };
   return (
     <>
-      <OrderTerms raised variant="title" {...{ order, instrument, accountId }} />
+      <QuoteCard instrument={instrument}>
+        <Rule />
+        <OrderTerms {...{ order, instrument, accountId }} />
+      </QuoteCard>
       {ZERO.lt(preview.shortfall) && !review.isUnanswered && (
         <Shortfall ticket={ticket} preview={preview} onFunded={review.renew} />
       )}
@@ -50,7 +54,7 @@ export function Review({ review, instrument, accountId }) {
       <Text variant="caption">
         {ZERO.lt(ticket.filledQty ?? 0)
           ? `These figures are for the whole order, with the ${formatQty(ticket.filledQty)} already filled.`
-          : 'The fees that you confirm are the fees that you pay, even if the price moves.'}
+          : 'These fees are fixed when you confirm, even if the price then moves.'}
       </Text>
       {(preview.opensAt || ticket.orderType !== 'market') && (
         <Hours market={instrument.market} opensAt={preview.opensAt} expiresAt={preview.expiresAt} />

@@ -1,31 +1,33 @@
 import { useIsOffline } from '../../store/connection';
 import { Disclosure, Notice } from '../kit';
+import { TotalLine } from './Estimate';
 import { OFFLINE_REASON, StepRail } from './StepRail';
 
-function Outcome({ review: { refusal, isUnanswered, isRenewed }, isAmending, isOffline }) {
-  if (isUnanswered) {
-    return (
-      <Notice tone="warning">
-        No answer came, so this may have gone through. Retrying is safe: it cannot be placed twice.
-      </Notice>
-    );
-  }
+const UNANSWERED = 'No answer came, so this may have gone through. A retry cannot place it twice.';
+const RENEWED = 'The figures were out of date. Check the new ones and confirm again.';
+
+function verdictOn({ code }, isAmending) {
+  if (isAmending) return 'Order not changed';
+  return code === 'insufficient_funds' ? 'Order rejected' : 'Order not placed';
+}
+
+function Standing({ review, isAmending, isOffline }) {
+  const { ticket, preview, refusal } = review;
+  if (review.isUnanswered) return <Notice tone="warning">{UNANSWERED}</Notice>;
   if (isOffline)
     return (
       <Notice tone="quiet" icon="cloud-offline">
         {OFFLINE_REASON}
       </Notice>
     );
-  if (refusal) {
+  if (refusal)
     return (
       <Notice tone="bad">
-        {isAmending ? 'Order not changed' : 'Order rejected'}: {refusal.message}
+        {verdictOn(refusal, isAmending)}: {refusal.message}
       </Notice>
     );
-  }
-  return isRenewed ? (
-    <Notice>The figures were out of date. Check the new ones and confirm again.</Notice>
-  ) : null;
+  if (review.isRenewed) return <Notice>{RENEWED}</Notice>;
+  return <TotalLine side={ticket.side} terms={preview} currency={preview.currency} />;
 }
 
 export function ReviewFooter({ review, isAmending }) {
@@ -33,8 +35,7 @@ export function ReviewFooter({ review, isAmending }) {
   const { ticket, isSending, isUnanswered } = review;
   return (
     <>
-      <Outcome {...{ review, isAmending, isOffline }} />
-      <Disclosure />
+      <Standing {...{ review, isAmending, isOffline }} />
       <StepRail
         first={{
           label: 'Edit',
@@ -50,6 +51,7 @@ export function ReviewFooter({ review, isAmending }) {
           onPress: review.confirm,
         }}
       />
+      <Disclosure />
     </>
   );
 }

@@ -56,7 +56,7 @@ export function Shortfall({ ticket, preview, onFunded }) {
   return (
     <Column gap={8}>
       <Notice tone="warning">
-        You are {formatMoney(preview.shortfall, preview.currency)} short. Without it, this will be
+        You are {formatMoney(preview.shortfall, preview.currency)} short, so this order would be
         rejected.
       </Notice>
       {offer && <Conversion {...{ offer, accountId, onFunded }} />}

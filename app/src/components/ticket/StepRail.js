@@ -7,16 +7,16 @@ export const OFFLINE_REASON = 'You are offline. Reconnect to confirm an order';
 /** The ticket's two steps on one rail, with the next to take filled in. Each takes Button's props. */
 export function StepRail({ first, second }) {
   return (
-    <Row gap={0} style={styles.rail}>
+    <Row gap={2} style={styles.rail}>
       <Button label="Review order" disabled style={styles.step} {...first} />
       <Icon name="chevron-forward" size={16} color="inactive" />
-      <Button label="Confirm" disabled style={[styles.step, !second && styles.ahead]} {...second} />
+      <Button label="Confirm" disabled style={styles.step} {...second} />
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   rail: { borderRadius: 28, backgroundColor: colors.mist },
-  step: { flexGrow: 1, flexShrink: 1 },
-  ahead: { flexGrow: 0, paddingLeft: 8 },
+  // The halves never move, so a double tap on the first cannot land on the second.
+  step: { flex: 1, paddingHorizontal: 8 },
 });

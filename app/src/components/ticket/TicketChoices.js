@@ -2,10 +2,10 @@ import { effectOf } from '@aliquot/core/orders/holdings';
 import { ORDER_TYPE_LABELS, TIF_LABELS } from '@aliquot/core/orders/labels';
 import { describeAction } from '@aliquot/core/ticket/wording';
 import { SIDE_COLORS } from '../../utils/colors';
-import { Pills, Segments, optionsFrom } from '../kit';
+import { Button, Chips, Segments, optionsFrom } from '../kit';
 
 export const CHOICES = {
-  orderType: { label: 'Order type', labels: ORDER_TYPE_LABELS, Look: Pills },
+  orderType: { label: 'Order type', labels: ORDER_TYPE_LABELS, Look: Chips },
   sizeField: { label: 'Order by', labels: { notionalUsd: 'By amount', qty: 'By shares' } },
   session: {
     label: 'Trading hours',
@@ -24,6 +24,21 @@ export function Choice({ form, name }) {
       options={optionsFrom(labels, form.choices[name])}
       value={form.draft[name]}
       onChange={(value) => form.choose({ [name]: value })}
+    />
+  );
+}
+
+/** Sits inside the size's field, and swaps it between shares and an amount. */
+export function UnitSwitch({ form }) {
+  const other = form.choices.sizeField.find((name) => name !== form.draft.sizeField);
+  if (!other) return null;
+  return (
+    <Button
+      kind="link"
+      icon="swap-vertical"
+      label={other === 'qty' ? 'USD' : 'Shares'}
+      aria-label={`Order ${CHOICES.sizeField.labels[other].toLowerCase()}`}
+      onPress={() => form.choose({ sizeField: other })}
     />
   );
 }

@@ -1,15 +1,15 @@
 import { useIsOffline } from '../../store/connection';
-import { Notice, Text } from '../kit';
+import { Card, Notice, Text } from '../kit';
+import { OrderTerms } from '../orders/OrderTerms';
 import { Depth } from './Depth';
 import { Estimate, EstimatedTotal } from './Estimate';
+import { Hours } from './Hours';
 import { LiteFields } from './LiteFields';
-import { OtherProblem } from './Problems';
 import { ProFields } from './ProFields';
+import { OtherProblem } from './Problems';
 import { QuoteCard } from './QuoteCard';
 import { OFFLINE_REASON, StepRail } from './StepRail';
 import { SideChoice } from './TicketChoices';
-import { Hours } from './Hours';
-import { OrderTerms } from '../orders/OrderTerms';
 
 function hoursOf({ context, draft, order }) {
   const hours = context.hours[draft.session];
@@ -27,16 +27,13 @@ export function TicketForm({ form }) {
   const Fields = context.mode === 'pro' || order ? ProFields : LiteFields;
   return (
     <>
-      <QuoteCard instrument={instrument}>
+      <QuoteCard instrument={instrument} isClosed={Boolean(hours?.opensAt)}>
         {context.mode === 'pro' && <Depth form={form} />}
       </QuoteCard>
       {order ? (
-        <OrderTerms
-          order={order}
-          instrument={instrument}
-          accountId={order.accountId}
-          variant="strong"
-        />
+        <Card>
+          <OrderTerms order={order} instrument={instrument} accountId={order.accountId} />
+        </Card>
       ) : (
         <SideChoice form={form} />
       )}

@@ -1,7 +1,9 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { StackActions, useNavigation, usePreventRemove, useRoute } from '@react-navigation/native';
 import { useRef } from 'react';
 import { confirm } from '../../store/dialog';
 import { receiveOrder } from '../orders/useOrder';
+
+const BACK_ACTIONS = ['GO_BACK', 'POP'];
 
 const DISCARD = {
   title: 'Discard this ticket?',
@@ -20,15 +22,21 @@ const LEAVE_UNANSWERED = {
 /** Gives `showStatus(order)`, which leaves the ticket for the order that it has sent. */
 export function useExit() {
   const navigation = useNavigation();
+  const source = useRoute().key;
   const isSent = useRef(false);
 
   function showStatus(order) {
     receiveOrder(order);
-    if (!navigation.isFocused()) return;
+    const { key: target, routes } = navigation.getState();
+    const index = routes.findIndex(({ key }) => key === source);
+    // The customer left without waiting for the answer.
+    if (index < 0) return;
     isSent.current = true;
-    const cameFromIt = navigation.getState().routes.at(-2)?.params?.orderId === order.id;
-    if (cameFromIt) navigation.goBack();
-    else navigation.replace('OrderStatus', { orderId: order.id });
+    const cameFromIt = routes[index - 1].params?.orderId === order.id;
+    const action = cameFromIt
+      ? StackActions.pop()
+      : StackActions.replace('OrderStatus', { orderId: order.id });
+    navigation.dispatch({ ...action, source, target });
   }
 
   return { showStatus, hasSent: () => isSent.current };
@@ -40,7 +48,7 @@ export function useBackGuard(isGuarded, { exit, review }) {
   usePreventRemove(isGuarded, async ({ data: { action } }) => {
     const isInDoubt = review.isSending || review.isUnanswered;
     if (exit.hasSent()) navigation.dispatch(action);
-    else if (review.isOpen && !isInDoubt) review.close();
+    else if (review.isOpen && !isInDoubt && BACK_ACTIONS.includes(action.type)) review.close();
     else if (await confirm(isInDoubt ? LEAVE_UNANSWERED : DISCARD)) navigation.dispatch(action);
   });
 }

@@ -8,19 +8,18 @@ import { usePostOnce } from '../usePostOnce';
 const STALE_PREVIEW = ['preview_expired', 'preview_mismatch'];
 const TOO_MANY_REQUESTS = 429;
 
-function useOrderCalls({ accountId, symbol, order }) {
+/** Gives the function that turns a ticket into its two calls, `preview()` and `send(previewId)`. */
+function useCallsFor({ accountId, symbol, order }) {
   const place = usePostOnce('/orders');
-  if (!order) {
-    return {
-      preview: (ticket) => api.post('/orders/preview', { accountId, symbol, ...ticket }),
-      send: (ticket, previewId) => place({ accountId, symbol, ...ticket, previewId }),
-    };
-  }
+  const path = order ? `/orders/${order.id}` : '/orders';
   // An amendment names its new values, so sending it twice does no harm.
-  const path = `/orders/${order.id}`;
-  return {
-    preview: (ticket) => api.post(`${path}/preview`, amendmentOf(ticket, order)),
-    send: (ticket, previewId) => api.patch(path, { ...amendmentOf(ticket, order), previewId }),
+  const send = order ? (body) => api.patch(path, body) : place;
+  return (ticket) => {
+    const body = order ? amendmentOf(ticket, order) : { accountId, symbol, ...ticket };
+    return {
+      preview: () => api.post(`${path}/preview`, body),
+      send: (previewId) => send({ ...body, previewId }),
+    };
   };
 }
 
@@ -30,19 +29,29 @@ function useOrderCalls({ accountId, symbol, order }) {
  * again, or `isUnanswered` when the order may or may not have gone through.
  */
 export function useReview({ onSent, ...target }) {
-  const calls = useOrderCalls(target);
+  const callsFor = useCallsFor(target);
   const [step, setStep] = useState(null);
   const [isSending, setSending] = useState(false);
   // State would not yet have changed when the second tap of a pair arrives.
   const isUnderWay = useRef(false);
 
-  async function open(ticket, outcome) {
+  async function open(ticket) {
     Keyboard.dismiss();
-    setStep({ ticket, preview: await calls.preview(ticket), ...outcome });
+    const calls = callsFor(ticket);
+    setStep({ ticket, calls, preview: await calls.preview() });
   }
 
-  const mark = (outcome) => setStep({ ticket: step.ticket, preview: step.preview, ...outcome });
-  const renew = (outcome) => open(step.ticket, outcome).catch((refusal) => mark({ refusal }));
+  // An answer that comes after the customer has gone back to the form is dropped.
+  function mark(outcome) {
+    const { ticket, calls, preview } = step;
+    setStep((shown) => (shown?.calls === calls ? { ticket, calls, preview, ...outcome } : shown));
+  }
+
+  const renew = (outcome) =>
+    step.calls.preview().then(
+      (preview) => mark({ preview, ...outcome }),
+      (refusal) => mark({ refusal }),
+    );
 
   async function recoverFrom(error) {
     if (STALE_PREVIEW.includes(error.code)) return renew({ isRenewed: true });
@@ -55,7 +64,7 @@ export function useReview({ onSent, ...target }) {
     if (isUnderWay.current) return;
     isUnderWay.current = true;
     setSending(true);
-    const order = await calls.send(step.ticket, step.preview.previewId).catch(recoverFrom);
+    const order = await step.calls.send(step.preview.previewId).catch(recoverFrom);
     if (order) return onSent(order);
     isUnderWay.current = false;
     setSending(false);

@@ -1,3 +1,4 @@
+import { toCents } from '@aliquot/core/decimal';
 import {
   NUMBER_FIELDS,
   amendmentOf,
@@ -28,6 +29,12 @@ const RULES = Object.fromEntries(
   ]),
 );
 
+// A price keeps its cents, so that it holds its width while it is stepped.
+const textOf = (value, name) =>
+  writeNumber(
+    value && name.endsWith('Price') && toCents(value).eq(value) ? toCents(value).toFixed(2) : value,
+  );
+
 const NO_AMOUNT = 'Enter an amount';
 const NO_CHANGE = 'Change something to amend this order';
 
@@ -45,7 +52,7 @@ function reasonToWait({ draft, ticket, order, problems }) {
  */
 export function useTicketForm({ context, wanted, order, onSubmit }) {
   const [initialValues] = useState(() =>
-    mapNumbers(order ? draftOf(order) : newDraft(wanted, withQuote(context)), writeNumber),
+    mapNumbers(order ? draftOf(order) : newDraft(wanted, withQuote(context)), textOf),
   );
   const formik = useForm({
     initialValues,
@@ -73,7 +80,7 @@ export function useTicketForm({ context, wanted, order, onSubmit }) {
       reprices ? { ...chosen, limitPrice: null } : chosen,
       withQuote(context),
     );
-    apply(mapNumbers(changes, writeNumber), Object.keys(chosen));
+    apply(mapNumbers(changes, textOf), Object.keys(chosen));
   }
 
   return {

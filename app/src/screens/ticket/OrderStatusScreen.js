@@ -3,7 +3,7 @@ import { isOption } from '@aliquot/core/instruments';
 import { isWorking } from '@aliquot/core/orders/states';
 import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue } from 'react';
-import { Button, Loaded, Row, Screen } from '../../components/kit';
+import { Button, Card, Loaded, Row, Screen } from '../../components/kit';
 import { OrderButtons } from '../../components/orders/OrderButtons';
 import { OrderCharges } from '../../components/orders/OrderCharges';
 import { OrderFills } from '../../components/orders/OrderFills';
@@ -41,10 +41,9 @@ function Details({ order, instrument }) {
   return (
     <>
       {(isWorking(order) || status === 'rejected') && <AskAssistant {...{ order, instrument }} />}
-      <OrderTerms
-        {...{ order, instrument, accountId }}
-        onPress={() => navigation.navigate(page, { symbol })}
-      />
+      <Card onPress={() => navigation.navigate(page, { symbol })}>
+        <OrderTerms {...{ order, instrument, accountId }} />
+      </Card>
       <OrderCharges order={order} />
       <Timeline order={order} market={instrument.market} />
       {ZERO.lt(order.filledQty) && <OrderFills order={order} />}
