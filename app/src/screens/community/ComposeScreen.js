@@ -1,0 +1,120 @@
+import { formatNumber } from '@aliquot/core/format';
+import { LONGEST_POST, MOST_POST_IMAGES, lengthOf, postProblem } from '@aliquot/core/posts';
+import { useState } from 'react';
+import { DraftImages } from '../../components/community/DraftImages';
+import {
+  Button,
+  FormError,
+  FormField,
+  Notice,
+  Row,
+  Screen,
+  Text,
+  showFailure,
+  showToast,
+} from '../../components/kit';
+import { InstrumentPicker } from '../../components/markets/InstrumentPicker';
+import { refreshCommunity } from '../../hooks/community/people';
+import { useForm } from '../../hooks/useForm';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { usePostOnce } from '../../hooks/usePostOnce';
+import { UPLOAD, formWithPhotos, pickPhotos } from '../../services/photos';
+import { useIsOffline } from '../../store/connection';
+import { ruledBy } from '../../utils/forms';
+
+function Attachments({ form }) {
+  const [isTagging, setTagging] = useState(false);
+  const { body, photos } = form.values;
+  const setPhotos = (chosen) => form.setFieldValue('photos', chosen);
+  const room = MOST_POST_IMAGES - photos.length;
+
+  function addPhotos() {
+    const request = { source: 'gallery', purpose: 'to add pictures to your post', most: room };
+    pickPhotos(request).then((picked) => setPhotos([...photos, ...picked]), showFailure);
+  }
+
+  function addTag({ symbol }) {
+    setTagging(false);
+    form.setFieldValue('body', `${body}${/\S$/.test(body) ? ' ' : ''}$${symbol} `);
+  }
+
+  return (
+    <>
+      <Row>
+        <Button
+          small
+          grow
+          kind="quiet"
+          icon="images-outline"
+          label="Pictures"
+          disabled={room === 0}
+          onPress={addPhotos}
+        />
+        <Button
+          small
+          grow
+          kind="quiet"
+          icon="pricetag-outline"
+          label="Ticker"
+          onPress={() => setTagging(true)}
+        />
+      </Row>
+      {photos.length > 0 && <DraftImages images={photos} onChange={setPhotos} />}
+      {isTagging && <InstrumentPicker onPick={addTag} onClose={() => setTagging(false)} />}
+    </>
+  );
+}
+
+export function ComposeScreen({ navigation, route }) {
+  const symbol = route.params?.symbol;
+  const isOffline = useIsOffline();
+  const send = usePostOnce('/posts');
+  const form = useForm({
+    initialValues: { body: symbol ? `$${symbol} ` : '', photos: [] },
+    rules: { body: ruledBy(postProblem) },
+    async onSubmit({ body, photos }) {
+      const { id } = await send(formWithPhotos({ body }, 'images', photos), UPLOAD);
+      refreshCommunity();
+      showToast('Posted');
+      const trending = { screen: 'Community', params: { feed: 'trending', posted: id } };
+      leave(() =>
+        symbol ? navigation.goBack() : navigation.navigate('Tabs', trending, { pop: true }),
+      );
+    },
+  });
+  const leave = useLeaveGuard(form.dirty, 'Discard this post?');
+
+  const footer = (
+    <>
+      {isOffline ? (
+        <Notice icon="cloud-offline">You can post once you are back online.</Notice>
+      ) : (
+        <FormError form={form} />
+      )}
+      <Button
+        label="Post"
+        disabled={isOffline}
+        busy={form.isSubmitting}
+        onPress={form.submitForm}
+      />
+    </>
+  );
+  return (
+    <Screen title="New post" backIcon="close" footer={footer}>
+      <FormField
+        form={form}
+        name="body"
+        label="Your post"
+        placeholder="Share a view or ask a question. Tag a ticker like $AAPL."
+        hint={`${formatNumber(lengthOf(form.values.body))} of ${formatNumber(LONGEST_POST)}`}
+        multiline
+        autoFocus
+      />
+      <Attachments form={form} />
+      <Text variant="caption">
+        Every member can read this. Add up to {MOST_POST_IMAGES} pictures, and keep account details
+        out of them. Posts are opinions, not investment advice.
+      </Text>
+    </Screen>
+  );
+}

@@ -1,0 +1,62 @@
+const HOUR_MS = 3_600_000;
+
+// Oldest first. They speak of using the app, and claim nothing about any company.
+const POSTS = [
+  {
+    by: 'trader',
+    hoursAgo: 70,
+    body: 'For anyone new to Hong Kong: shares trade in board lots, and the lot differs by stock. $00700.HK is 100 shares and $00005.HK is 400. Convert to HKD before you order.',
+    likedBy: ['beginner', 'applicant'],
+  },
+  {
+    by: 'applicant',
+    hoursAgo: 49,
+    body: 'Practising in the demo account while mine is reviewed. Would you start with one bank such as $D05.SI, or the whole Singapore index with $ES3.SI?',
+    comments: [
+      ['trader', 'Try both in demo for a month, and see which swings you can live with.'],
+      ['beginner', 'I asked myself the same and began with the index.'],
+    ],
+  },
+  {
+    by: 'trader',
+    hoursAgo: 27,
+    body: 'Before I hold $NVDA or $TSLA through a report, I look at the earnings move card. If the average move would keep me up at night, my position is too big.',
+    likedBy: ['applicant'],
+  },
+  {
+    by: 'beginner',
+    hoursAgo: 20,
+    body: 'Thinking of a weekly USD 10 plan for $VOO, so that I stop trying to pick the right day. Does anyone here use auto-invest?',
+    likedBy: ['trader', 'applicant'],
+    comments: [
+      ['trader', 'Yes. The editor shows the fee and the next three dates before you save.'],
+    ],
+  },
+  {
+    by: 'trader',
+    hoursAgo: 5,
+    body: 'My checklist before any order:\n1. Why this, and why now?\n2. What would show that I am wrong?\n3. A limit price, always.\n\nWatching $MSFT this week.',
+    likedBy: ['beginner'],
+  },
+  {
+    by: 'beginner',
+    hoursAgo: 1,
+    body: 'Bought my very first slice of $AAPL in the demo account. I had no idea that you could start with $1!',
+    likedBy: ['applicant', 'trader'],
+    comments: [['trader', 'Welcome! Small amounts are the cheapest way to learn.']],
+  },
+];
+
+/** Gives the community a start. `users` are the sample `beginner`, `trader` and `applicant`. */
+export async function seedPosts({ community, clock }, users) {
+  const { posts, responses, people } = community;
+  for (const { by, hoursAgo, body, likedBy = [], comments = [] } of POSTS) {
+    const atMs = clock.now() - hoursAgo * HOUR_MS;
+    const { id } = await posts.create({ user: users[by] }, { body, images: [], atMs });
+    for (const name of likedBy) await responses.setLiked(users[name].id, id, true);
+    for (const [name, words] of comments) await responses.comment({ user: users[name] }, id, words);
+  }
+  await people.followPerson(users.beginner.id, users.trader.id);
+  await people.followPerson(users.applicant.id, users.trader.id);
+  await people.followSymbol(users.trader.id, 'AAPL');
+}
