@@ -17,7 +17,7 @@ const PRICE_RANGE = { lowest: 0.01, highest: 1_000_000 };
 export async function create(context) {
   const { clock, market, log } = context;
   const memory = await loadMemory(context);
-  clock.set(Date.now() + memory.state.clockAheadMs);
+  if (memory.state.clockAheadMs > 0) clock.set(Date.now() + memory.state.clockAheadMs);
 
   const timeline = createTimeline(market.calendar);
   const board = createBoard(context, { timeline, memory });
@@ -28,6 +28,9 @@ export async function create(context) {
   let timer;
 
   const isAfterGap = () => clock.now() - lastBeatMs > LONGEST_BEAT_MS;
+
+  // Work that falls due as the clock jumps reads prices before the next beat.
+  market.quotes.onDemand((symbols) => isAfterGap() && quoting.publishSome(symbols));
 
   async function beat() {
     await board.offerGreyListing();

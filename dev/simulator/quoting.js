@@ -7,6 +7,7 @@ const QUIET_BEATS = 8;
 /** Publishes the tapes' quotes through the feed's own service. */
 export function createQuoting(context, { timeline, board }) {
   const { clock, market } = context;
+  const underlyingOf = (symbol) => market.instruments.get(symbol)?.underlying ?? symbol;
   let beat = 0;
 
   function rowAt(tape, marketName, atMs) {
@@ -48,11 +49,14 @@ export function createQuoting(context, { timeline, board }) {
 
   return {
     publishAll: () => publish([...board.tapes.values()]),
+    publishSome: (symbols) =>
+      publish(
+        [...new Set(symbols.map(underlyingOf))].flatMap((symbol) => board.tapes.get(symbol) ?? []),
+      ),
 
     /** Quotes what is being watched, itself or through an option, and the others whose turn it is. */
     publishBeat() {
       beat += 1;
-      const underlyingOf = (symbol) => market.instruments.get(symbol)?.underlying ?? symbol;
       const watched = new Set(Array.from(context.socket.watchedSymbols(), underlyingOf));
       const isDue = ({ listing }, index) =>
         (index + beat) % QUIET_BEATS === 0 || watched.has(listing.symbol);

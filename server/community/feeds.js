@@ -81,7 +81,7 @@ export function createFeeds({ db }, posts) {
 
     /** A person's or a symbol's posts. People see their own hidden posts here. */
     onTopic(viewer, topic, { limit, cursor }) {
-      const sql = newestOn('$topic', topic === viewer ? { where: 'true' } : {});
+      const sql = newestOn('$topic', topic === viewer ? { where: 'p."authorId" = $viewer' } : {});
       return read(sql, { viewer, limit, topic, before: cursor || AFTER_EVERY_ID });
     },
   };
