@@ -1,10 +1,12 @@
 import { ModeChoice } from '../../components/ModeChoice';
 import { Button, Column, Disclosure, Screen, Text } from '../../components/kit';
+import { useSignOut } from '../../components/me/useSignOut';
 import { useOpenDemo, useUser } from '../../hooks/useCustomer';
 
 export function OnboardingScreen({ navigation }) {
   const { displayName } = useUser();
   const openDemo = useOpenDemo();
+  const signOut = useSignOut();
   const footer = (
     <>
       <Text variant="caption" align="center">
@@ -29,6 +31,12 @@ export function OnboardingScreen({ navigation }) {
         <Text color="grey">You can change this at any time in Me.</Text>
       </Column>
       <ModeChoice />
+      <Button
+        kind="link"
+        label="Sign out"
+        busy={signOut.isPending}
+        onPress={() => signOut.mutate()}
+      />
     </Screen>
   );
 }
