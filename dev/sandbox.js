@@ -1,6 +1,5 @@
 import { createServer } from '../server/create-server.js';
 import { readSettings } from '../server/platform/settings.js';
-import { runServer } from '../server/run-server.js';
 import { createAlwaysOpenCalendar } from './always-open.js';
 import { createRunningClock, createStillClock } from './clocks.js';
 import { SANDBOX_DEFAULTS, SANDBOX_SETTINGS } from './settings.js';
@@ -8,7 +7,6 @@ import * as optionChains from './option-chains/index.js';
 import * as samples from './samples/index.js';
 import * as simulator from './simulator/index.js';
 import { createStandIns } from './stand-ins/index.js';
-import { localUrlOf } from './stand-ins/this-machine.js';
 import * as timeTravel from './time-travel.js';
 
 const NO_RATE_LIMITS = { take: () => {} };
@@ -26,12 +24,13 @@ export function createSandbox(env, options) {
     env: { ...SANDBOX_DEFAULTS, ...env },
     clock: isManual ? createStillClock(startMs) : createRunningClock(),
     rateLimits: isManual ? NO_RATE_LIMITS : undefined,
+    ...options,
     moreFeatures: {
       timeTravel,
       standIns: standIns.feature,
       ...(!isManual && { simulator, optionChains, samples }),
+      ...options?.moreFeatures,
     },
-    ...options,
     adapters: {
       ...standIns.adapters,
       calendar: isAlwaysOpen ? createAlwaysOpenCalendar() : undefined,
@@ -40,17 +39,3 @@ export function createSandbox(env, options) {
     },
   });
 }
-
-function greet(address) {
-  const url = localUrlOf(address);
-  console.log(`
-Aliquot is running with simulated prices.
-
-  The app                  ${url}/app/
-  Logins, codes, controls  ${url}/dev
-  Back office              ${url}/office
-`);
-}
-
-/** Runs the sandbox as this process, and prints its addresses. */
-export const runSandbox = (env = process.env) => runServer(() => createSandbox(env), greet);

@@ -32,6 +32,7 @@ export function create(context) {
 
   return {
     service,
+    resync: sessions.forgetCached,
     guards: { customer },
     routes: [
       ...authRoutes(context, service),

@@ -27,6 +27,8 @@ export function createSessions({ db, bus }) {
   }
 
   return {
+    forgetCached: () => cache.clear(),
+
     /** Gives a new token for a user. */
     async open(userId, transaction) {
       const token = randomToken();

@@ -5,13 +5,16 @@ import { refusalsAsPages } from './forms.js';
 import { AuditEntry, Operator, OperatorSignIn } from './models.js';
 import { createOperatorSessions } from './operators.js';
 import { deciderFor, overviewRoute, pathOf, queueRoutes } from './queue-routes.js';
+import { confirmationQueue } from './queues/confirmations.js';
 import { applicationRoute, identityQueue } from './queues/identity.js';
+import { optionsQueue } from './queues/options.js';
+import { pictureRoute, postQueue } from './queues/posts.js';
 import { transferQueue } from './queues/transfers.js';
 import { recordRoutes } from './record-routes.js';
 
 export const models = { Operator, OperatorSignIn, AuditEntry };
 
-const QUEUES = [identityQueue, transferQueue];
+const QUEUES = [identityQueue, optionsQueue, transferQueue, postQueue, confirmationQueue];
 
 const showRefusal = ({ code, message }, response) =>
   code === 'not_signed_in'
@@ -37,6 +40,7 @@ export function create(context) {
       overviewRoute(desk, queues),
       ...queues.flatMap((queue) => queueRoutes(desk, audit, queue)),
       applicationRoute(context, desk, audit),
+      pictureRoute(context),
       ...recordRoutes(context, desk, audit),
     ],
     mounts: [['/office', refusalsAsPages(showRefusal)]],

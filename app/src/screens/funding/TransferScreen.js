@@ -109,3 +109,5 @@ export function TransferScreen({ navigation, route }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ summary: { alignItems: 'center', paddingVertical: 8 } });
