@@ -77,3 +77,22 @@ test('what came while the app was closed is shown on return, and only once', asy
   await phone.open('trade');
   await expect(alertOf(phone)).toContainText('Sold 1 share of AAPL');
 });
+
+test('a demo notification says so beside a live account, and opens in the demo', async ({
+  phone,
+  harness,
+}) => {
+  await harness.list(APPLE, '200');
+  const trader = await harness.trader();
+  const { db, accounts } = harness.context;
+  await db.write((transaction) => accounts.ensure(trader.user.id, 'live', transaction));
+  await trader.buy('AAPL', '1');
+  await phone.open('trade', trader);
+  await phone.choose('Live');
+  await phone.sees('USD 0.00');
+  await expect(phone.text('Demo account')).toBeHidden();
+
+  await phone.tap('Inbox, 1 new');
+  await phone.tap(/^Demo · AAPL buy order filled/);
+  await phone.sees('Demo account');
+});

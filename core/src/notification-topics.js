@@ -1,7 +1,7 @@
 // Customers turn alerts on and off by topic. A notification's topic follows from how its kind begins.
 const KIND_PREFIXES = {
   orders: ['order_'],
-  finalDay: ['final_day'],
+  finalDay: ['final_day', 'option_reminder'],
   autoInvest: ['auto_invest_'],
   assistant: ['ai_'],
   community: ['community_'],

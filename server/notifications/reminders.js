@@ -1,6 +1,6 @@
 import { titleOf } from '@aliquot/core/instruments';
-import { timeIn } from '../market/calendar/market-time.js';
 import { toInstant } from '../platform/clock.js';
+import { reminderTimeOf } from '../trading/final-day.js';
 
 // iOS keeps no more than 64 scheduled notifications for an app.
 const MOST_REMINDERS = 60;
@@ -17,15 +17,15 @@ export async function upcomingReminders({ db, market, clock }, user) {
   const reminders = orders.flatMap(({ id, accountId, symbol, side, expiresAt }) => {
     const instrument = market.instruments.get(symbol);
     if (!instrument.lastTradingDate) return [];
-    const atMs = timeIn(instrument.market, instrument.lastTradingDate, '09:00');
-    if (atMs <= clock.now() || atMs >= Date.parse(expiresAt)) return [];
+    const at = reminderTimeOf(instrument.market, instrument.lastTradingDate);
+    if (at <= toInstant(clock.now()) || at >= expiresAt) return [];
     return {
       kind: 'final_day',
       title: `Last trading day for ${titleOf(instrument)}`,
       // The phone shows this unattended, and cannot know whether the order has ended meanwhile.
       body: `If your ${side} order has not filled, it ends at today's close.`,
       target: { accountId, orderId: id },
-      at: toInstant(atMs),
+      at,
     };
   });
   return reminders.sort((a, b) => a.at.localeCompare(b.at)).slice(0, MOST_REMINDERS);

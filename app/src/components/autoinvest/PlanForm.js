@@ -11,6 +11,7 @@ import {
   Column,
   DateField,
   Disclosure,
+  FigureRow,
   FormError,
   FormField,
   Notice,
@@ -38,11 +39,11 @@ function Choice(segments) {
 
 /** It switches the whole app, so that the Demo banner tells the truth about the plan. */
 function AccountChoice() {
-  const kinds = useAccounts().map(({ kind }) => kind);
-  const options = optionsFrom(ACCOUNT_LABELS).filter(({ value }) => kinds.includes(value));
-  return (
-    <Choice label="Pay from" options={options} value={useAccount().kind} onChange={chooseAccount} />
-  );
+  const { kind } = useAccount();
+  if (useAccounts().length === 1)
+    return <FigureRow label="Pay from" value={ACCOUNT_LABELS[kind]} />;
+  const options = optionsFrom(ACCOUNT_LABELS);
+  return <Choice label="Pay from" options={options} value={kind} onChange={chooseAccount} />;
 }
 
 function Timing({ form, earliest }) {

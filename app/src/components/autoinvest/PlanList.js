@@ -7,7 +7,7 @@ import { PlanCard } from './PlanCard';
 const EMPTY = {
   icon: 'repeat-outline',
   title: 'Invest a little, regularly',
-  message: 'Choose a US stock or fund, and we buy it for you each day, week or month, from USD 1.',
+  message: 'From USD 1, we buy a US stock or fund for you each day, week or month.',
 };
 
 const renderPlan = (plan) => <PlanCard plan={plan} />;

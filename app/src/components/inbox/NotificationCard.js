@@ -1,12 +1,13 @@
 import { topicOf } from '@aliquot/core/notification-topics';
 import { StyleSheet, View } from 'react-native';
+import { labelled } from '../../services/notifications/targets';
 import { colors } from '../../theme';
 import { formatAgo } from '../../utils/time';
 import { Card, Column, Icon, Row, Tag, Text } from '../kit';
 import { TOPIC_LOOKS } from './topics';
 
 export function NotificationCard({ notification, onPress }) {
-  const { kind, title, body, readAt, createdAt } = notification;
+  const { kind, title, body, readAt, createdAt } = labelled(notification);
   return (
     <Card onPress={onPress} style={[styles.card, readAt && styles.read]}>
       <View style={[styles.disc, { backgroundColor: readAt ? colors.lavender : colors.indigo }]}>

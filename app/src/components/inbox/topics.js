@@ -3,7 +3,7 @@ export const TOPIC_LOOKS = {
   finalDay: {
     icon: 'alarm-outline',
     label: 'Final-day reminders',
-    detail: 'An open order on its last trading day',
+    detail: 'Open orders and options on their last trading day',
   },
   autoInvest: {
     icon: 'repeat-outline',
@@ -15,6 +15,6 @@ export const TOPIC_LOOKS = {
   account: {
     icon: 'wallet-outline',
     label: 'Account',
-    detail: 'Funding, dividends, splits and option expiry',
+    detail: 'Funding, dividends, splits and exercised options',
   },
 };

@@ -1,4 +1,4 @@
-import { formatAmount, formatMoney } from '@aliquot/core/format';
+import { formatMoney } from '@aliquot/core/format';
 import { StyleSheet } from 'react-native';
 import { api } from '../../api/client';
 import { useAction } from '../../hooks/useAction';
@@ -26,7 +26,7 @@ function renderEntry({ description, amount, currency, balanceAfter, at }) {
       <Row gap={12} style={styles.top}>
         <Text grow>{description}</Text>
         <Text variant="strong" color={amount.startsWith('-') ? 'ink' : 'green'}>
-          {formatAmount(amount, { signed: true })}
+          {formatMoney(amount, currency, { signed: true })}
         </Text>
       </Row>
       <Row spread wrap>

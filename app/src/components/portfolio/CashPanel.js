@@ -1,7 +1,9 @@
 import { ZERO } from '@aliquot/core/decimal';
 import { formatMoney } from '@aliquot/core/format';
+import { useNavigation } from '@react-navigation/native';
 import { Fragment } from 'react';
-import { Column, Panel, Row, Rule, Text } from '../kit';
+import { StyleSheet } from 'react-native';
+import { Button, Column, Panel, Row, Rule, Text } from '../kit';
 
 const CURRENCY_NAMES = { USD: 'US dollars', SGD: 'Singapore dollars', HKD: 'Hong Kong dollars' };
 const HOLD_LABELS = {
@@ -34,12 +36,21 @@ function Balance({ currency, available, holds }) {
 
 /** What can be spent in each currency that is in use, and what holds the rest. */
 export function CashPanel({ cash }) {
+  const navigation = useNavigation();
   const inUse = cash.filter(({ currency, total }) => currency === 'USD' || !ZERO.eq(total));
   return (
     <Panel>
-      <Text variant="label" weight={600} role="heading" aria-level={2}>
-        Available cash
-      </Text>
+      <Row spread style={styles.head}>
+        <Text variant="label" weight={600} role="heading" aria-level={2}>
+          Available cash
+        </Text>
+        <Button
+          kind="link"
+          label="Manage"
+          aria-label="Manage cash"
+          onPress={() => navigation.setParams({ section: 'funding' })}
+        />
+      </Row>
       {inUse.map((balance, index) => (
         <Fragment key={balance.currency}>
           {index > 0 && <Rule />}
@@ -49,3 +60,5 @@ export function CashPanel({ cash }) {
     </Panel>
   );
 }
+
+const styles = StyleSheet.create({ head: { marginTop: -12, marginBottom: -8 } });

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { PlanList } from '../../components/autoinvest/PlanList';
+import { FundingSection } from '../../components/funding/FundingSection';
 import { Column, Pills } from '../../components/kit';
 import { OrderList } from '../../components/orders/OrderList';
 import { TradeFeed } from '../../components/orders/TradeFeed';
@@ -13,6 +14,7 @@ const SECTIONS = [
   { value: 'feed', label: 'Trade feed', Content: TradeFeed },
   { value: 'activity', label: 'Activity', Content: ActivityList },
   { value: 'plans', label: 'Auto-invest', Content: PlanList },
+  { value: 'funding', label: 'Funding', Content: FundingSection },
 ];
 
 export function TradeScreen({ navigation, route }) {

@@ -4,6 +4,7 @@ import { readAlertSettings } from '../../hooks/notifications/useAlertSettings';
 import { recall, remember } from './memory';
 import { wasGivenByPhone } from './reminders';
 import { NotificationService } from './service';
+import { labelled } from './targets';
 
 const MOST_SHOWN_SINGLY = 3;
 // The phone looks this far back, and remembers as many.
@@ -32,7 +33,7 @@ export async function announce(notifications) {
     if (!(await wasGivenByPhone(each)) && isOn[topicOf(each.kind)]) wanted.push(each);
   }
   for (const notice of wanted.length > MOST_SHOWN_SINGLY ? [digestOf(wanted)] : wanted) {
-    await NotificationService.show(notice);
+    await NotificationService.show(labelled(notice));
   }
 }
 

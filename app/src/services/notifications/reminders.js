@@ -5,6 +5,7 @@ import { serverNow } from '../../api/server-clock';
 import { readAlertSettings } from '../../hooks/notifications/useAlertSettings';
 import { alerts } from './alerts';
 import { recall, remember } from './memory';
+import { labelled } from './targets';
 
 const REMEMBER_FIRED_MS = 90 * DAY_MS;
 
@@ -21,7 +22,8 @@ export async function syncReminders() {
   for (const { at, ...notice } of wanted) {
     const { orderId } = notice.target;
     if (remindAt[orderId] === at) continue;
-    await alerts.schedule(orderId, notice, new Date(Date.now() + Date.parse(at) - serverNow()));
+    const byPhoneClock = new Date(Date.now() + Date.parse(at) - serverNow());
+    await alerts.schedule(orderId, labelled(notice), byPhoneClock);
     remindAt[orderId] = at;
   }
   await Promise.all(waiting.filter((orderId) => !remindAt[orderId]).map(alerts.unschedule));

@@ -5,6 +5,15 @@ import { navigationRef } from '../../layout/navigation';
 
 const CONTRACT_SYMBOL = /\d{6}[CP]\d{8}$/;
 
+const accounts = () => queryClient.getQueryData(keyOf('/accounts')) ?? [];
+const accountOf = ({ accountId }) => accounts().find(({ id }) => id === accountId);
+
+/** A notice whose title cannot pass practice off as real money, for someone who has both. */
+export function labelled(notice) {
+  const isPractice = accounts().length > 1 && accountOf(notice.target)?.kind === 'demo';
+  return isPractice ? { ...notice, title: `Demo · ${notice.title}` } : notice;
+}
+
 const tab = (screen, params) => ['Tabs', { screen, params }, { pop: true }];
 
 function destinationOf(target) {
@@ -29,8 +38,7 @@ export function openTarget(target) {
     });
     return;
   }
-  const accounts = queryClient.getQueryData(keyOf('/accounts'));
-  const account = accounts.find(({ id }) => id === target.accountId);
+  const account = accountOf(target);
   if (account) chooseAccount(account.kind);
   navigationRef.navigate(...destinationOf(target));
 }
