@@ -1,4 +1,4 @@
-import { APPLE, CHINA_MOBILE } from '../server/test/support/listings.js';
+import { APPLE, CHINA_MOBILE, contract } from '../server/test/support/listings.js';
 import { expect, test } from './support/fixtures.js';
 
 test.beforeEach(({ harness }) => harness.list(APPLE, '200'));
@@ -257,4 +257,24 @@ test('a retry after a lost reply places one order, however late', async ({
   await phone.tap('Retry');
   await seesStatus(phone, 'Filled');
   expect(await trader.list('orders')).toHaveLength(1);
+});
+
+test('a put leads to enabling options, then is written against cash', async ({
+  phone,
+  harness,
+}) => {
+  const put = contract({ underlying: 'AAPL', expiry: '2027-01-15', right: 'put', strike: '195' });
+  await harness.list(put, '2.5');
+  await phone.open(`ticket/${put.symbol}?side=sell`, await harness.trader());
+  await phone.type('Contracts', '2');
+  await cannotGoAhead(phone);
+  await phone.tap('Enable options');
+  await phone.tap('Accept and enable');
+
+  await expect(phone.role('radio', 'Sell to open')).toBeChecked();
+  await phone.sees('It sets aside USD 39,000.00 of your cash');
+  await phone.sees('Break-even');
+  await phone.tap('Review order');
+  await phone.tap('Confirm');
+  await phone.sees('You sold 2 contracts of AAPL 15 Jan 195 Put at 2.50.');
 });

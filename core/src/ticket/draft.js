@@ -2,7 +2,13 @@
 // use, and `sizeField` says whether `qty` or `notionalUsd` gives its size.
 import { dec } from '../decimal.js';
 import { isFractionable, isGrey, isOption } from '../instruments.js';
-import { FIELDS_OF_TYPE, durationsFor, orderTypesFor, sessionsFor } from '../orders/choices.js';
+import {
+  FIELDS_OF_TYPE,
+  durationsFor,
+  lotOf,
+  orderTypesFor,
+  sessionsFor,
+} from '../orders/choices.js';
 import { effectOf } from '../orders/holdings.js';
 import { startingPrice } from './steps.js';
 
@@ -50,7 +56,7 @@ export function changesFor(draft, chosen, context) {
 
 /** One lot to open a position, all of an option's to close it, and no guess at a sale of shares. */
 function startingQty(side, { instrument, holding }) {
-  if (effectOf(instrument, side, holding) === 'open') return String(instrument.lotSize);
+  if (effectOf(instrument, side, holding) === 'open') return String(lotOf(instrument));
   return isOption(instrument) ? holding.free : null;
 }
 

@@ -4,7 +4,7 @@ import { SHARES_PER_CONTRACT, currencyOf, isFractionable } from '../instruments.
 import { MOST_HK_LOTS } from '../orders/checks/quantity.js';
 import { NOTHING_FILLED, cashHoldOf, priceOrder } from '../orders/costs.js';
 import { effectOf } from '../orders/holdings.js';
-import { FIELDS_OF_TYPE } from '../orders/choices.js';
+import { FIELDS_OF_TYPE, lotOf } from '../orders/choices.js';
 import { expectedPriceOf } from '../orders/prices.js';
 import { priceOrNull } from '../quotes.js';
 
@@ -27,7 +27,7 @@ function affordable(ticket, sizeField, part, context) {
   const { instrument, availableCash, expectedPrice, priceMargin } = context;
   const budget = dec(availableCash).times(part);
   const ceilingPrice = priceMargin && dec(priceMargin).plus(1).times(expectedPrice);
-  const step = dec(sizeField === 'qty' ? instrument.lotSize : CENT);
+  const step = dec(sizeField === 'qty' ? lotOf(instrument) : CENT);
   const fits = (count) => {
     const sized = { ...ticket, [sizeField]: step.times(count) };
     const order = { ...NOTHING_FILLED, ...sized, ...priceOrder(sized, context), ceilingPrice };
@@ -44,7 +44,7 @@ function partOfHolding(sizeField, part, { instrument, holding, expectedPrice }) 
   const inFractions = isFractionable(instrument) && (share.lt(1) || !isWhole(holding.free));
   return [
     'qty',
-    inFractions ? roundDown(share, QTY_DECIMALS) : floorToStep(share, instrument.lotSize),
+    inFractions ? roundDown(share, QTY_DECIMALS) : floorToStep(share, lotOf(instrument)),
   ];
 }
 
@@ -75,6 +75,6 @@ export function portionOf(ticket, sizeField, part, context) {
   const expectedPrice = isPriced(ticket, context) ? expectedPriceOf(ticket, quote) : null;
   const [field, size] = sizeOf(ticket, sizeField, part, { ...context, expectedPrice });
   if (size.lte(ZERO)) return null;
-  const most = currencyOf(instrument) === 'HKD' ? MOST_HK_LOTS * instrument.lotSize : size;
+  const most = currencyOf(instrument) === 'HKD' ? MOST_HK_LOTS * lotOf(instrument) : size;
   return { sizeField: field, [field]: String(min(size, most)) };
 }

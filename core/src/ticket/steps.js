@@ -1,5 +1,6 @@
 // Where the plus and minus buttons of a field lead.
 import { ZERO, dec, floorToStep } from '../decimal.js';
+import { lotOf } from '../orders/choices.js';
 import { marketPrice } from '../quotes.js';
 import { isOnTick, stepTicks } from '../ticks.js';
 
@@ -25,7 +26,7 @@ export function stepField(ticket, name, direction, context) {
   const value = ticket[name];
   if (name === 'notionalUsd') return nextMultiple(value, AMOUNT_STEP_USD, direction);
   if (name === 'qty' || name === 'displayQty') {
-    return nextMultiple(value, context.instrument.lotSize, direction);
+    return nextMultiple(value, lotOf(context.instrument), direction);
   }
   const from = value ?? startingPrice(ticket.side, context) ?? context.ticks.lowest;
   return String(stepTicks(context.ticks, from, direction));

@@ -8,7 +8,7 @@ import {
 } from '@aliquot/core/orders/labels';
 import { isWorking } from '@aliquot/core/orders/states';
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
+import { memo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useOrderActions } from '../../hooks/orders/useOrderActions';
 import { colors } from '../../theme';
@@ -49,14 +49,10 @@ const figuresOf = (order) => [
   priceFigure(order),
 ];
 
-function Summary({ order }) {
-  const navigation = useNavigation();
+function Summary({ order, ...touch }) {
   const look = lookOf(order);
   return (
-    <Touch
-      onPress={() => navigation.navigate('OrderStatus', { orderId: order.id })}
-      style={styles.summary}
-    >
+    <Touch {...touch} style={styles.summary}>
       <Column>
         <Row gap={6}>
           <Text variant="strong" weight={700} grow>
@@ -88,12 +84,22 @@ function Summary({ order }) {
   );
 }
 
-function WorkingCard({ order }) {
+function WorkingCard({ order, onPress }) {
   const actions = useOrderActions(order);
+  // A mouse ends its drag with a click, which must not open the order.
+  const isTap = useRef(true);
   return (
-    <OrderSwipe actions={actions}>
+    <OrderSwipe
+      actions={actions}
+      onDrag={() => {
+        isTap.current = false;
+      }}
+      onRest={() => {
+        isTap.current = true;
+      }}
+    >
       <Card style={styles.card}>
-        <Summary order={order} />
+        <Summary order={order} onPress={() => isTap.current && onPress()} />
         <OrderButtons small actions={actions} style={styles.buttons} />
       </Card>
     </OrderSwipe>
@@ -101,10 +107,12 @@ function WorkingCard({ order }) {
 }
 
 export const OrderCard = memo(function OrderCard({ order }) {
-  if (isWorking(order)) return <WorkingCard order={order} />;
+  const navigation = useNavigation();
+  const open = () => navigation.navigate('OrderStatus', { orderId: order.id });
+  if (isWorking(order)) return <WorkingCard order={order} onPress={open} />;
   return (
     <Card style={styles.card}>
-      <Summary order={order} />
+      <Summary order={order} onPress={open} />
     </Card>
   );
 });

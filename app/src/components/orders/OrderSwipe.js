@@ -15,7 +15,7 @@ const AMEND_HINT = hint('create-outline', 'indigo');
 const CANCEL_HINT = hint('close-circle-outline', 'red');
 
 /** A swipe to the right amends, and one to the left asks to cancel. */
-export function OrderSwipe({ actions, children }) {
+export function OrderSwipe({ actions, onDrag, onRest, children }) {
   const row = useRef(null);
 
   function act(direction) {
@@ -31,7 +31,9 @@ export function OrderSwipe({ actions, children }) {
       renderRightActions={actions.canCancel ? CANCEL_HINT : undefined}
       overshootLeft={false}
       overshootRight={false}
+      onSwipeableOpenStartDrag={onDrag}
       onSwipeableWillOpen={act}
+      onSwipeableClose={onRest}
     >
       {children}
     </Swipeable>

@@ -1,6 +1,6 @@
 import { formatQty } from '@aliquot/core/format';
 import { SHARES_PER_CONTRACT, isOption } from '@aliquot/core/instruments';
-import { FIELDS_OF_TYPE } from '@aliquot/core/orders/choices';
+import { FIELDS_OF_TYPE, lotOf } from '@aliquot/core/orders/choices';
 import { stepField } from '@aliquot/core/ticket/steps';
 import { withQuote } from '../../hooks/ticket/useTicketContext';
 import { Column, Field, IconButton } from '../kit';
@@ -20,7 +20,7 @@ function hintFor(name, instrument) {
   if (name === 'displayQty') return 'The market sees only this much at a time';
   if (name !== 'qty') return null;
   if (isOption(instrument)) return `Each contract is for ${SHARES_PER_CONTRACT} shares`;
-  return instrument.lotSize > 1 ? `In lots of ${formatQty(instrument.lotSize)} shares` : null;
+  return lotOf(instrument) > 1 ? `In lots of ${formatQty(lotOf(instrument))} shares` : null;
 }
 
 /** A number of the ticket, with steppers that move it by a tick or a lot. */

@@ -36,10 +36,11 @@ function SwitchToPro() {
   return <Button small label="Switch to Pro" busy={update.isPending} onPress={switchMode} />;
 }
 
-function EnableOptions({ instrument }) {
+function EnableOptions() {
   const navigation = useNavigation();
-  const open = () => navigation.navigate('OptionChain', { symbol: instrument.underlying });
-  return <Button small label="Enable options" onPress={open} />;
+  return (
+    <Button small label="Enable options" onPress={() => navigation.navigate('EnableOptions')} />
+  );
 }
 
 /** A problem that lies with no number on the form, and the way out of it. */
@@ -52,9 +53,7 @@ export function OtherProblem({ form }) {
     <Column gap={8}>
       <Notice tone="bad">{problem.message}</Notice>
       {problem.code === 'pro_required' && <SwitchToPro />}
-      {problem.code === 'options_not_enabled' && (
-        <EnableOptions instrument={form.context.instrument} />
-      )}
+      {problem.code === 'options_not_enabled' && <EnableOptions />}
       {canFix && <Fixes form={form} problem={problem} />}
     </Column>
   );

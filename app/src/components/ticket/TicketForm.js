@@ -1,5 +1,8 @@
+import { isOption } from '@aliquot/core/instruments';
+import { effectOf } from '@aliquot/core/orders/holdings';
 import { useIsOffline } from '../../store/connection';
 import { Card, Notice, Text } from '../kit';
+import { ContractInsight } from '../options/ContractInsight';
 import { OrderTerms } from '../orders/OrderTerms';
 import { Depth } from './Depth';
 import { Estimate, EstimatedTotal } from './Estimate';
@@ -21,7 +24,7 @@ function hoursOf({ context, draft, order }) {
 }
 
 export function TicketForm({ form }) {
-  const { order, context } = form;
+  const { order, context, ticket } = form;
   const { instrument } = context;
   const hours = hoursOf(form);
   const Fields = context.mode === 'pro' || order ? ProFields : LiteFields;
@@ -41,6 +44,15 @@ export function TicketForm({ form }) {
       <Fields form={form} />
       <Estimate form={form} />
       {hours && <Hours market={instrument.market} {...hours} />}
+      {isOption(instrument) && (
+        <ContractInsight
+          instrument={instrument}
+          side={ticket.side}
+          effect={effectOf(instrument, ticket.side, context.holding)}
+          qty={ticket.qty}
+          price={ticket.limitPrice ?? ticket.stopPrice}
+        />
+      )}
     </>
   );
 }

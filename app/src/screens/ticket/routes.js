@@ -1,3 +1,4 @@
+import { EnableOptionsScreen } from './EnableOptionsScreen';
 import { OrderStatusScreen } from './OrderStatusScreen';
 import { TicketScreen } from './TicketScreen';
 
@@ -9,4 +10,5 @@ export const routes = [
     options: { animation: 'slide_from_bottom' },
   },
   { name: 'OrderStatus', path: 'order/:orderId', component: OrderStatusScreen },
+  { name: 'EnableOptions', path: 'enable-options', component: EnableOptionsScreen },
 ];
