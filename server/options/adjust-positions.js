@@ -7,6 +7,7 @@ import { staysWhole } from '@aliquot/core/options/splits';
 import { COST_DECIMALS, applyTrade } from '@aliquot/core/positions';
 import { priceOrNull } from '@aliquot/core/quotes';
 import { describeSplit, splitPrice, splitQty } from '@aliquot/core/splits';
+import { CASH } from '../corporate/effects.js';
 import { notifyOwner } from '../notifications/notify.js';
 import { contractsIn, noteMovement } from './holdings.js';
 import { describeCash, describeContracts } from './wording.js';
@@ -61,7 +62,7 @@ export function createPositionAdjuster({ market, corporate }, settlement) {
   function pay(book, { id, symbol, exDate }, entries) {
     const creditsFirst = entries.toSorted((a, b) => b.amount.cmp(a.amount));
     corporate.confirmations.bookOrAsk(book, {
-      kind: 'corporate_cash',
+      kind: CASH,
       key: `${id} options`,
       date: exDate,
       symbol,

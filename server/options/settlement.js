@@ -15,7 +15,7 @@ import { describeContracts, wordsFor } from './wording.js';
 const DELIVERY = 'option_delivery';
 
 /** What expiry does to one account's book. A holding is `{contract, qty, price}`. */
-export function createSettlement({ market, trading, corporate: { confirmations } }) {
+export function createSettlement({ market, corporate: { confirmations } }) {
   const { instruments, calendar } = market;
 
   /** Takes `qty` contracts off the books at `closingPrice`, and moves `shares` at the strike. */
@@ -119,8 +119,7 @@ export function createSettlement({ market, trading, corporate: { confirmations }
         if (isInTheMoney(contract, holding.price)) inTheMoney.push(holding);
         else end(book, holding, { kind: 'lapse' });
       }
-      if (trading.venues[book.account.kind] === trading.venues.demo)
-        return settleInTheMoney(book, inTheMoney);
+      if (!confirmations.needsOperator(book)) return settleInTheMoney(book, inTheMoney);
 
       for (const underlying of new Set(inTheMoney.map(({ contract }) => contract.underlying))) {
         askOperator(book, { expiry, underlying, price: prices.get(underlying) });
