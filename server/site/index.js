@@ -9,19 +9,21 @@ import { describeApi } from '../platform/http/openapi.js';
 const { version } = createRequire(import.meta.url)('../../package.json');
 const WEB_APP = fileURLToPath(new URL('../../app/dist', import.meta.url));
 
-const webAppHeaders = helmet({
-  contentSecurityPolicy: {
-    directives: {
-      imgSrc: ["'self'", 'data:', 'blob:'],
-      connectSrc: ["'self'", 'data:', 'blob:'],
-      // TLS is the proxy's job, and the sandbox has none.
-      upgradeInsecureRequests: null,
+const webAppHeaders = ({ CARD_PAGE_URL }) =>
+  helmet({
+    contentSecurityPolicy: {
+      directives: {
+        imgSrc: ["'self'", 'data:', 'blob:'],
+        connectSrc: ["'self'", 'data:', 'blob:'],
+        frameSrc: ["'self'", ...(CARD_PAGE_URL ? [new URL(CARD_PAGE_URL).origin] : [])],
+        // TLS is the proxy's job, and the sandbox has none.
+        upgradeInsecureRequests: null,
+      },
     },
-  },
-});
+  });
 
 /** What is not about one feature: capabilities, the API's description and the web app. */
-export function create({ routes, capabilities, origin }) {
+export function create({ routes, capabilities, origin, settings }) {
   return {
     capabilities: { simulatedPrices: origin === 'sandbox' },
     routes: [
@@ -55,7 +57,7 @@ export function create({ routes, capabilities, origin }) {
     mounts: [
       [
         '/app',
-        webAppHeaders,
+        webAppHeaders(settings),
         compression(),
         express.static(WEB_APP),
         (_request, response) => response.sendFile('index.html', { root: WEB_APP }),
