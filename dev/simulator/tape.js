@@ -8,6 +8,7 @@ const SPREAD_FRACTION = 0.00005;
 const DAILY_TURNOVER = { stock: 0.014, etf: 0.15, index: 0 };
 /** Each level is worth more than a demo account holds, so an ordinary order fills at one price. */
 const LEAST_LEVEL_VALUE = { US: 120_000, SG: 160_000, HK: 950_000, HK_GREY: 950_000 };
+const BURSTS_A_DAY = [288, 78, 20];
 const WICK_REACH = 0.055;
 const ROUNDING_SLACK = 1e-7;
 
@@ -32,8 +33,17 @@ function createGrid(bands) {
   };
 }
 
-/** Trading is busiest near the open and the close. */
-const tradedBy = (progress) => progress + 0.09 * Math.sin(2 * Math.PI * progress);
+/** The part of a day's volume that is done. It comes in bursts, most near the open and the close. */
+function tradedBy(progress, daySeed) {
+  let part = progress;
+  for (const bursts of BURSTS_A_DAY) {
+    const edge = (index) =>
+      index + (index % bursts && 0.7 * (uniform(daySeed + bursts, index) - 0.5));
+    const burst = Math.floor(part * bursts);
+    part = (edge(burst) + (edge(burst + 1) - edge(burst)) * (part * bursts - burst)) / bursts;
+  }
+  return part + 0.09 * Math.sin(2 * Math.PI * part);
+}
 
 /**
  * One listing's trading at any moment. `shifts` are the moves made by hand, oldest first, as
@@ -77,7 +87,8 @@ export function createTape(listing, { timeline, tickTables, today, shifts }) {
     /** The shares traded so far on the moment's date. */
     volumeAt({ dayNumber, progress }) {
       const usual = listing.shares * listing.volatility * DAILY_TURNOVER[listing.type];
-      const traded = usual * Math.exp(0.3 * bell(seed, dayNumber)) * tradedBy(progress);
+      const traded =
+        usual * Math.exp(0.3 * bell(seed, dayNumber)) * tradedBy(progress, seed + dayNumber);
       return Math.round(traded / listing.lotSize) * listing.lotSize;
     },
 

@@ -7,11 +7,10 @@ export function spansOf({ calendar, timeline }, { market, date, stepMs, untilMs 
   const spans = [];
   for (const { open, close } of calendar.windowsOn(market, 'regular', date)) {
     const endMs = Math.min(close - 1, untilMs);
-    const sampleMs = Math.max(SAMPLE_MS, stepMs / 6);
     for (let startMs = open; startMs <= endMs; startMs += stepMs) {
       const times = Array.from(
-        { length: stepMs / sampleMs + 1 },
-        (_, index) => startMs + index * sampleMs,
+        { length: stepMs / SAMPLE_MS + 1 },
+        (_, index) => startMs + index * SAMPLE_MS,
       );
       const moments = times.map((ms) => timeline.momentAt(market, Math.min(ms, endMs)));
       spans.push({ at: toInstant(startMs), moments });

@@ -3,6 +3,8 @@ import { MARKETS } from '@aliquot/core/instruments';
 import { planFilling } from './plan.js';
 
 const PAUSE_MS = 2;
+/** A long move of the clock is many short ones, and only the last is worth filling in for. */
+const SETTLING_MS = 250;
 
 /** Keeps the research filled in, a step at a time, so that requests pass in between. */
 export function createFilling(context, parts) {
@@ -15,10 +17,13 @@ export function createFilling(context, parts) {
   const complain = (error) => log.error({ err: error }, 'Sample research was not saved');
 
   async function run() {
+    let begun;
     while (steps.length > 0) {
-      await sleep(PAUSE_MS);
+      const planned = steps;
+      await sleep(planned === begun ? PAUSE_MS : SETTLING_MS);
+      begun = planned;
       const isListening = Boolean(context.url);
-      if (isListening) await steps.shift()?.().catch(complain);
+      if (isListening && steps === planned) await steps.shift()?.().catch(complain);
     }
     [hasGap, running] = [false, null];
   }

@@ -67,7 +67,7 @@ test('with real hours a closed market holds its close', async (t) => {
 });
 
 test('a moved price and a moved clock outlast a restart, and prices tick on', async (t) => {
-  const options = { env: { SANDBOX_MARKET: 'simulated' }, database: 'sqlite' };
+  const options = { env: { SANDBOX_MARKET: 'simulated' }, database: '' };
   const harness = await harnessFor(t, options);
   const trader = await harness.trader();
   await harness.skip(7200);
