@@ -66,6 +66,6 @@ const styles = StyleSheet.create({
   tile: { flexGrow: 1, flexBasis: '45%', height: 130, backgroundColor: colors.stone },
   wide: { flexBasis: '100%', height: 180 },
   fill: { flex: 1 },
-  viewer: { height: '80%', backgroundColor: colors.indigo },
+  viewer: { flex: 1, backgroundColor: colors.indigo },
   controls: { paddingLeft: 16, paddingRight: 6 },
 });

@@ -67,10 +67,11 @@ function Attachments({ form }) {
 
 export function ComposeScreen({ navigation, route }) {
   const symbol = route.params?.symbol;
+  const opening = symbol ? `$${symbol} ` : '';
   const isOffline = useIsOffline();
   const send = usePostOnce('/posts');
   const form = useForm({
-    initialValues: { body: symbol ? `$${symbol} ` : '', photos: [] },
+    initialValues: { body: opening, photos: [] },
     rules: { body: ruledBy(postProblem) },
     async onSubmit({ body, photos }) {
       const { id } = await send(formWithPhotos({ body }, 'images', photos), UPLOAD);
@@ -107,6 +108,7 @@ export function ComposeScreen({ navigation, route }) {
         label="Your post"
         placeholder="Share a view or ask a question. Tag a ticker like $AAPL."
         hint={`${formatNumber(lengthOf(form.values.body))} of ${formatNumber(LONGEST_POST)}`}
+        selection={form.dirty ? undefined : { start: opening.length, end: opening.length }}
         multiline
         autoFocus
       />

@@ -13,8 +13,8 @@ export function FollowsScreen({ navigation }) {
   const renderFollow = ({ targetUserId: userId, targetSymbol: symbol, name }) => (
     <Row>
       <NameButton
-        name={symbol ?? name}
-        detail={symbol && name}
+        name={name}
+        detail={symbol}
         onPress={() =>
           symbol ? navigation.push('Stock', { symbol }) : navigation.push('Profile', { userId })
         }
