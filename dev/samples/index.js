@@ -2,6 +2,7 @@ import { addOperator } from '../../server/office/operators.js';
 import { newId } from '../../server/platform/ids.js';
 import { apply } from './applications.js';
 import { LOGINS } from './logins.js';
+import { seedPosts } from './posts.js';
 import { makeTrader } from './trader.js';
 
 /** True for the one server that first starts on a database. */
@@ -14,18 +15,15 @@ async function claimSeeding({ db }) {
   return Boolean(await db.findOne(Property, { where: claim }));
 }
 
-async function join({ auth, accounts }, login) {
-  const { user } = await auth.entry.register(login);
-  await accounts.openDemo(user);
-  return user;
-}
-
 async function seed(context) {
   if (!(await claimSeeding(context))) return;
   await addOperator(context.db, LOGINS.operator);
   const people = {};
-  for (const name of ['beginner', 'trader', 'applicant'])
-    people[name] = await join(context, LOGINS[name]);
+  for (const name of ['beginner', 'trader', 'applicant']) {
+    people[name] = (await context.auth.entry.register(LOGINS[name])).user;
+  }
+  // The trader has no demo yet, so the app opens on the live account and its history.
+  for (const user of [people.beginner, people.applicant]) await context.accounts.openDemo(user);
   await apply(context, people.applicant, {
     dob: '1998-11-23',
     country: 'HK',
@@ -33,6 +31,7 @@ async function seed(context) {
     answerIndex: 0,
   });
   await makeTrader(context, people.trader);
+  await seedPosts(context, people);
 }
 
 /** Sample people, made once and in the background, so that the start does not wait for them. */

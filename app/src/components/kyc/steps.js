@@ -114,7 +114,7 @@ export const STEPS = [
     fields: ['riskAnswers'],
     Fields: QuestionsStep,
   },
-  { title: 'Check and send', lead: 'Make sure that all is true.', fields: [], Fields: ReviewStep },
+  { title: 'Check and send', lead: 'Is everything right?', fields: [], Fields: ReviewStep },
 ];
 
 const styles = StyleSheet.create({

@@ -29,7 +29,7 @@ export function PhoneSignInScreen() {
     />
   ) : (
     <FormScreen form={form} title="Sign in" action="Send code" isDisposable>
-      <Intro title="Sign in by phone">Use the number that you linked to your account in Me.</Intro>
+      <Intro title="Sign in by phone">Use the number linked to your account.</Intro>
       <PhoneFields form={form} />
     </FormScreen>
   );

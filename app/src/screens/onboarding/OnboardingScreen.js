@@ -1,5 +1,5 @@
 import { ModeChoice } from '../../components/ModeChoice';
-import { Button, Column, Disclosure, Screen, Text } from '../../components/kit';
+import { Button, Column, Disclosure, Row, Screen, Text } from '../../components/kit';
 import { useSignOut } from '../../components/me/useSignOut';
 import { useOpenDemo, useUser } from '../../hooks/useCustomer';
 
@@ -24,19 +24,23 @@ export function OnboardingScreen({ navigation }) {
   return (
     <Screen footer={footer}>
       <Column gap={4}>
-        <Text color="grey">Hello, {displayName}</Text>
+        <Row>
+          <Text color="grey" numberOfLines={1} grow>
+            Hello, {displayName}
+          </Text>
+          <Button
+            kind="link"
+            label="Sign out"
+            busy={signOut.isPending}
+            onPress={() => signOut.mutate()}
+          />
+        </Row>
         <Text variant="title" role="heading">
           How do you like to invest?
         </Text>
         <Text color="grey">You can change this at any time in Me.</Text>
       </Column>
       <ModeChoice />
-      <Button
-        kind="link"
-        label="Sign out"
-        busy={signOut.isPending}
-        onPress={() => signOut.mutate()}
-      />
     </Screen>
   );
 }
