@@ -4,7 +4,7 @@ import { toInstant } from '../platform/clock.js';
 
 const OVERDUE_MS = 60_000;
 
-export function createMetrics({ httpServer, bus, db, clock }) {
+export function createMetrics({ httpServer, bus, db, clock, fix }) {
   const registry = new Registry();
   const named = (name, help, more) => ({
     name: `aliquot_${name}`,
@@ -38,11 +38,16 @@ export function createMetrics({ httpServer, bus, db, clock }) {
     fills.inc(events.filter(({ type }) => type === 'fill').length),
   );
 
-  async function collect() {
-    const where = { runAt: { [Op.lt]: toInstant(clock.now() - OVERDUE_MS) } };
-    this.set(await db.models.Job.count({ where }));
+  function gauge(name, help, read) {
+    async function collect() {
+      this.set(Number(await read()));
+    }
+    return new Gauge(named(name, help, { collect }));
   }
-  new Gauge(named('jobs_overdue', 'Jobs that were due over a minute ago', { collect }));
+  gauge('jobs_overdue', 'Jobs that were due over a minute ago', () =>
+    db.models.Job.count({ where: { runAt: { [Op.lt]: toInstant(clock.now() - OVERDUE_MS) } } }),
+  );
+  if (fix) gauge('fix_link_up', 'Whether this server is logged on to the venue', fix.isUp);
 
   return registry;
 }
