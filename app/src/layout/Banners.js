@@ -20,10 +20,11 @@ function Strip({ ground, ink = 'indigo', icon, top = 0, children, ...props }) {
   );
 }
 
-export function DemoBanner(props) {
+/** Fills the status bar's room, and in the Demo account goes on into its banner. */
+export function TopEdge(props) {
   const { top } = useSafeAreaInsets();
   const { simulatedPrices } = useCapabilities();
-  if (useAccount()?.kind !== 'demo') return null;
+  if (useAccount()?.kind !== 'demo') return <View style={[styles.statusBar, { height: top }]} />;
   return (
     <Strip ground="orange" icon="flask" top={top} {...props}>
       Demo account · {simulatedPrices ? 'simulated prices' : 'practice money'}
@@ -33,13 +34,12 @@ export function DemoBanner(props) {
 
 /** What stands above every screen. It also keeps them clear of the status bar. */
 export function Banners() {
-  const { top } = useSafeAreaInsets();
   const kind = useAccount()?.kind;
   const { simulatedPrices } = useCapabilities();
   const isOffline = useIsOffline();
   return (
     <>
-      {kind === 'demo' ? <DemoBanner /> : <View style={[styles.statusBar, { height: top }]} />}
+      <TopEdge />
       {kind === 'live' && simulatedPrices && (
         <Strip ground="indigo" ink="white" icon="information-circle">
           Sandbox · simulated prices and money

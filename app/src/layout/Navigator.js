@@ -12,7 +12,12 @@ import { navigationRef } from './navigation';
 const Stack = createNativeStackNavigator();
 
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.white } };
-const OPTIONS = { headerShown: false, animation: 'slide_from_right' };
+const OPTIONS = {
+  headerShown: false,
+  animation: 'slide_from_right',
+  // From iOS 26 a swipe anywhere goes back, which would take the charts' scrubbing.
+  fullScreenGestureEnabled: false,
+};
 const DOCUMENT_TITLE = { formatter: () => 'Aliquot' };
 
 const linksOf = (routes) =>

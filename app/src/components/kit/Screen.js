@@ -1,7 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  useKeyboardState,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, space } from '../../theme';
 import { IconButton } from './Button';
@@ -20,6 +24,15 @@ export function Scroll({ onRefresh, clearance = 0, children }) {
     >
       {children}
     </KeyboardAwareScrollView>
+  );
+}
+
+/** A phone's window keeps its size under the keyboard, so a list or web page must give way itself. */
+function AboveKeyboard({ children }) {
+  const { bottom } = useSafeAreaInsets();
+  const covered = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  return (
+    <View style={[styles.fill, { marginBottom: Math.max(covered - bottom, 0) }]}>{children}</View>
   );
 }
 
@@ -63,7 +76,7 @@ export function Screen({ scroll = true, onRefresh, footer, children, ...bar }) {
             {children}
           </Scroll>
         ) : (
-          children
+          <AboveKeyboard>{children}</AboveKeyboard>
         )}
       </View>
       {footer && (

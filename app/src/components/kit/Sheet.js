@@ -1,13 +1,13 @@
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { DemoBanner } from '../../layout/Banners';
+import { TopEdge } from '../../layout/Banners';
 import { colors, phoneColumn, space } from '../../theme';
 import { IconButton } from './Button';
 import { Row } from './Layout';
 import { Text } from './Text';
 
-/** Dims the app behind its content, all but the Demo banner. */
+/** Dims the app behind its content, all but the status bar and the Demo banner. */
 export function Overlay({ label, position, onClose, children }) {
   return (
     <Modal
@@ -20,7 +20,7 @@ export function Overlay({ label, position, onClose, children }) {
     >
       <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
       <View style={styles.column}>
-        <DemoBanner aria-hidden />
+        <TopEdge aria-hidden />
         <KeyboardAvoidingView
           behavior="padding"
           style={[styles.stage, { justifyContent: position }]}
