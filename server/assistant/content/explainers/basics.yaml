@@ -1,0 +1,124 @@
+stock:
+  question: What is a stock?
+  terms: what is a stock, what is a share, what are stocks, what are shares, equities, equity, stocks work, shares work, owning a share, own a share, shareholder, stocks and shares, stock and a share, owning a stock, part of the company, stock versus share
+  answer: A stock, or share, is a small piece of ownership in a company. Its owner gains if the price rises, may receive part of the profits as dividends, and loses if the price falls. Stocks, shares and equities all mean the same thing.
+stock_market:
+  question: How does the stock market work?
+  terms: stock market work, what is the stock market, stock exchange, what is an exchange, secondary market, primary market, company get my money, company get money when i buy, nyse and nasdaq, what is nyse, what is sgx, what is hkex
+  answer: A stock market is a set of exchanges, such as the NYSE, Nasdaq, SGX and HKEX, that match buyers and sellers of shares. A company raises money only when it issues shares, in the primary market. After that investors trade with each other, in the secondary market.
+broker:
+  question: What does a broker do?
+  terms: broker, brokerage, brokerage account, stockbroker
+  answer: A broker takes your orders to the exchanges, settles the trades and keeps the record of your cash and shares. Only members can trade on an exchange, so investors go through a broker, which charges a fee.
+price_moves:
+  question: Why do share prices go up and down?
+  terms: prices go up and down, determines a stock price, sets the price, supply and demand, prices move, prices change, decides the price, price determined, makes a stock go up, prices fluctuate, drives stock prices, stocks go up and down, prices rise and fall, affects share prices
+  answer: A share's price is simply where a buyer and a seller last agreed, so it moves with supply and demand. Those follow what investors expect of the company's profits, of interest rates and of the economy. News moves a price when it differs from what was expected.
+making_money:
+  question: How do investors make money from shares?
+  terms: make money from stocks, make money from shares, capital gain, capital appreciation, investors make money, capital loss, profit from stocks, earn from stocks
+  answer: In two ways. A capital gain comes from selling for more than you paid, and dividends are profits that the company pays out while you hold. Neither is guaranteed, and selling for less than you paid is a capital loss.
+lost_value:
+  question: Where does the money go when prices fall?
+  terms: money go when stocks fall, money go when the market crashes, zero sum, money go when a stock drops
+  answer: Nowhere. A holding's value is only the latest price times the shares, so it shrinks when buyers offer less, with no cash changing hands. Shares are not a zero-sum game, since companies' profits can make all their owners richer over time.
+worst_loss:
+  question: Can I lose more than I invest?
+  terms: lose more than i invest, go below zero, lose all my money, goes to zero, go to 0, goes to 0, lose more than i put in, negative balance, owe money, go negative, below 0
+  answer: Not with shares bought for cash. A price can fall to zero, so you can lose all that you put in, but no more. Aliquot has no margin or short selling, and written options must be covered, so your cash never goes negative.
+investing_or_trading:
+  question: How does investing differ from trading?
+  terms: investing and trading, investing versus trading, trading versus investing, investor and a trader, speculation, gambling, investing different from trading, swing trading, what is investing
+  answer: Investing is holding assets for years, to share in their profits and growth. Trading tries to gain from price moves over minutes to weeks. It costs more in fees and time, and studies find that most frequent traders do worse than the market.
+saving_or_investing:
+  question: How does investing differ from saving?
+  terms: saving and investing, saving versus investing, emergency fund, savings account, fixed deposit, rainy day fund
+  answer: Savings keep their face value and are there when needed, but may not keep up with inflation. Investments can grow faster, and can fall just when you need the money. That is why people commonly keep an emergency fund of some months' spending in cash.
+ticker:
+  question: What is a ticker symbol?
+  terms: ticker, ticker symbol, stock code, stock symbol, symbol, counter, isin
+  answer: A ticker is the short code that identifies a listing. US symbols are letters, such as AAPL. Hong Kong uses numbers, such as 00700.HK, and Singapore short codes, such as D05.SI.
+index:
+  question: What is a stock index?
+  terms: index, stock index, indices, market index, benchmark, cap weighted, price weighted, index points, buy an index
+  answer: An index tracks a basket of stocks, to measure a market as one number. Most weight each company by its market value, so the largest move it most. You cannot buy an index itself, but an index fund or ETF follows one.
+us_indices:
+  question: What are the S&P 500, the Dow and the Nasdaq?
+  terms: sp 500, dow jones, the dow, nasdaq, nasdaq 100, nasdaq composite
+  answer: They are indices of US stocks. The S&P 500 tracks about 500 large companies, weighted by market value. The Dow tracks 30, weighted by share price, and the Nasdaq Composite tracks those on the Nasdaq exchange, which leans to technology.
+asian_indices:
+  question: What are the Hang Seng and the Straits Times Index?
+  terms: hang seng, hang seng index, straits times index, sti, hsi
+  answer: The Hang Seng Index tracks the largest companies listed in Hong Kong, many of them from mainland China. The Straits Times Index (STI) tracks 30 of the largest listed in Singapore, where banks weigh most.
+sector:
+  question: What is a sector?
+  terms: sector, industry, sector rotation
+  answer: A sector is a group of companies in a similar line of business, such as technology, finance or health care. Its stocks tend to move together, so several from one sector diversify less than they seem to.
+bull_bear:
+  question: What are bull and bear markets?
+  terms: bull market, bear market, bullish, bearish, bull and bear, bull run, bull, bear
+  answer: A bull market is a long rise in prices, and a bear market is a fall of 20% or more from a peak. Someone bullish expects prices to rise, and someone bearish expects them to fall.
+correction:
+  question: What are a correction and a crash?
+  terms: correction, market correction, market crash, pullback, selloff, sell off, crash, rally
+  answer: A correction is a fall of 10% or more from a recent high, and a pullback is a smaller one. A crash is a sudden, steep fall over days, and a rally is a quick rise. Corrections are common, and nobody can time them reliably.
+bubble:
+  question: What is a bubble?
+  terms: bubble, market bubble, mania
+  answer: A bubble is a rise in prices far beyond what the assets can earn, driven by people buying because prices are rising. It usually ends in a steep fall, and is obvious only afterwards.
+blue_chip:
+  question: What is a blue chip?
+  terms: blue chip, bluechip, blue chip stock
+  answer: A blue chip is a large, long-established company with a record of steady profits, and often of dividends. Its shares tend to swing less than small companies' do, but they can still fall a long way.
+penny_stock:
+  question: What is a penny stock?
+  terms: penny stock, otc, over the counter, pink sheets, micro cap
+  answer: A penny stock is a very low-priced share of a small company, in the US usually one under USD 5, often traded over the counter rather than on an exchange. Thin trading and scant information make it risky and easy to manipulate.
+growth_value:
+  question: What are growth and value stocks?
+  terms: growth stock, value stock, value investing, growth investing, growth and value, growth versus value, income stock
+  answer: A growth stock is priced for fast-rising profits, so it has a high P/E and seldom pays much dividend. A value stock is priced low against its earnings or assets. Each style has had long spells of beating the other.
+cyclical:
+  question: What are cyclical and defensive stocks?
+  terms: cyclical, defensive stock, defensive, consumer staples
+  answer: A cyclical company's profits rise and fall with the economy, as those of airlines and carmakers do. A defensive one sells what people need in any year, such as food, power or medicine, so its shares tend to move less.
+share_classes:
+  question: What are share classes?
+  terms: share classes, class a, class b, dual class, classes of shares
+  answer: Some companies issue more than one class of share, such as A and B. Each owns part of the same business, but with different votes or claims, often so that founders keep control. Each class has its own symbol and price.
+preferred:
+  question: What are preferred shares?
+  terms: preferred stock, preferred shares, preference shares, common stock, ordinary shares, common and preferred
+  answer: Preferred shares get a fixed dividend, and are paid ahead of common shares if the company is wound up, but seldom vote or share in growth. Common, or ordinary, shares vote and own whatever is left.
+voting:
+  question: What rights does a shareholder have?
+  terms: voting rights, shareholder rights, agm, annual general meeting, proxy vote, shareholders vote, get to vote
+  answer: Ordinary shareholders can vote on directors and major decisions, usually at the annual general meeting, and receive any dividend that is declared. Fractions may carry no vote, and the app has no voting feature.
+adr:
+  question: What is an ADR?
+  terms: adr, american depositary receipt, depositary receipt, dual listing, dual listed, secondary listing, listed on 2 exchanges
+  answer: An American depositary receipt (ADR) is a US-traded certificate, priced in USD, that stands for a set number of a foreign company's shares. Where a company is listed in two places, the prices stay close once that ratio and the exchange rate are allowed for.
+china_shares:
+  question: What are H-shares and A-shares?
+  terms: h shares, red chip, stock connect, a shares and h shares
+  answer: H-shares are shares of mainland Chinese companies listed in Hong Kong, in HKD. A-shares are listed in Shanghai or Shenzhen, in yuan, and do not trade here. One company can have both, at different prices.
+share_price_level:
+  question: Is a low share price the same as cheap?
+  terms: low share price cheap, high share price expensive, share price matter, lower price cheaper, higher share price bigger company, price per share matter
+  answer: No. The price of one share depends on how many shares the company is divided into. Market cap tells its size, and ratios such as P/E tell how much you pay for its profits.
+priced_in:
+  question: What does "priced in" mean?
+  terms: priced in, efficient market, efficient market hypothesis, buy the rumour, sell the news, random walk
+  answer: Something is priced in when investors already expect it, so the price does not move when it happens. The efficient market idea holds that prices reflect public information so quickly that it is hard to beat them with it.
+institutions:
+  question: What are retail and institutional investors?
+  terms: retail investor, institutional investor, smart money, whale
+  answer: A retail investor is a person investing their own money. Institutions, such as pension funds, insurers and asset managers, invest other people's, and account for most of the trading.
+basis_point:
+  question: What is a basis point?
+  terms: basis point, bps, percentage point
+  answer: A basis point is one hundredth of a percentage point. A rate that goes from 4.00% to 4.25% has risen by 25 basis points.
+long_position:
+  question: What is a position?
+  terms: position, long position, going long, go long, what is a portfolio, what is a holding, long and short
+  answer: A position is the amount of one investment that you hold, and a portfolio is all your positions together. You are long when you own something and gain if it rises, and short when you gain if it falls.

@@ -1,0 +1,76 @@
+dividend:
+  question: What is a dividend?
+  terms: dividend, companies pay dividends, special dividend, interim dividend, final dividend, often are dividends paid, dividends guaranteed, stop paying dividends, dividend cut
+  answer: A dividend is a share of a company's profit, paid in cash for each share that you hold. US companies mostly pay each quarter, and Asian ones often twice a year. The board can raise, cut or stop it, and a special dividend is a one-off.
+dividend_yield:
+  question: What is dividend yield?
+  terms: dividend yield, yield, high dividend yield, yield trap, distribution yield
+  answer: Dividend yield is a year's dividends per share divided by the share price, as a percentage. A stock at 50 that pays 2 a year yields 4%. A very high yield often means that the price has fallen because a cut is feared.
+ex_dividend:
+  question: What is an ex-dividend date?
+  terms: ex dividend date, ex dividend, ex date, record date, pay date, payment date, xd, cum dividend, hold to get the dividend, qualify for a dividend, eligible for a dividend, buy to get the dividend, sell still get the dividend
+  answer: The ex-dividend date is the first day on which a stock trades without its next dividend. To get the dividend you must buy before that date, and you can sell on it and still be paid. The record date is when holders are listed, and the cash comes on the pay date.
+dividend_drop:
+  question: Why does a price drop on the ex-dividend date?
+  terms: price drop on the ex dividend date, price fall after a dividend, dividend capture, dividends free money, drop after dividend, fall on the ex dividend date, drop on the ex date
+  answer: Buyers from that day on do not get the dividend, so the price tends to open lower by about its amount. Buying just before and selling just after therefore gains nothing on average, and costs fees.
+payout_ratio:
+  question: What is a payout ratio?
+  terms: payout ratio, dividend cover, dividend payout ratio
+  answer: The payout ratio is the share of profit that a company pays as dividends. Above 100% it pays more than it earns, which seldom lasts.
+no_dividend:
+  question: Why do some companies pay no dividend?
+  terms: no dividend, not pay dividends, retained earnings, without dividends
+  answer: They keep their profits to grow the business or buy back shares. Shareholders still own those profits, and gain if they make the company worth more.
+reinvesting:
+  question: What is dividend reinvestment?
+  terms: dividend reinvestment, drip, reinvest dividends, scrip dividend, dividends reinvested
+  answer: Reinvesting uses each dividend to buy more shares, which then earn dividends of their own. Here dividends arrive as cash and are not reinvested automatically, but you can invest them yourself from USD 1.
+split:
+  question: What is a stock split?
+  terms: stock split, split, share split, bonus issue, bonus shares, shares in a split, orders after a split
+  answer: A split divides each share into several, and the price falls in proportion, so the value of your holding does not change. After a 2-for-1 split you have twice the shares at half the price. Here your quantity and average cost adjust automatically, and open orders in the stock are cancelled.
+reverse_split:
+  question: What is a reverse split?
+  terms: reverse split, share consolidation, reverse stock split
+  answer: A reverse split merges several shares into one, and the price rises in proportion, so your holding's value does not change. Companies often do it to keep a fallen price above an exchange's minimum.
+buyback:
+  question: What is a share buyback?
+  terms: buyback, buy back, share repurchase, repurchase, treasury shares, buy back shares
+  answer: In a buyback, a company purchases its own shares. Fewer remain, so each owns a larger part of the profits. It is a way of returning cash to shareholders, as a dividend is.
+dilution:
+  question: What is dilution?
+  terms: dilution, secondary offering, issue new shares, share placement, diluted, issues more shares
+  answer: Dilution happens when a company issues new shares, so that each existing one owns a smaller part of it. It harms holders unless the money raised adds at least as much value.
+rights_issue:
+  question: What is a rights issue?
+  terms: rights issue, rights offering
+  answer: A rights issue offers existing shareholders new shares, in proportion to their holding and usually at a discount. Those who do not take it up are diluted. The app has no way to subscribe to one.
+ipo:
+  question: What is an IPO?
+  terms: ipo, initial public offering, go public, going public, lock up period, lockup, direct listing, subscribe to an ipo
+  answer: An initial public offering (IPO) is a company's first sale of shares to the public, after which they are listed on an exchange. Early prices often swing widely, and insiders are usually locked up from selling for some months. Here you can trade from the listing, or in Hong Kong's grey market just before it.
+spac:
+  question: What is a SPAC?
+  terms: spac, blank cheque company, special purpose acquisition company
+  answer: A special purpose acquisition company (SPAC) lists with only cash, then looks for a private business to merge with. If it finds none in time, it returns the money.
+takeover:
+  question: What happens to shares in a takeover?
+  terms: takeover, merger, acquisition, acquired, bought out, buyout, tender offer, goes private, privatisation
+  answer: The buyer pays cash, its own shares or both for each share, usually above the market price, and the old shares are then delisted. Until the deal closes they trade a little below the offer, because it might fail.
+spin_off:
+  question: What is a spin-off?
+  terms: spin off, spinoff, demerger
+  answer: In a spin-off, a company makes one of its businesses a separate listed company and gives its shareholders the new shares. The parent's price falls by about the value that has left it.
+delisting:
+  question: What happens when a stock is delisted?
+  terms: delisting, delisted
+  answer: A delisted stock is removed from its exchange, after a takeover, a failure or a breach of the rules. Here its open orders are cancelled, its plans are paused, and positions are closed at the amount set for each share, which can be nothing.
+bankruptcy:
+  question: What happens to shares if a company goes bankrupt?
+  terms: company goes bankrupt, bankruptcy, bankrupt, chapter 11, goes bust, liquidation, company fails, goes out of business
+  answer: Lenders and other creditors are paid first, and shareholders get only what is left, which is usually nothing. You can lose all that you invested, but you are not liable for the company's debts.
+corporate_action:
+  question: What is a corporate action?
+  terms: corporate action
+  answer: A corporate action is a company's decision that changes its shares or pays their holders, such as a dividend, a split or a delisting. Aliquot applies those three to your account automatically, and notifies you.

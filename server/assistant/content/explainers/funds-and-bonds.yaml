@@ -1,0 +1,72 @@
+etf:
+  question: What is an ETF?
+  terms: etf, exchange traded fund, etf and a stock, etf versus stock, etf different from a stock
+  answer: An exchange-traded fund (ETF) holds a basket of investments, often all the stocks of an index, and trades on an exchange like a single stock. One purchase spreads your money over many companies. The fund takes a small yearly fee from its assets.
+index_fund:
+  question: What is an index fund?
+  terms: index fund, tracker, index investing, index etf
+  answer: An index fund holds the stocks of an index in the same proportions, to match a market rather than beat it. With no stock picking to pay for, its fees are low. It can be an ETF or a mutual fund.
+mutual_fund:
+  question: What is a mutual fund?
+  terms: mutual fund, unit trust, managed fund, what is a fund
+  answer: A mutual fund, or unit trust, pools investors' money under a manager. You buy from the fund itself, once a day at its net asset value, whereas an ETF trades on an exchange all day and usually costs less. Aliquot offers ETFs only.
+active_passive:
+  question: What are active and passive investing?
+  terms: passive investing, active investing, active and passive, actively managed, active versus passive, beat the market, active fund, passive fund
+  answer: Active investing picks stocks in the hope of beating the market, and passive investing holds the whole market through index funds. Over long periods, most active funds have trailed their index after fees.
+expense_ratio:
+  question: What is an expense ratio?
+  terms: expense ratio, management fee, ter, fund fees, etf fees deducted, etf providers make money
+  answer: The expense ratio is a fund's yearly cost, as a percentage of what you hold. At 0.2%, USD 1,000 costs USD 2 a year. It comes out of the fund's price bit by bit, so you never see a separate charge.
+nav:
+  question: What is net asset value?
+  terms: nav, net asset value, premium to nav, discount to nav, etf price determined, creation and redemption
+  answer: Net asset value (NAV) is what a fund owns, less what it owes, for each of its shares. An ETF's price stays close to it, because large dealers can swap ETF shares for the holdings whenever the two drift apart.
+tracking_error:
+  question: What is tracking error?
+  terms: tracking error, tracking difference
+  answer: Tracking error is how far a fund's return strays from that of its index. Fees, taxes, cash and holding only a sample of the index all add to it.
+leveraged_etf:
+  question: What are leveraged and inverse ETFs?
+  terms: leveraged etf, inverse etf, 3x etf, 2x etf, volatility decay, leveraged fund
+  answer: A leveraged ETF aims at a multiple of an index's move each day, and an inverse ETF at the opposite of it. They reset daily, so over longer periods they can lose money even when the index ends flat. They are built for very short holding.
+etf_dividends:
+  question: Do ETFs pay dividends?
+  terms: etfs pay dividends, accumulating, distributing, etf dividends, etf distribution
+  answer: Many do. A distributing ETF collects the dividends of its holdings and pays them out, often each quarter. An accumulating ETF reinvests them, which shows in its price instead.
+reit:
+  question: What is a REIT?
+  terms: reit, real estate investment trust, property trust
+  answer: A real estate investment trust (REIT) owns property, such as malls, offices or warehouses, and trades like a stock. It pays out most of its rental income, typically 90% or more. REITs borrow heavily, so their prices are sensitive to interest rates.
+bond:
+  question: What is a bond?
+  terms: bond, fixed income, coupon, stock and a bond, stocks versus bonds, corporate bond, maturity, face value
+  answer: A bond is a loan to a government or company, which pays interest (the coupon) and repays its face value at maturity. A stock is ownership, with no promised payment, so bonds usually swing less and earn less. Here you can hold bonds through ETFs.
+bond_yield:
+  question: Why do bond prices fall when interest rates rise?
+  terms: bond prices fall when rates rise, bond yield, yield to maturity, duration, bonds and interest rates, bond prices
+  answer: A bond's payments are fixed, so when new bonds pay more, an old one must get cheaper to offer the same yield. Price and yield therefore move in opposite directions. Duration measures that sensitivity, which is greater for longer bonds.
+treasury:
+  question: What are Treasury bills and bonds?
+  terms: treasury, t bill, treasury bill, government bond, risk free rate, savings bond, treasury bond
+  answer: Treasuries are loans to the US government. Bills last up to a year, notes up to ten, and bonds longer. Default is thought very unlikely, so their yield serves as the risk-free rate against which other investments are judged.
+credit_rating:
+  question: What is a credit rating?
+  terms: credit rating, junk bond, investment grade, high yield bond, default risk, credit risk
+  answer: A credit rating is an agency's opinion of how likely a borrower is to repay, from AAA downward. BBB- and above is investment grade. Lower-rated, or junk, bonds pay more because more of them default.
+money_market:
+  question: What is a money market fund?
+  terms: money market fund, money market, cash fund
+  answer: A money market fund holds very short-term, high-quality debt, to earn interest while keeping its value steady. Its risk is low, but it is not a bank deposit and is not guaranteed.
+hedge_fund:
+  question: What are hedge funds and private equity?
+  terms: hedge fund, private equity, venture capital
+  answer: They are private funds for institutions and wealthy investors, with high fees. Hedge funds trade with borrowing and short selling, private equity buys whole companies, and venture capital backs young ones.
+commodities:
+  question: What are commodities?
+  terms: commodities, commodity, gold etf, safe haven
+  answer: Commodities are raw materials, such as gold, oil and wheat. They pay no income, so any return comes from price alone, and gold is often bought as a haven in a crisis. Some ETFs track them.
+crypto:
+  question: What is a cryptocurrency?
+  terms: cryptocurrency, crypto, what is bitcoin, blockchain
+  answer: A cryptocurrency, such as bitcoin, is a digital token recorded on a shared ledger called a blockchain. It has no profits behind it, and its price swings far more than most stocks do. Aliquot does not trade or quote it.

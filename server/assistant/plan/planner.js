@@ -1,0 +1,121 @@
+import { clausesOf, halvesOf, isRequest } from './clauses.js';
+import { chooseIntent, isElliptical } from './intent.js';
+import { stepOf } from './step.js';
+
+const MOST_STEPS = 3;
+const SURE_OF_A_PART = 0.55;
+const SURE_OF_A_HALF = 0.7;
+
+const isAside = ({ choice }) =>
+  choice.intent.family === 'unsure' || choice.intent.id === 'abilities';
+const isDeclined = ({ choice }) => choice.intent.family === 'declined' && choice.isSure;
+const symbolsIn = ({ mentions }) => mentions.flatMap(({ symbols }) => symbols);
+
+/** What a later question inherits from a step. One that asked for more waits to be completed. */
+export const topicOf = (step) => (step.intent === 'unsure' ? (step.pending ?? null) : step);
+
+/** Turns questions into steps. `asked` is `{symbol, topic, today}`: its page, and what came before. */
+export function createPlanner({ intents }, read, instrumentOf) {
+  function situationOf({ symbol, topic: last }, whole) {
+    const topic =
+      last && !['unsure', undefined].includes(last.family ?? last.intent) && !last.explainers
+        ? last
+        : null;
+    const earlier = last?.symbols.length > 0 ? last.symbols : [symbol].filter(Boolean);
+    const inView = earlier.filter(instrumentOf);
+    const hasInstrument = inView.length + whole.mentions.length > 0;
+    return { intents, instrumentOf, topic, inView, hasInstrument };
+  }
+
+  function partOf(typed, asked, situation) {
+    const reading = read(typed, asked.today);
+    return { reading, choice: chooseIntent(intents, reading, situation) };
+  }
+
+  /** "Price and P/E of Apple" is two requests, and "Apple and Nvidia this year" is one. */
+  function halved(part, asked, situation) {
+    if (isDeclined(part) || /\b(between|if|compare|which)\b/.test(part.reading.text)) return [part];
+    for (const texts of halvesOf(part.reading.typed)) {
+      const halves = texts.map((typed) => partOf(typed, asked, { ...situation, topic: null }));
+      const stands = (half) =>
+        half.choice.confidence >= SURE_OF_A_HALF &&
+        !isAside(half) &&
+        !isElliptical(half.reading) &&
+        isRequest(half.reading);
+      const [one, other] = halves.map(({ choice }) => choice.intent);
+      const explains = [one, other].some(({ family }) => family === 'explaining');
+      if (halves.every(stands) && one !== other && !explains) return halves;
+    }
+    return [part];
+  }
+
+  function requestsIn(whole, asked, situation) {
+    const clauses = clausesOf(whole.reading.typed);
+    if (clauses.length <= 1) return halved(whole, asked, situation);
+    return clauses
+      .map((typed) => partOf(typed, asked, situation))
+      .filter((part, index) => {
+        if (isElliptical(part.reading))
+          return index > 0 && /^(and|what about|how about)\b/.test(part.reading.text);
+        return (
+          isRequest(part.reading) && !isAside(part) && part.choice.confidence >= SURE_OF_A_PART
+        );
+      })
+      .flatMap((part) => halved(part, asked, situation));
+  }
+
+  /** Each part follows the one before it, and the first may use a name that comes later. */
+  function stepsOf(parts, whole, situation) {
+    const named = symbolsIn(whole.reading);
+    const unlisted = whole.reading.mentions.filter(({ symbols }) => symbols.length === 0);
+    let current = { ...situation, inView: named.length > 0 ? named : situation.inView };
+    return parts.slice(0, MOST_STEPS).map(({ reading, choice }) => {
+      const follows = current.topic && isElliptical(reading);
+      const chosen = follows ? chooseIntent(intents, reading, current) : choice;
+      const mentions =
+        reading.mentions.length === 0 && chosen.intent.instrument ? unlisted : reading.mentions;
+      const step = stepOf({ ...reading, mentions }, chosen, current);
+      const inView = step.symbols.length > 0 ? step.symbols : current.inView;
+      current = { ...current, topic: step.explainers ? null : topicOf(step), inView };
+      return step;
+    });
+  }
+
+  return {
+    plan(question, asked) {
+      const reading = read(question, asked.today);
+      const situation = situationOf(asked, reading);
+      const whole = { reading, choice: chooseIntent(intents, reading, situation) };
+      const parts = requestsIn(whole, asked, situation);
+      if (parts.length > 1) return stepsOf(parts, whole, situation);
+
+      // One request, though the sentences around it may name its instrument or its amount.
+      const [only = whole] = parts;
+      const best =
+        isDeclined(whole) && whole.choice.confidence > only.choice.confidence ? whole : only;
+      const explainers =
+        best.reading.explainers.ids.length > 0 ? best.reading.explainers : reading.explainers;
+      const mentions = best.reading.mentions.length > 0 ? best.reading.mentions : reading.mentions;
+      const slots = { ...reading.slots, ...best.reading.slots };
+      return [stepOf({ ...reading, explainers, mentions, slots }, best.choice, situation)];
+    },
+
+    /**
+     * Makes steps of a model's `[{tool, question}]`. Gives null if they bring in an instrument that
+     * the customer did not mean.
+     */
+    adopt(calls, question, asked) {
+      const whole = read(question, asked.today);
+      const situation = situationOf(asked, whole);
+      const parts = calls.map((call) => ({
+        reading: read(call.question, asked.today),
+        choice: { intent: intents.get(call.tool), isSure: true },
+      }));
+      const meant = [...symbolsIn(whole), ...situation.inView];
+      const steps = stepsOf(parts, { reading: whole }, { ...situation, topic: null });
+      return steps.every(({ symbols }) => symbols.every((each) => meant.includes(each)))
+        ? steps
+        : null;
+    },
+  };
+}
