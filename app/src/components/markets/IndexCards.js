@@ -14,7 +14,7 @@ function IndexCard({ index, closes }) {
   const [width, onLayout] = useWidth();
   return (
     <Card onPress={() => openInstrument(navigation, index)} style={styles.card}>
-      <Text variant="fine" weight={600} color="indigo" numberOfLines={1}>
+      <Text variant="fine" weight={600} color="indigo" numberOfLines={2} style={styles.name}>
         {index.name}
       </Text>
       <PriceCell instrument={index} align="left" />
@@ -53,6 +53,7 @@ export function IndexCards({ indices, sparklines }) {
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, marginHorizontal: -space.gutter },
   cards: { flexGrow: 1, gap: 8, paddingHorizontal: space.gutter, paddingBottom: 3 },
-  card: { flexGrow: 1, gap: 2, minWidth: 104, padding: 10, justifyContent: 'flex-start' },
+  card: { flexGrow: 1, gap: 2, width: 108, padding: 10, justifyContent: 'flex-start' },
+  name: { flexGrow: 1 },
   chart: { height: CHART_HEIGHT, marginTop: 4 },
 });

@@ -1,6 +1,6 @@
 import { MISSING, formatAmount, formatCompact, formatPercent } from '@aliquot/core/format';
 import { currencyOf } from '@aliquot/core/instruments';
-import { FigureColumns } from '../kit';
+import { FigureGrid } from './FigureGrid';
 
 /** An instrument's size, P/E and yield, as `[{label, value}]`. */
 export const valuationFigures = (instrument, { marketValue, peRatio, dividendYieldPct }) => [
@@ -14,5 +14,5 @@ export const valuationFigures = (instrument, { marketValue, peRatio, dividendYie
 
 /** For an instrument that came with its figures, from the screener or a comparison. */
 export const ValuationColumns = ({ instrument }) => (
-  <FigureColumns figures={valuationFigures(instrument, instrument)} />
+  <FigureGrid figures={valuationFigures(instrument, instrument)} />
 );

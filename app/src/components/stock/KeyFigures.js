@@ -2,16 +2,15 @@ import { higher, lower } from '@aliquot/core/candles';
 import { formatCompact, formatNumber, formatPrice } from '@aliquot/core/format';
 import { priceOrNull } from '@aliquot/core/quotes';
 import { valuationAt } from '@aliquot/core/ratios';
-import { StyleSheet } from 'react-native';
 import { instrumentPath } from '../../hooks/markets';
 import { useApi } from '../../hooks/useApi';
 import { useQuote } from '../../hooks/useQuote';
-import { Column, Loaded, Panel, Row, Section, Tag, Text } from '../kit';
+import { Loaded, Panel, Section, Tag, Text } from '../kit';
+import { FigureGrid } from '../markets/FigureGrid';
 import { SampleTag } from '../markets/SampleTag';
 import { valuationFigures } from '../markets/ValuationColumns';
 import { RangeTrack } from './RangeTrack';
-
-const COLUMNS = ['38%', '29%', '33%'];
+import { DividendNotice } from './StockNotices';
 
 function figuresOf(instrument, quote, figures) {
   const ofTheDay = [
@@ -44,18 +43,7 @@ function LiveFigures({ instrument, figures }) {
         high={yearHigh && higher(yearHigh, quote.high ?? yearHigh)}
         price={quote.last}
       />
-      <Row wrap gap={0} style={styles.grid}>
-        {figuresOf(instrument, quote, figures).map(({ label, value }, place) => (
-          <Column
-            key={label}
-            accessible
-            style={[styles.cell, { width: COLUMNS[place % COLUMNS.length] }]}
-          >
-            <Text variant="fine">{label}</Text>
-            <Text variant="strong">{value}</Text>
-          </Column>
-        ))}
-      </Row>
+      <FigureGrid figures={figuresOf(instrument, quote, figures)} />
     </Panel>
   );
 }
@@ -72,12 +60,8 @@ export function KeyFigures({ instrument }) {
   return (
     <Section title="Key figures" action={tags}>
       <Loaded query={query}>{(figures) => <LiveFigures {...{ instrument, figures }} />}</Loaded>
+      <DividendNotice instrument={instrument} />
       {about && <Text color="grey">{about}</Text>}
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  grid: { alignItems: 'flex-start', marginTop: -6 },
-  cell: { paddingTop: 10 },
-});

@@ -101,10 +101,10 @@ export function PriceChart({ instrument }) {
     );
   return (
     <Column gap={4}>
+      <Segments label="Range" options={RANGE_OPTIONS} value={range} onChange={setRange} />
       <View onLayout={onLayout} style={{ minHeight: plotHeightWith(tools) }}>
         <Loaded query={query}>{plotOf}</Loaded>
       </View>
-      <Segments label="Range" options={RANGE_OPTIONS} value={range} onChange={setRange} />
       {isPro && <ToolSwitches tools={tools} />}
     </Column>
   );

@@ -18,30 +18,48 @@ function greyWords({ greyMarketDate, listingDate }, isPro) {
   return `${dates} ${isPro ? 'Trades are reversed if the listing is cancelled.' : 'Buying it needs Pro mode.'}`;
 }
 
-function actionWords({ kind, exDate, payDate, amount, currency, from, to }) {
+function actionWords({ kind, exDate, from, to }) {
   const day = formatDate(exDate);
   if (kind === 'split')
     return `A ${to}-for-${from} split takes effect on ${day}, and cancels open orders.`;
-  if (kind !== 'dividend') return `This listing ends on ${day}.`;
-  return `Shares bought before ${day} get a dividend of ${currency} ${formatPrice(amount)} each on ${formatDate(payDate)}.`;
+  return kind !== 'dividend' && `This listing ends on ${day}.`;
+}
+
+/** An instrument's corporate actions that are still to come, latest first. */
+function useComingActions({ symbol, market }) {
+  const today = useMarketStatus(market)?.today;
+  const { data: actions = [] } = useApi(`${instrumentPath(symbol)}/corporate-actions`);
+  return actions.filter(({ exDate }) => exDate > today);
+}
+
+export function DividendNotice({ instrument }) {
+  const dividend = useComingActions(instrument).findLast(({ kind }) => kind === 'dividend');
+  if (!dividend) return null;
+  const { currency, amount, exDate, payDate } = dividend;
+  return (
+    <Notice icon="cash-outline">
+      Next dividend: {currency} {formatPrice(amount)} a share on {formatDate(payDate)}, for shares
+      held going into {formatDate(exDate)}.
+    </Notice>
+  );
 }
 
 /** What a customer should know before trading an instrument. On most days that is nothing. */
 export function StockNotices({ instrument }) {
   const isPro = useIsPro();
   const today = useMarketStatus(instrument.market)?.today;
-  const { data: actions = [] } = useApi(`${instrumentPath(instrument.symbol)}/corporate-actions`);
-  if (instrument.delisted)
+  const coming = useComingActions(instrument);
+  if (instrument.delisted) {
     return <Notice tone="bad">This is no longer listed, and cannot be traded.</Notice>;
-
+  }
   const warnings = [
     instrument.halted && 'Trading is halted. Orders wait until it resumes.',
     instrument.lastTradingDate && lastDayWords(instrument, today),
     isGrey(instrument) && greyWords(instrument, isPro),
-  ].filter(Boolean);
-  const coming = actions.filter(({ exDate }) => exDate > today).map(actionWords);
-  return [...new Set([...warnings, ...coming])].map((words) => (
-    <Notice key={words} tone={warnings.includes(words) ? 'warning' : 'neutral'}>
+    ...coming.map(actionWords),
+  ];
+  return warnings.filter(Boolean).map((words) => (
+    <Notice key={words} tone="warning">
       {words}
     </Notice>
   ));

@@ -51,8 +51,8 @@ function StockPage({ instrument }) {
           unit={type === 'index' ? 'points' : currencyOf(instrument)}
         />
         <MarketHours market={market} />
-        <PriceChart instrument={instrument} />
       </Column>
+      <PriceChart instrument={instrument} />
       <Shortcuts shortcuts={shortcutsFor(instrument, isPro)} />
       <HeldPosition symbol={symbol} />
       <BriefCard symbol={symbol} />
