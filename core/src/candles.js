@@ -5,9 +5,12 @@ export const INTRADAY_CANDLE_MS = 5 * 60_000;
 const PRICES = ['open', 'high', 'low', 'close'];
 const RESCALED_DECIMALS = 6;
 
+// Rounding to floats never reverses two decimals, so only those that it makes equal need exact sums.
+const compare = (a, b) => (a === b ? 0 : a - b || dec(a).cmp(b));
+
 // These give back one of their arguments, so a price keeps the spelling that it came with.
-export const higher = (a, b) => (a === b || dec(a).gte(b) ? a : b);
-export const lower = (a, b) => (a === b || dec(a).lte(b) ? a : b);
+export const higher = (a, b) => (compare(a, b) >= 0 ? a : b);
+export const lower = (a, b) => (compare(a, b) <= 0 ? a : b);
 
 /** The candle of a single trade. */
 export const candleAt = (price, volume = 0) => ({
@@ -17,6 +20,15 @@ export const candleAt = (price, volume = 0) => ({
   close: price,
   volume,
 });
+
+/** Adds a trade to a candle in place, which at the feed's rate is far cheaper than making a new one. */
+export function addTrade(candle, price, volume = 0) {
+  candle.high = higher(candle.high, price);
+  candle.low = lower(candle.low, price);
+  candle.close = price;
+  candle.volume += volume;
+  return candle;
+}
 
 /** A quote's trade date so far, or null before its first price in regular hours. */
 export function dayCandleOf(quote) {
@@ -32,7 +44,7 @@ export function widened(candle) {
 }
 
 /** One candle that spans two. It keeps the earlier one's time. */
-export const merged = (earlier, later) => ({
+const merged = (earlier, later) => ({
   ...earlier,
   high: higher(earlier.high, later.high),
   low: lower(earlier.low, later.low),

@@ -1,11 +1,11 @@
-import { ZERO, dec } from './decimal.js';
+import { dec } from './decimal.js';
 
 export const QUOTE_FRESH_MS = 15_000;
 
 export const isStale = (quote, nowMs) => nowMs - Date.parse(quote.asOf) > QUOTE_FRESH_MS;
 
 /** A price of zero is no price. */
-export const priceOrNull = (price) => (price != null && dec(price).gt(ZERO) ? price : null);
+export const priceOrNull = (price) => (Number(price) > 0 ? price : null);
 
 /** The price that this side trades against: the ask to buy, the bid to sell. */
 export const oppositePrice = (quote, side) => (side === 'buy' ? quote?.ask : quote?.bid) ?? null;

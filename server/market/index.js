@@ -5,10 +5,11 @@ import { exchangeSchedule } from './calendar/exchange-schedule.js';
 import { createInstruments } from './instruments.js';
 import { ExchangeRate, Instrument, SavedQuote } from './models.js';
 import { createQuotes } from './quotes.js';
-import { turnoverOf } from './ranking.js';
+import { roughDollars } from './ranking.js';
 import { createRates } from './rates.js';
 import { marketRoutes } from './routes.js';
 import { loadRulebook } from './rulebook.js';
+import { createSearch } from './search.js';
 
 export const models = { ExchangeRate, Instrument, SavedQuote };
 
@@ -21,7 +22,12 @@ export function create(context) {
   const calendar =
     context.adapters.calendar ??
     createCalendar(exchangeSchedule(rulebook.holidays, rulebook.hours));
-  const instruments = createInstruments(context, (instrument) => turnoverOf(service, instrument));
+  const search = createSearch({
+    instrumentOf: (symbol) => instruments.get(symbol),
+    roughQuoteOf: (symbol) => quotes.rough(symbol),
+    dollars: () => roughDollars(rates),
+  });
+  const instruments = createInstruments(context, search);
   const quotes = createQuotes(context, { instruments, calendar });
   const rates = createRates(context);
   const service = { rulebook, calendar, instruments, quotes, rates };

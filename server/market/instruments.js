@@ -2,19 +2,17 @@ import { MARKETS, isGrey, isOption } from '@aliquot/core/instruments';
 import { toInstant } from '../platform/clock.js';
 import { notFound } from '../platform/refusal.js';
 import { dateIn, timeIn } from './calendar/market-time.js';
-import { createSearch } from './search.js';
 import { lastOfEach, writeInSlices } from './slices.js';
 
 const LISTING_JOB = 'instrument.listing';
 
 /** Every instrument, held in memory and kept current through the bus topic `instruments`. */
-export function createInstruments({ db, bus, jobs, clock }, turnoverOf) {
+export function createInstruments({ db, bus, jobs, clock }, search) {
   const bySymbol = new Map();
   const get = (symbol) => bySymbol.get(symbol);
   const listedByMarket = new Map(MARKETS.map((market) => [market, new Map()]));
   const listedIn = (market) => [...listedByMarket.get(market).values()];
   const lastExpiries = new Map();
-  const search = createSearch({ instrumentOf: get, turnoverOf });
   const jobPlanners = [listingJobs];
 
   function remember(instruments) {

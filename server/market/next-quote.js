@@ -2,7 +2,6 @@ import { higher, lower } from '@aliquot/core/candles';
 import { daysBetween } from '@aliquot/core/dates';
 import { dec } from '@aliquot/core/decimal';
 import { priceOrNull } from '@aliquot/core/quotes';
-import { toInstant } from '../platform/clock.js';
 
 // No market closes for longer, so an older candle is the end of a history and not the day before.
 const LONGEST_CLOSURE_DAYS = 7;
@@ -39,7 +38,7 @@ function dayRange(row, held, tradeDate, regularPrice) {
 }
 
 /** The quote that a row of the feed makes of the one `held`. `closes` are the latest daily ones. */
-export function nextQuote(row, held, { atMs, tradeDate, isRegular, closes }) {
+export function nextQuote(row, held, { asOf, atMs, tradeDate, isRegular, closes }) {
   const [bids, asks] = [pricedLevels(row.bids), pricedLevels(row.asks)];
   const traded = priceOrNull(row.last);
   const last = traded ?? priceOrNull(held?.last);
@@ -56,7 +55,7 @@ export function nextQuote(row, held, { atMs, tradeDate, isRegular, closes }) {
     asks,
     volume: row.volume,
     openInterest: row.openInterest,
-    asOf: toInstant(atMs),
+    asOf,
     prevClose,
     change: changeFrom(prevClose, last),
     open,

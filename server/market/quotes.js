@@ -1,46 +1,12 @@
 import { priceOrNull } from '@aliquot/core/quotes';
-import pLimit from 'p-limit';
+import { toInstant } from '../platform/clock.js';
 import { changeFrom, closeBefore, nextQuote, regularWindowAt } from './next-quote.js';
-import { writeInSlices } from './slices.js';
+import { createQuoteSaver } from './quote-saver.js';
+import { roughen } from './ranking.js';
 
 const FURTHEST_AHEAD_MS = 5000;
-const SAVE_EVERY_MS = 5000;
-
-/** Writes the quotes that `note` was told of, every few seconds. */
-function createSaver({ db, log }, bySymbol) {
-  const unsaved = new Set();
-  const inTurn = pLimit(1);
-  let timer;
-
-  async function write(symbols, transaction) {
-    const rows = symbols.map((symbol) => ({ symbol, quote: bySymbol.get(symbol) }));
-    await db.saveAll(db.models.SavedQuote, rows, transaction);
-    transaction.afterCommit(() => {
-      for (const { symbol, quote } of rows) {
-        if (bySymbol.get(symbol) === quote) unsaved.delete(symbol);
-      }
-    });
-  }
-  const save = () => inTurn(() => writeInSlices(db, [...unsaved].sort(), write));
-
-  return {
-    save,
-    note: ({ symbol }) => unsaved.add(symbol),
-
-    async start() {
-      for (const { symbol, quote } of await db.find(db.models.SavedQuote)) {
-        bySymbol.set(symbol, quote);
-      }
-      const complain = (error) => log.error({ err: error }, 'Quotes were not saved');
-      timer = setInterval(() => save().catch(complain), SAVE_EVERY_MS);
-    },
-
-    stop() {
-      clearInterval(timer);
-      return save();
-    },
-  };
-}
+// The spelling that quotes keep, in which times compare as text.
+const IN_UTC_TO_THE_MS = /^.{19}\.\d{3}Z$/;
 
 /** Lets sources publish just before a read. What a source reads meanwhile asks nobody again. */
 function createDemand() {
@@ -69,20 +35,28 @@ function createDemand() {
 export function createQuotes(context, { instruments, calendar }) {
   const { bus, clock } = context;
   const bySymbol = new Map();
+  const roughBySymbol = new Map();
   const closesBySymbol = new Map();
-  const { note, ...saver } = createSaver(context, bySymbol);
+  const { note, ...saver } = createQuoteSaver(context, bySymbol, hold);
   const demand = createDemand();
+
+  function hold(quote) {
+    bySymbol.set(quote.symbol, quote);
+    const rough = roughBySymbol.get(quote.symbol);
+    if (rough) roughen(rough, quote);
+  }
 
   function quoteFrom(row, held) {
     const instrument = instruments.get(row.symbol);
     const atMs = Date.parse(row.asOf);
     if (!instrument || atMs > clock.now() + FURTHEST_AHEAD_MS) return null;
-    if (held && atMs < Date.parse(held.asOf)) return null;
+    const asOf = IN_UTC_TO_THE_MS.test(row.asOf) ? row.asOf : toInstant(atMs);
+    if (held && asOf < held.asOf) return null;
     const tradeDate = calendar.tradeDateAt(instrument.market, atMs);
     if (!tradeDate) return null;
     const isRegular = Boolean(regularWindowAt(calendar, instrument.market, tradeDate, atMs));
     const closes = closesBySymbol.get(row.symbol);
-    return nextQuote(row, held, { atMs, tradeDate, isRegular, closes });
+    return nextQuote(row, held, { asOf, atMs, tradeDate, isRegular, closes });
   }
 
   /** Replaces held quotes as they are, on every server. */
@@ -99,8 +73,7 @@ export function createQuotes(context, { instruments, calendar }) {
   bus.subscribe('quotes', (quotes) => {
     // Two servers may both be taking the feed, so an earlier quote can come later.
     for (const quote of quotes) {
-      if (!(bySymbol.get(quote.symbol)?.sequence > quote.sequence))
-        bySymbol.set(quote.symbol, quote);
+      if (!(bySymbol.get(quote.symbol)?.sequence > quote.sequence)) hold(quote);
     }
   });
 
@@ -113,6 +86,12 @@ export function createQuotes(context, { instruments, calendar }) {
     onDemand: demand.add,
     /** The quote as it stands, without asking any source. */
     held: (symbol) => bySymbol.get(symbol),
+
+    /** One lasting object that follows a symbol's quote, so that ranking a market parses nothing. */
+    rough(symbol) {
+      if (!roughBySymbol.has(symbol)) roughBySymbol.set(symbol, roughen({}, bySymbol.get(symbol)));
+      return roughBySymbol.get(symbol);
+    },
 
     /** Takes the feed's rows in order, and gives how many it kept. */
     ingest(rows) {
@@ -135,7 +114,7 @@ export function createQuotes(context, { instruments, calendar }) {
       if (!held || held.prevClose) return;
       const prevClose = closeBefore(held.tradeDate, held, closes);
       const change = changeFrom(prevClose, priceOrNull(held.last));
-      bySymbol.set(symbol, { ...held, prevClose, change });
+      hold({ ...held, prevClose, change });
     },
   };
 }

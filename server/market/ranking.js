@@ -1,4 +1,4 @@
-import { currencyOf } from '@aliquot/core/instruments';
+import { MARKETS, currencyOf } from '@aliquot/core/instruments';
 
 /** The `limit` items that score highest, best first, without sorting them all. NaN leaves one out. */
 export function topBy(items, limit, scoreOf) {
@@ -12,12 +12,17 @@ export function topBy(items, limit, scoreOf) {
   return best.map(({ item }) => item);
 }
 
-/** A float in an instrument's currency, in US dollars. It is for ranking, and is never shown. */
-export const roughUsd = (rates, instrument, amount) =>
-  amount / (rates.perUsd(currencyOf(instrument)) ?? 1);
-
-/** Roughly what has traded today, in US dollars. */
-export function turnoverOf({ quotes, rates }, instrument) {
-  const quote = quotes.held(instrument.symbol);
-  return quote ? roughUsd(rates, instrument, quote.last * quote.volume) : 0;
+/** Copies a quote's figures into `rough` as floats, which are for ranking and are never shown. */
+export function roughen(rough, quote) {
+  rough.tradeDate = quote?.tradeDate ?? '';
+  rough.last = Number(quote?.last ?? 0);
+  rough.changePct = (100 * (quote?.change ?? NaN)) / quote?.prevClose;
+  rough.turnover = rough.last * (quote?.volume ?? 0);
+  return rough;
 }
+
+/** What a unit of each market's currency is worth in US dollars, as a float. */
+export const roughDollars = (rates) =>
+  new Map(
+    MARKETS.map((market) => [market, 1 / (rates.get(currencyOf({ market }))?.perUsd ?? NaN)]),
+  );

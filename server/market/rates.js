@@ -12,8 +12,6 @@ export function createRates({ db, bus, clock }) {
         ? { currency, perUsd: '1', asOf: toInstant(clock.now()) }
         : byCurrency.get(currency),
 
-    perUsd: (currency) => (currency === 'USD' ? '1' : byCurrency.get(currency)?.perUsd),
-
     async save(rows) {
       const asOf = toInstant(clock.now());
       const rates = [...new Map(rows.map((row) => [row.currency, { ...row, asOf }])).values()];

@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { addDays, daysBetween } from '@aliquot/core/dates';
 import { CURRENCIES, MARKETS, isGrey, isOption } from '@aliquot/core/instruments';
 import { z } from 'zod';
@@ -16,6 +17,7 @@ import { instantIn } from './calendar/market-time.js';
 import { statusOf } from './calendar/status.js';
 import { feedRoute } from './feed-route.js';
 import { Instrument, InstrumentRow, MarketStatus, Quote, QuoteRow, RateRow } from './shapes.js';
+import { slicesOf } from './slices.js';
 
 const MOST_DAYS = 3660;
 
@@ -51,7 +53,14 @@ function tradingDays(calendar, marketName, { from, to }) {
 }
 
 export const marketRoutes = ({ instruments, quotes, rates, calendar }, clock) => [
-  feedRoute('quotes', 'Publish quotes, oldest first', QuoteRow, quotes.ingest),
+  feedRoute('quotes', 'Publish quotes, oldest first', QuoteRow, async (rows) => {
+    let kept = 0;
+    for (const slice of slicesOf(rows)) {
+      await nextTurn();
+      kept += quotes.ingest(slice);
+    }
+    return kept;
+  }),
   feedRoute('instruments', 'Add or replace instruments', InstrumentRow, async (rows) => {
     await instruments.save(rows);
     return rows.length;

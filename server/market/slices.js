@@ -1,11 +1,15 @@
-const SLICE_ROWS = 1000;
+const SLICE_ROWS = 250;
+
+/** Parts of a long list, each short enough to handle without keeping an order waiting. */
+export function* slicesOf(rows) {
+  for (let start = 0; start < rows.length; start += SLICE_ROWS) {
+    yield rows.slice(start, start + SLICE_ROWS);
+  }
+}
 
 /** Gives `write(slice, transaction)` a transaction for each slice, so that orders pass in between. */
 export async function writeInSlices(db, rows, write) {
-  for (let start = 0; start < rows.length; start += SLICE_ROWS) {
-    const slice = rows.slice(start, start + SLICE_ROWS);
-    await db.write((transaction) => write(slice, transaction));
-  }
+  for (const slice of slicesOf(rows)) await db.write((transaction) => write(slice, transaction));
 }
 
 export const saveInSlices = (db, model, rows) =>

@@ -4,41 +4,18 @@ import { returnOver } from '@aliquot/core/returns';
 import { Op, QueryTypes } from 'sequelize';
 import { dateIn } from '../market/calendar/market-time.js';
 import { lastOfEach, writeInSlices } from '../market/slices.js';
+import { createCloses } from './closes.js';
 
-const FIELDS = ['date', 'open', 'high', 'low', 'close', 'volume'];
 // A close from further back than this says nothing of the price on a period's first day.
 export const LONGEST_GAP_DAYS = 14;
 
-// Each of these is one seek in the key, however long the history.
-const latest = (column, offset) => `(SELECT "${column}" FROM daily_candles
-  WHERE symbol = i.symbol AND "date" <= $1 ORDER BY "date" DESC LIMIT 1 OFFSET ${offset})`;
-const LAST_TWO_CLOSES = `SELECT symbol, ${latest('date', 0)} AS "date", ${latest('close', 0)} AS "close",
-  ${latest('date', 1)} AS "dateBefore", ${latest('close', 1)} AS "closeBefore"
-  FROM instruments AS i WHERE type <> 'option'`;
+// A history comes as one text: the drivers take several times longer to hand over its thousands of cells.
+const HISTORY = `SELECT string_agg(concat_ws(' ', "date", "open", high, low, "close", volume), ',' ORDER BY "date")
+  AS days FROM daily_candles WHERE symbol = $1 AND "date" BETWEEN $2 AND $3`;
 
-/** Keeps each server's quotes told of the last two closes, through the bus topic `closes`. */
-function createCloses({ db, bus, clock, market }) {
-  async function read(symbol, transaction) {
-    const bind = [dateIn('HK', clock.now()), ...(symbol ? [symbol] : [])];
-    const sql = symbol ? `${LAST_TWO_CLOSES} AND symbol = $2` : LAST_TWO_CLOSES;
-    return db.sequelize.query(sql, { bind, type: QueryTypes.SELECT, transaction });
-  }
-
-  function note(rows) {
-    for (const { symbol, date, close, dateBefore, closeBefore } of rows) {
-      const earlier = dateBefore ? [{ date: dateBefore, close: closeBefore }] : [];
-      if (date) market.quotes.noteCloses(symbol, [{ date, close }, ...earlier]);
-    }
-  }
-  bus.subscribe('closes', note);
-
-  return {
-    load: async () => note(await read()),
-    async announce(symbol, transaction) {
-      const rows = await read(symbol, transaction);
-      transaction.afterCommit(() => bus.publish('closes', rows));
-    },
-  };
+function candleFrom(text) {
+  const [date, open, high, low, close, volume] = text.split(' ');
+  return { date, open, high, low, close, volume: Number(volume) };
 }
 
 /** One candle for each instrument and trading day. */
@@ -47,9 +24,10 @@ export function createDaily(context) {
   const model = db.models.DailyCandle;
   const closes = createCloses(context);
 
-  function stored(symbol, { from = '1900-01-01', to = '2999-12-31' } = {}) {
-    const where = { symbol, date: { [Op.between]: [from, to] } };
-    return db.find(model, { attributes: FIELDS, where, order: ['date'] });
+  async function stored(symbol, { from = '1900-01-01', to = '2999-12-31' } = {}) {
+    const options = { bind: [symbol, from, to], type: QueryTypes.SELECT };
+    const [{ days }] = await db.sequelize.query(HISTORY, options);
+    return days?.split(',').map(candleFrom) ?? [];
   }
 
   /** The stored candles from a date on, and after them the day that is still trading. */

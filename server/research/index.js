@@ -23,7 +23,7 @@ export function create(context) {
   const closing = createClosing(context, { recorder, intraday });
   const figures = createFigures(context, { daily });
   const news = createNews(context);
-  const { present, ...rankings } = createRankings(context, { figures });
+  const { present, forget, ...rankings } = createRankings(context, { figures });
   let timer;
 
   const service = {
@@ -53,7 +53,7 @@ export function create(context) {
   return {
     service,
     routes: [...researchFeedRoutes(service), ...researchRoutes(service, market.instruments)],
-    resync: () => Promise.all([daily.load(), figures.load()]),
+    resync: () => Promise.all([daily.load(), figures.load()]).then(forget),
     settle: recorder.save,
 
     async start() {

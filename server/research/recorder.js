@@ -1,4 +1,10 @@
-import { INTRADAY_CANDLE_MS, candleAt, dayCandleOf, merged, rescaled } from '@aliquot/core/candles';
+import {
+  INTRADAY_CANDLE_MS,
+  addTrade,
+  candleAt,
+  dayCandleOf,
+  rescaled,
+} from '@aliquot/core/candles';
 import { MARKETS, isOption } from '@aliquot/core/instruments';
 import pLimit from 'p-limit';
 import { Op } from 'sequelize';
@@ -57,9 +63,9 @@ export function createRecorder({ bus, clock, market }, { intraday, daily }) {
       hour = { symbol, market: marketName, date: quote.tradeDate, hourMs, candles: [] };
       currentHours.set(symbol, hour);
     }
-    const trade = candleAt(quote.regularLast, volume);
-    const isUnderWay = hour.candles.at(-1)?.atMs === atMs;
-    hour.candles.push(isUnderWay ? merged(hour.candles.pop(), trade) : { atMs, ...trade });
+    const latest = hour.candles.at(-1);
+    if (latest?.atMs === atMs) addTrade(latest, quote.regularLast, volume);
+    else hour.candles.push({ atMs, ...candleAt(quote.regularLast, volume) });
     changedHours.add(hour);
   }
 

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { PAGE_QUERY } from '../platform/http/paging.js';
 import { date, market, symbol, symbolList, text } from '../platform/http/shapes.js';
 import { RANGES } from './charts.js';
-import { MEASURE_NAMES, boundsOf } from './rankings.js';
+import { MEASURE_NAMES, boundsOf } from './measures.js';
 import {
   Article,
   Candle,

@@ -1,24 +1,36 @@
 import { addDays } from '@aliquot/core/dates';
-import { LRUCache } from 'lru-cache';
-import { dateIn, timeIn } from './market-time.js';
+import { dateIn, memoByMarket, timeIn } from './market-time.js';
+
+const MINUTE_MS = 60_000;
 
 /**
  * When markets trade. A window is `{date, open, close}`: its trade date, and its ends in
  * milliseconds. A date that the schedule does not know has no window.
  */
 export function createCalendar(schedule) {
-  const cache = new LRUCache({
-    max: 20_000,
-    memoMethod(key) {
-      const [market, session, date] = key.split(' ');
-      return (schedule.hoursOn(market, date)?.[session] ?? []).map(([open, close]) => ({
-        date,
-        open: timeIn(market, date, open),
-        close: timeIn(market, date, close),
-      }));
-    },
-  });
-  const windowsOn = (market, session, date) => cache.memo(`${market} ${session} ${date}`);
+  function sessionsOn(market, date) {
+    const windowOf = ([open, close]) => ({
+      date,
+      open: timeIn(market, date, open),
+      close: timeIn(market, date, close),
+    });
+    const sessions = Object.entries(schedule.hoursOn(market, date) ?? {});
+    return Object.fromEntries(sessions.map(([session, hours]) => [session, hours.map(windowOf)]));
+  }
+
+  function tradeDateAt(market, ms) {
+    const overnight = market === 'US' && windowAt(market, 'overnight', ms);
+    if (overnight) return overnight.date;
+    const date = dateIn(market, ms);
+    return windowsOn(market, 'regular', date).length > 0 ? date : null;
+  }
+
+  const knownSessionsOn = memoByMarket(sessionsOn);
+  // Hours begin and end on the minute.
+  const tradeDateInMinute = memoByMarket((market, minute) =>
+    tradeDateAt(market, minute * MINUTE_MS),
+  );
+  const windowsOn = (market, session, date) => knownSessionsOn(market, date)[session] ?? [];
   const isTradingDay = (market, date) => schedule.hoursOn(market, date) !== null;
 
   /** The window that holds a time, or else the next one. Null past the known calendar. */
@@ -59,12 +71,7 @@ export function createCalendar(schedule) {
     },
 
     /** The trade date that a time belongs to, or null outside all hours on a closed day. */
-    tradeDateAt(market, ms) {
-      const overnight = market === 'US' && windowAt(market, 'overnight', ms);
-      if (overnight) return overnight.date;
-      const date = dateIn(market, ms);
-      return windowsOn(market, 'regular', date).length > 0 ? date : null;
-    },
+    tradeDateAt: (market, ms) => tradeDateInMinute(market, Math.floor(ms / MINUTE_MS)),
 
     /** The date so many trading days later, or null if that is past the known calendar. */
     addTradingDays(market, from, count) {

@@ -12,19 +12,22 @@ const TIME_ZONES = {
   HK_GREY: 'Asia/Hong_Kong',
 };
 
-// Intl is slow, and every order and quote asks. These zones' dates change only on the hour.
-const datesByHour = Object.fromEntries(
-  Object.entries(TIME_ZONES).map(([market, zone]) => {
-    const memoMethod = (hour) => {
-      const offsetMs = tzOffset(zone, new Date(hour * HOUR_MS)) * 60_000;
-      return new Date(hour * HOUR_MS + offsetMs).toISOString().slice(0, 10);
-    };
-    return [market, new LRUCache({ max: 1000, memoMethod })];
-  }),
-);
+/** Remembers the latest answers of `compute(market, key)`: every order and quote asks about time. */
+export function memoByMarket(compute) {
+  const cacheOf = (market) =>
+    new LRUCache({ max: 4000, memoMethod: (key) => compute(market, key) });
+  const caches = new Map(Object.keys(TIME_ZONES).map((market) => [market, cacheOf(market)]));
+  return (market, key) => caches.get(market).memo(key);
+}
+
+// These zones' dates change only on the hour.
+const dateInHour = memoByMarket((market, hour) => {
+  const offsetMs = tzOffset(TIME_ZONES[market], new Date(hour * HOUR_MS)) * 60_000;
+  return new Date(hour * HOUR_MS + offsetMs).toISOString().slice(0, 10);
+});
 
 /** The date in a market at a time in milliseconds. */
-export const dateIn = (market, ms) => datesByHour[market].memo(Math.floor(ms / HOUR_MS));
+export const dateIn = (market, ms) => dateInHour(market, Math.floor(ms / HOUR_MS));
 
 /** The time in milliseconds of "09:30", "24:00" or "eve 20:00" on a market's date. */
 export function timeIn(market, date, time) {

@@ -5,7 +5,7 @@ import { Scrubber } from './Scrubber';
 import { TimeAxis, Trend, ValueAxis } from './marks';
 import {
   TIME_AXIS_HEIGHT,
-  slotScale,
+  pointScale,
   trendColor,
   useWidth,
   valueScale,
@@ -22,7 +22,7 @@ function Plot({ points, width, height, leastSpan, label, ...formats }) {
   const floor = height - TIME_AXIS_HEIGHT;
   const y = valueScale(values, INSET, floor - INSET, leastSpan);
   const { ticks, gutter } = valueTicks(y, formatTick);
-  const x = slotScale(points.length, width - gutter);
+  const x = pointScale(points.length, width - gutter);
   const timeAt = (index) => formatAt(points[index].at);
   const valueAt = (index) => formatValue(points[index].value);
 

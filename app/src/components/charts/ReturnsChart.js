@@ -6,7 +6,7 @@ import { Column, Row, Text } from '../kit';
 import { Scrubber } from './Scrubber';
 import { Swatch } from './Swatch';
 import { Curve, Level, TimeAxis, ValueAxis } from './marks';
-import { TIME_AXIS_HEIGHT, slotScale, useWidth, valueScale, valueTicks } from './scales';
+import { TIME_AXIS_HEIGHT, pointScale, useWidth, valueScale, valueTicks } from './scales';
 
 export const SERIES_COLORS = ['indigo', 'orange', 'mauve', 'green'];
 
@@ -24,7 +24,7 @@ function Plot({ dates, series, width }) {
   }));
   const y = valueScale([0, ...lines.flatMap(({ values }) => values)], INSET, FLOOR - INSET);
   const { ticks, gutter } = valueTicks(y, formatTick);
-  const x = slotScale(dates.length, width - gutter);
+  const x = pointScale(dates.length, width - gutter);
   const dateAt = (index) => formatDate(dates[index]);
 
   const readout = (touched) => {

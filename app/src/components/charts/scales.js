@@ -16,6 +16,9 @@ export function useWidth() {
 /** From a point's index to the middle of its slot. Closed hours and days take no room. */
 export const slotScale = (slots, width) => scaleLinear([-0.5, slots - 0.5], [0, width]);
 
+/** The same for a line, which runs from edge to edge however few its points. */
+export const pointScale = (count, width) => scaleLinear([0, count - 1], [0, width]);
+
 export const widthOf = (x) => x.range()[1];
 
 /** From a value to its height. A series flatter than `leastSpan` is centred. */

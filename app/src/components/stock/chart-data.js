@@ -1,4 +1,4 @@
-import { candleAt, merged } from '@aliquot/core/candles';
+import { addTrade } from '@aliquot/core/candles';
 import {
   DAY_MS,
   daysBetween,
@@ -24,7 +24,7 @@ export function withLivePrice(chart, { price, tradeDate }) {
   const last = chart.candles.at(-1);
   const daysOn = price ? daysBetween(last.at.slice(0, 10), tradeDate) : -1;
   if (daysOn < 0 || daysOn * DAY_MS >= chart.stepMs) return chart;
-  return { ...chart, candles: [...chart.candles.slice(0, -1), merged(last, candleAt(price))] };
+  return { ...chart, candles: [...chart.candles.slice(0, -1), addTrade({ ...last }, price)] };
 }
 
 export function asNumbers({ open, high, low, close, volume }) {

@@ -1,6 +1,7 @@
 import { currencyOf, isGrey } from '@aliquot/core/instruments';
 import { useNavigation } from '@react-navigation/native';
 import { BriefCard } from '../../components/assistant/BriefCard';
+import { TickerPosts } from '../../components/community/TickerPosts';
 import { Button, Column, Loaded, Row, Screen } from '../../components/kit';
 import { MarketHours } from '../../components/markets/MarketHours';
 import { NewsSection } from '../../components/markets/NewsSection';
@@ -60,6 +61,7 @@ function StockPage({ instrument }) {
       {type === 'stock' && <EarningsCard instrument={instrument} />}
       <NewsSection symbol={symbol} />
       {type !== 'index' && <Filings symbol={symbol} />}
+      <TickerPosts symbol={symbol} />
     </>
   );
 }
@@ -71,7 +73,10 @@ export function StockScreen({ route }) {
   const isIndex = instrument?.type === 'index';
   const isTradable = instrument && !isIndex && !instrument.delisted;
   const refreshPage = () =>
-    Promise.all([refresh(instrumentPath(symbol), '/news', '/posts'), refreshAccounts()]);
+    Promise.all([
+      refresh(instrumentPath(symbol), '/news', '/posts', '/follows'),
+      refreshAccounts(),
+    ]);
   return (
     <Screen
       key={symbol}
