@@ -11,6 +11,17 @@ import { createSocket } from './platform/socket/index.js';
 
 // Longer than a proxy's usual minute, so that the proxy is the one to close an idle connection.
 const KEEP_ALIVE_MS = 65_000;
+const SILENCE_MS = 300_000;
+const MOST_CONNECTIONS = 20_000;
+// Room for a query that names a thousand option contracts.
+const MOST_HEADER_BYTES = 32 * 1024;
+
+function createListener() {
+  const options = { keepAliveTimeout: KEEP_ALIVE_MS, maxHeaderSize: MOST_HEADER_BYTES };
+  const httpServer = createHttpServer(options).setTimeout(SILENCE_MS);
+  httpServer.maxConnections = MOST_CONNECTIONS;
+  return httpServer;
+}
 
 const gather = (features, part) =>
   Object.assign({}, ...Object.values(features).map((feature) => feature[part]));
@@ -57,7 +68,7 @@ export async function createServer({
   });
   const { jobs, duties } = platform;
 
-  const httpServer = createHttpServer({ keepAliveTimeout: KEEP_ALIVE_MS });
+  const httpServer = createListener();
   const api = { routes: [], guards: { public: () => ({}) }, capabilities: {}, checksReplies };
   const context = { ...platform, ...api, httpServer, adapters, ...(rateLimits && { rateLimits }) };
   const created = await createFeatures(features, context);

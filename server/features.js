@@ -9,6 +9,7 @@ import * as fees from './fees/index.js';
 import * as files from './files/index.js';
 import * as fix from './fix/index.js';
 import * as funding from './funding/index.js';
+import * as housekeeping from './housekeeping/index.js';
 import * as kyc from './kyc/index.js';
 import * as market from './market/index.js';
 import * as messaging from './messaging/index.js';
@@ -44,6 +45,7 @@ export const FEATURES = {
   assistant,
   fees,
   office,
+  housekeeping,
   fix,
   operations,
   site,

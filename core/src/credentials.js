@@ -5,6 +5,8 @@ export const CODE_DIGITS = 6;
 const ADULT_YEARS = 18;
 const OLDEST_YEARS = 120;
 const EMAIL = /^[^\s@<>,;"]+@[^\s@<>,;".]+(\.[^\s@<>,;".]+)+$/;
+// Control characters, and the marks that reverse or reorder the text around them.
+const UNSEEN = /[^ -~\u00a0-\u2027\u202f-\u2065\u206a-\uffff]/;
 const BIC = /^[A-Z\d]{4}[A-Z]{2}[A-Z\d]{2}([A-Z\d]{3})?$/;
 
 /** A code or a number without the spaces, dashes and full-width forms that people type. */
@@ -15,7 +17,8 @@ export const compact = (typed) =>
     .toUpperCase();
 
 export function checkEmail(email) {
-  if (email.length > 254 || !EMAIL.test(email.trim())) return 'Enter a valid e-mail address';
+  if (email.length > 254 || !EMAIL.test(email.trim()) || UNSEEN.test(email.trim()))
+    return 'Enter a valid e-mail address';
 }
 
 export function checkPassword(password) {
@@ -32,6 +35,7 @@ export function checkCode(code) {
 const nameRule = (ifEmpty, most) => (name) => {
   if (name.trim().length === 0) return ifEmpty;
   if (name.trim().length > most) return `Use at most ${most} characters`;
+  if (UNSEEN.test(name.trim())) return 'This holds an invisible character. Type it afresh';
 };
 
 export const checkDisplayName = nameRule('Enter your name', 50);

@@ -44,6 +44,8 @@ export const accountRoutes = (context, accounts) => [
     path: '/accounts/:id/reset',
     access: 'customer',
     summary: 'Take a demo account back to USD 100,000 and nothing else',
+    // Each reset has a transaction to itself, which everyone's orders wait behind.
+    rate: { name: 'resets', most: 30, perSeconds: 60 },
     reply: Account,
     handle: ({ user, params }) => accounts.reset(user, params.id),
   },

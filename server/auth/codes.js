@@ -52,9 +52,7 @@ export function createCodes({ db, settings, messaging, rateLimits }) {
       const id = idOf(claim);
       const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, '0');
       const expiresAt = toInstant(Date.now() + LIFE_MINUTES * 60_000);
-      const expired = { expiresAt: { [Op.lte]: toInstant(Date.now()) } };
       await db.write(async (transaction) => {
-        await Code.destroy({ where: expired, transaction });
         await db.saveAll(
           Code,
           [{ id, hash: sign(key, id + code), tries: 0, expiresAt }],

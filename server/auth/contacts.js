@@ -40,6 +40,7 @@ export function createContacts({ db, clock }, { users, codes, security }) {
       );
     },
 
-    unlinkPhone: (user) => save(user, { phone: null }),
+    unlinkPhone: (user) =>
+      save(user, { phone: null }, user.phone && 'The phone number was removed from your account'),
   };
 }

@@ -7,6 +7,7 @@ import { digest, randomToken } from '../platform/secrets.js';
 const TOKEN_LIFE_MS = 90 * DAY_MS;
 // The bus ends a cached sign-in at once. This bounds its life should a message be lost.
 const CACHE_MS = 60_000;
+const MOST_TOKENS = 100;
 
 /** Bearer tokens. Only their hashes are stored, and they keep to the wall clock. */
 export function createSessions({ db, bus }) {
@@ -26,14 +27,26 @@ export function createSessions({ db, bus }) {
     return session;
   }
 
+  /** Ends a user's tokens, and their sockets: all of them, or those that `where` picks. */
+  async function end(userId, where, transaction) {
+    await SignIn.destroy({ where: { ...where, userId }, transaction });
+    transaction.afterCommit(() => bus.publish('user.changed', { userId }));
+  }
+
   return {
+    end,
     forgetCached: () => cache.clear(),
 
-    /** Gives a new token for a user. */
+    /** Gives a new token for a user. Past the limit, their oldest ends. */
     async open(userId, transaction) {
       const token = randomToken();
-      const expired = { userId, expiresAt: { [Op.lte]: toInstant(Date.now()) } };
-      await SignIn.destroy({ where: expired, transaction });
+      const oldest = await db.findOne(SignIn, {
+        where: { userId },
+        order: [['expiresAt', 'DESC']],
+        offset: MOST_TOKENS - 1,
+        transaction,
+      });
+      if (oldest) await end(userId, { tokenHash: oldest.tokenHash }, transaction);
       const expiresAt = toInstant(Date.now() + TOKEN_LIFE_MS);
       await SignIn.create({ tokenHash: digest(token), userId, expiresAt }, { transaction });
       return token;
@@ -45,12 +58,6 @@ export function createSessions({ db, bus }) {
       const cached = cache.get(tokenHash);
       const isCurrent = cached && cached.readAt > (changedAt.get(cached.user.id) ?? -1);
       return isCurrent ? cached : load(tokenHash);
-    },
-
-    /** Ends a user's tokens, and their sockets: all of them, or those that `where` picks. */
-    async end(userId, where, transaction) {
-      await SignIn.destroy({ where: { ...where, userId }, transaction });
-      transaction.afterCommit(() => bus.publish('user.changed', { userId }));
     },
   };
 }

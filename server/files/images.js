@@ -1,12 +1,11 @@
-import pLimit from 'p-limit';
-import { againstRule, overloaded } from '../platform/refusal.js';
+import { boundedLine } from '../platform/admission.js';
+import { againstRule } from '../platform/refusal.js';
 
 export const IMAGE_TYPE = 'image/jpeg';
 
 const FORMATS = ['jpeg', 'png', 'webp', 'gif', 'heif'];
 const MOST_MEGAPIXELS = 110;
-const MOST_WAITING = 32;
-const inTurn = pLimit(2);
+const inTurn = boundedLine({ atOnce: 2, mostWaiting: 32 });
 
 function problemOf({ format, compression, width, height }) {
   if (!FORMATS.includes(format)) return 'That file is not a picture. Choose a JPEG, PNG or WebP';
@@ -39,7 +38,4 @@ async function encode(upload, { field, longestSide = 1600 }) {
  * Gives an upload as an upright JPEG without its metadata, or refuses it, naming `field`. It is
  * slow, so it comes before a transaction.
  */
-export async function encodeImage(upload, options = {}) {
-  if (inTurn.pendingCount >= MOST_WAITING) throw overloaded();
-  return inTurn(encode, upload, options);
-}
+export const encodeImage = (upload, options = {}) => inTurn(() => encode(upload, options));

@@ -1,12 +1,15 @@
+import { buffer as readAll } from 'node:stream/consumers';
 import { formatCount } from '@aliquot/core/format';
 import { z } from 'zod';
-import { Refusal, againstRule, malformed, tooLarge } from '../platform/refusal.js';
+import { KB, MB, declaredBytesOf } from '../platform/http/body.js';
+import { Refusal, againstRule, malformed, overloaded, tooLarge } from '../platform/refusal.js';
 
 const MOST_MEGABYTES = 20;
+const MOST_BYTES_HELD = 256 * MB;
 const LIMITS = {
-  fileSize: MOST_MEGABYTES * 1024 * 1024,
+  fileSize: MOST_MEGABYTES * MB,
   fields: 20,
-  fieldSize: 32 * 1024,
+  fieldSize: 32 * KB,
   fieldNestingDepth: 0,
 };
 
@@ -15,11 +18,32 @@ export const uploaded = z
   .instanceof(Buffer, { error: 'must be a file' })
   .meta({ type: 'string', format: 'binary' });
 
-function refusalFor(error, field, most) {
-  if (error.code === 'LIMIT_FILE_SIZE') {
-    const message = `A picture can be at most ${MOST_MEGABYTES} MB`;
-    return new Refusal(413, 'too_large', message, { field });
+let bytesHeld = 0;
+
+/** Counts a file's bytes against what all uploads may hold, until its request is over. */
+async function* withinBudget(stream, response) {
+  let bytes = 0;
+  response.once('close', () => (bytesHeld -= bytes));
+  for await (const chunk of stream.iterator({ destroyOnReturn: false })) {
+    if (response.closed || bytesHeld + chunk.length > MOST_BYTES_HELD) throw overloaded();
+    bytes += chunk.length;
+    bytesHeld += chunk.length;
+    yield chunk;
   }
+}
+
+const storage = {
+  _handleFile: (request, { stream }, done) =>
+    readAll(withinBudget(stream, request.res)).then((buffer) => done(null, { buffer }), done),
+  _removeFile: (_request, _file, done) => done(),
+};
+
+const pictureTooLarge = (field) =>
+  new Refusal(413, 'too_large', `A picture can be at most ${MOST_MEGABYTES} MB`, { field });
+
+function refusalFor(error, field, most) {
+  if (error instanceof Refusal) return error;
+  if (error.code === 'LIMIT_FILE_SIZE') return pictureTooLarge(field);
   if (error.code === 'LIMIT_UNEXPECTED_FILE') {
     return error.field === field
       ? againstRule({
@@ -40,6 +64,7 @@ function refusalFor(error, field, most) {
 export const withImages = (field, most) => ({
   accepts: ['multipart/form-data'],
   parser(request, response, next) {
+    if (declaredBytesOf(request) > most * LIMITS.fileSize + MB) return next(pictureTooLarge(field));
     const finish = (error) => {
       if (error) return next(refusalFor(error, field, most));
       if (!request.files) return next(malformed('Send this as multipart/form-data'));
@@ -48,7 +73,7 @@ export const withImages = (field, most) => ({
       next();
     };
     const parse = ({ default: multer }) =>
-      multer({ limits: LIMITS }).array(field, most)(request, response, finish);
+      multer({ storage, limits: LIMITS }).array(field, most)(request, response, finish);
     import('multer').then(parse).catch(next);
   },
 });

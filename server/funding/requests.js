@@ -11,6 +11,8 @@ import { CARD_LAPSE_JOB } from './outcomes.js';
 import { readUnsettled, withdrawableOf } from './settlement.js';
 import { newReference, newTransfer } from './transfer-rows.js';
 
+const MOST_UNPAID = 50;
+
 const UNAVAILABLE = {
   bank: 'Deposits by bank transfer are not available yet',
   card: 'Deposits by card are not available yet',
@@ -29,6 +31,14 @@ function refuseUnlessWithdrawable(book, unsettled, { amount, currency }) {
   throw refuse('unsettled', `You can withdraw ${now} now. The rest settles by ${later}`);
 }
 
+/** Keeps one customer from burying the operator's queue. */
+async function refuseWhileManyUnpaid(db, accountId) {
+  const where = { accountId, kind: 'deposit', status: 'pending' };
+  if ((await db.models.Transfer.count({ where })) < MOST_UNPAID) return;
+  const message = `You have ${MOST_UNPAID} unpaid deposits. Pay or cancel one first`;
+  throw againstRule({ code: 'too_many', message });
+}
+
 /** Gives `request(user, body, idempotency)`, which starts a deposit, a withdrawal or a conversion. */
 export function createRequests(context, { rails, record, bankAccounts }) {
   const { db, auth, accounts, books, market } = context;
@@ -38,9 +48,10 @@ export function createRequests(context, { rails, record, bankAccounts }) {
     fx: (_user, body) => (book, unsettled) =>
       convertCash(book, { rates: market.rates, unsettled }, body),
 
-    deposit(user, { method, amount, currency }) {
+    async deposit(user, { accountId, method, amount, currency }) {
       if (!rails[method]) throw againstRule({ code: 'unavailable', message: UNAVAILABLE[method] });
       refuseUnlessKnown(user);
+      await refuseWhileManyUnpaid(db, accountId);
       const reference = method === 'bank' ? newReference() : null;
       return (book) => {
         const transfer = newTransfer(book, {

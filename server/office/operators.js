@@ -53,9 +53,7 @@ export function createOperatorSessions({ db, rateLimits }, audit) {
         operatorId: operator.id,
         expiresAt: toInstant(Date.now() + SHIFT_MS),
       };
-      const expired = { expiresAt: { [Op.lte]: toInstant(Date.now()) } };
       await db.write(async (transaction) => {
-        await OperatorSignIn.destroy({ where: expired, transaction });
         await OperatorSignIn.create(signIn, { transaction });
         await audit.entry(operator, 'Signed in')(transaction);
       });

@@ -15,7 +15,8 @@ export const notSignedIn = () => new Refusal(401, 'not_signed_in', 'Sign in to c
 export const forbidden = (code, message) => new Refusal(403, code, message);
 export const notFound = (what) => new Refusal(404, 'not_found', `${what} not found`);
 export const conflict = (code, message, field) => new Refusal(409, code, message, { field });
-export const tooLarge = (message) => new Refusal(413, 'too_large', message);
+export const tooLarge = (message = 'The request is too large') =>
+  new Refusal(413, 'too_large', message);
 
 /** Takes a broken rule in the shape that `core` gives: `{code, message, field?, suggestions?}`. */
 export const againstRule = ({ code, message, ...details }) =>

@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { againstRule, malformed } from '../refusal.js';
 
 const UNITS = { string: ' characters', array: ' items' };
@@ -21,15 +22,22 @@ function complaintOf(issue) {
   }
 }
 
-/** Parses a value with a zod shape, or refuses it, naming the first bad row and field. */
-export function readInput(shape, value) {
+function read(shape, value, rowNumber) {
   const { success, data, error } = shape.safeParse(value, { error: complaintOf });
   if (success) return data;
 
   const [{ path, message, params }] = error.issues;
-  const isRow = typeof path[0] === 'number';
-  const row = isRow ? `Row ${path[0] + 1}: ` : '';
-  const field = path.slice(isRow ? 1 : 0).join('.') || undefined;
+  const row = rowNumber ? `Row ${rowNumber}: ` : '';
+  const field = path.join('.') || undefined;
   if (params?.isRule) throw againstRule({ code: 'invalid', message: row + message, field });
-  throw malformed(`${row}${field ?? (isRow ? 'it' : 'The request')} ${message}`, field);
+  throw malformed(`${row}${field ?? (row ? 'it' : 'The request')} ${message}`, field);
 }
+
+/**
+ * Parses a value with a zod shape, or refuses it, naming the first bad row and field. A list is
+ * read a row at a time, because zod would gather the faults of all its rows.
+ */
+export const readInput = (shape, value) =>
+  shape instanceof z.ZodArray && Array.isArray(value)
+    ? value.map((row, index) => read(shape.element, row, index + 1))
+    : read(shape, value);

@@ -1,7 +1,7 @@
 import { z } from 'zod';
+import { JSON_TYPE } from './body.js';
 import { RefusalShape } from './shapes.js';
 
-const JSON_TYPE = 'application/json';
 const BEARER = { type: 'http', scheme: 'bearer' };
 const SECURITY_SCHEMES = { customer: BEARER, feed: BEARER, monitor: BEARER };
 

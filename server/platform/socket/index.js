@@ -9,10 +9,10 @@ const MOST_SOCKETS_A_USER = 50;
 const SIGN_IN_MS = 10_000;
 const PING_MS = 30_000;
 const SLOW_BYTES = 256 * 1024;
-const DROP_BYTES = 8 * 1024 * 1024;
+const DROP_BYTES = 4 * 1024 * 1024;
 const MESSAGE_RATE = { name: 'socket', most: 1200, perSeconds: 60 };
 
-const CLOSE = { failed: 1011, malformed: 4400, notSignedIn: 4401, tooMany: 4429 };
+const CLOSE = { failed: 1011, busy: 1013, malformed: 4400, notSignedIn: 4401, tooMany: 4429 };
 
 const Message = z.discriminatedUnion('type', [
   z.object({ type: z.literal('auth'), token: z.string().max(200) }),
@@ -21,7 +21,7 @@ const Message = z.discriminatedUnion('type', [
 
 const closeCodeFor = (error) => {
   if (error instanceof SyntaxError || error instanceof z.ZodError) return CLOSE.malformed;
-  return error.status === 429 ? CLOSE.tooMany : CLOSE.failed;
+  return { 429: CLOSE.tooMany, 503: CLOSE.busy }[error.status] ?? CLOSE.failed;
 };
 
 /** The socket at `/ws`. It relays the bus topics `quotes` and `events` (`[{userId, type, data}]`). */
@@ -32,6 +32,12 @@ export function createSocket(httpServer, { auth, market, bus, clock, log, rateLi
 
   const sendReady = (client) =>
     client.send(JSON.stringify([{ type: 'ready', data: { serverTime: toInstant(clock.now()) } }]));
+
+  const dropIfSignedOut = ({ socket, token }) =>
+    auth.sessions.find(token).then(
+      (session) => session || socket.close(CLOSE.notSignedIn),
+      () => socket.close(CLOSE.failed),
+    );
 
   async function signIn(client, token) {
     const session = await auth.sessions.find(token);
@@ -44,6 +50,8 @@ export function createSocket(httpServer, { auth, market, bus, clock, log, rateLi
     Object.assign(client, { token, userId: session.user.id });
     clientsByUser.set(client.userId, siblings.add(client));
     sendReady(client);
+    // A sign-out during the look-up did not yet know of this socket.
+    await dropIfSignedOut(client);
   }
 
   async function receive(client, frame) {
@@ -58,12 +66,18 @@ export function createSocket(httpServer, { auth, market, bus, clock, log, rateLi
     await rateLimits.take(MESSAGE_RATE, client.userId);
   }
 
+  function closeFor(error, socket) {
+    const code = closeCodeFor(error);
+    if (code === CLOSE.failed) log.error({ err: error }, 'Socket message failed');
+    socket.close(code);
+  }
+
   function accept(socket) {
+    const isStuck = () => socket.bufferedAmount > DROP_BYTES;
     const client = {
       socket,
       isSlow: () => socket.bufferedAmount > SLOW_BYTES,
-      send: (frame) =>
-        socket.bufferedAmount > DROP_BYTES ? socket.terminate() : socket.send(frame),
+      send: (frame) => (isStuck() ? socket.terminate() : socket.send(frame)),
     };
     let hasAnswered = true;
     const deadline = setTimeout(() => client.userId || socket.terminate(), SIGN_IN_MS);
@@ -73,17 +87,18 @@ export function createSocket(httpServer, { auth, market, bus, clock, log, rateLi
       socket.ping();
     }, PING_MS);
 
-    // A subscription may follow its sign-in at once, so messages are handled in order.
-    let handled = Promise.resolve();
-    socket.on('message', (frame) => {
-      handled = handled
-        .then(() => receive(client, frame))
-        .catch((error) => {
-          const code = closeCodeFor(error);
-          if (code === CLOSE.failed) log.error({ err: error }, 'Socket message failed');
-          socket.close(code);
-        });
+    // A subscription may follow its sign-in at once, so messages are handled in order. No more is
+    // read meanwhile, which leaves a flood waiting at its sender.
+    const waiting = [];
+    socket.on('message', async (frame) => {
+      if (waiting.push(frame) > 1) return;
+      socket.pause();
+      for (; waiting.length > 0; waiting.shift()) {
+        await receive(client, waiting[0]).catch((error) => closeFor(error, socket));
+      }
+      socket.resume();
     });
+    socket.on('ping', () => isStuck() && socket.terminate());
     socket.on('pong', () => (hasAnswered = true));
     socket.on('error', (error) => log.debug({ err: error }, 'Socket broke'));
     socket.on('close', () => {
@@ -108,12 +123,11 @@ export function createSocket(httpServer, { auth, market, bus, clock, log, rateLi
     }
   }
 
-  function dropSignedOut({ userId }) {
-    for (const { socket, token } of clientsByUser.get(userId) ?? []) {
-      auth.sessions.find(token).then(
-        (session) => session || socket.close(CLOSE.notSignedIn),
-        () => socket.close(CLOSE.failed),
-      );
+  /** Events and sign-outs may have been lost. A second `ready` has each client refetch. */
+  async function announceGap() {
+    for (const client of [...clientsByUser.values()].flatMap((clients) => [...clients])) {
+      await dropIfSignedOut(client);
+      sendReady(client);
     }
   }
 
@@ -122,12 +136,13 @@ export function createSocket(httpServer, { auth, market, bus, clock, log, rateLi
   );
   bus.subscribe('quotes', fanout.publish);
   bus.subscribe('events', deliver);
-  bus.subscribe('user.changed', dropSignedOut);
+  bus.subscribe('user.changed', ({ userId }) =>
+    clientsByUser.get(userId)?.forEach(dropIfSignedOut),
+  );
 
   return {
     watchedSymbols: fanout.watchedSymbols,
-    /** Events may have been lost. A second `ready` has each client refetch, as after a reconnect. */
-    announceGap: () => clientsByUser.forEach((clients) => clients.forEach(sendReady)),
+    announceGap,
     stop() {
       fanout.stop();
       server.close();

@@ -1,5 +1,8 @@
+import { overloaded } from '../refusal.js';
+
 const BATCH_MS = 100;
 const GATHER_MS = 5;
+const MOST_SUBSCRIPTIONS = 500_000;
 
 const eventOf = (quote) => JSON.stringify({ type: 'quote', data: quote });
 
@@ -11,6 +14,7 @@ export function createQuoteFanout(currentQuotes) {
   const watchersBySymbol = new Map();
   const watchers = new Map();
   const latest = new Map();
+  let subscriptions = 0;
   let timer = null;
 
   function sendCurrent(client, symbols) {
@@ -45,7 +49,9 @@ export function createQuoteFanout(currentQuotes) {
     watch(client, symbols) {
       const watcher = watchers.get(client) ?? { symbols: new Set(), events: [], isBehind: false };
       const before = watcher.symbols;
+      if (subscriptions - before.size + symbols.length > MOST_SUBSCRIPTIONS) throw overloaded();
       watcher.symbols = new Set(symbols);
+      subscriptions += watcher.symbols.size - before.size;
       for (const symbol of before) {
         const others = watchersBySymbol.get(symbol);
         others.delete(watcher);
@@ -56,10 +62,11 @@ export function createQuoteFanout(currentQuotes) {
       }
       if (symbols.length > 0) watchers.set(client, watcher);
       else watchers.delete(client);
-      sendCurrent(
-        client,
-        [...watcher.symbols].filter((symbol) => !before.has(symbol)),
-      );
+
+      const added = [...watcher.symbols].filter((symbol) => !before.has(symbol));
+      if (!client.isSlow()) return sendCurrent(client, added);
+      watcher.isBehind = true;
+      timer ??= setTimeout(flush, BATCH_MS);
     },
 
     publish(quotes) {

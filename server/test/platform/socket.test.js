@@ -56,12 +56,13 @@ test("signing out closes that token's socket and no other", async (t) => {
 test('a slow client skips batches, and then gets the latest quote', (t) => {
   t.mock.timers.enable({ apis: ['setInterval', 'setTimeout'] });
   let quote = { symbol: 'AAPL', last: '1' };
-  let isSlow = true;
+  let isSlow = false;
   const prices = [];
   const fanout = createQuoteFanout(() => [quote]);
   const send = (frame) => prices.push(JSON.parse(frame).map(({ data }) => data.last));
   fanout.watch({ send, isSlow: () => isSlow }, ['AAPL']);
 
+  isSlow = true;
   for (const last of ['2', '3', '4']) {
     quote = { ...quote, last };
     fanout.publish([quote]);
