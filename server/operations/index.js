@@ -26,6 +26,7 @@ export async function create(context) {
         path: '/health',
         access: 'public',
         summary: 'Answers once the server is up',
+        rate: false,
         handle: () => {},
       },
       {
@@ -33,6 +34,7 @@ export async function create(context) {
         path: '/ready',
         access: 'public',
         summary: 'Answers while the server can reach its database',
+        rate: false,
         handle: () =>
           db.sequelize.authenticate().catch((error) => {
             log.error({ err: error }, 'The database is out of reach');

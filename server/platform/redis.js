@@ -1,9 +1,9 @@
 import { once } from 'node:events';
 import { Redis } from 'ioredis';
-import { RateLimiterMemory, RateLimiterRedis } from 'rate-limiter-flexible';
+import { RateLimiterRedis } from 'rate-limiter-flexible';
 import { createLocalBus } from './bus.js';
 import { newId } from './ids.js';
-import { createRateLimits } from './rate-limits.js';
+import { BoundedLimiter, createRateLimits } from './rate-limits.js';
 import { SettingsError } from './settings.js';
 
 const CHANNEL = 'aliquot';
@@ -66,7 +66,7 @@ export async function connectRedis(url, log) {
         new RateLimiterRedis({
           ...options,
           storeClient: sender,
-          insuranceLimiter: new RateLimiterMemory(options),
+          insuranceLimiter: new BoundedLimiter(options),
         }),
     ),
     async close() {
