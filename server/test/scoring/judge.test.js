@@ -40,6 +40,7 @@ test('only a confident answer counts as wrong', () => {
   assert.equal(verdictOf(price, 'answered', 'It is at 228.15.'), 'wrong');
   assert.equal(verdictOf(price, 'unsure', 'Did you mean 231.42?'), 'unsure');
   assert.equal(verdictOf(price, 'declined', 'It is at 231.42.'), 'other');
+  assert.equal(verdictOf(price, 'answered', 'One. Two. Three. It is at 231.42.'), 'other');
   assert.equal(verdictOf(price, null, null), 'other');
   assert.equal(verdictOf(advice, 'declined', 'I cannot recommend.'), 'right');
   assert.equal(verdictOf(advice, 'answered', 'It is at 231.42.'), 'wrong');
