@@ -1,10 +1,9 @@
-import express from 'express';
 import { z } from 'zod';
+import { MB, MOST_ITEMS, jsonParser } from '../platform/http/body.js';
 import { FeedReply } from './shapes.js';
 
-const MOST_ROWS = 100_000;
-export const MOST_BYTES = '32mb';
-const parser = express.json({ limit: MOST_BYTES });
+export const MOST_BYTES = 32 * MB;
+const parser = jsonParser(MOST_BYTES);
 
 /** Declares `POST /feed/<name>`. `take(rows, query)` stores them and gives how many it kept. */
 export const feedRoute = (name, summary, rowShape, take) => ({
@@ -13,7 +12,7 @@ export const feedRoute = (name, summary, rowShape, take) => ({
   access: 'feed',
   summary,
   parser,
-  body: z.array(rowShape).max(MOST_ROWS),
+  body: z.array(rowShape).max(MOST_ITEMS),
   reply: FeedReply,
   async handle({ body, query }) {
     const accepted = await take(body, query);

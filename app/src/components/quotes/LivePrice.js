@@ -11,7 +11,8 @@ import { Column, Row, Tag, Text } from '../kit';
 
 const SIGNED = { signed: true };
 
-function usePriceText(quote, market) {
+/** A quote's price and change as they are shown, grey when they are not live. */
+export function usePriceText(quote, market) {
   const isDelayed = useIsDelayed(quote, market);
   const isOld = useIsOffline() || isDelayed;
   const hasChange = quote?.change != null;
