@@ -26,6 +26,8 @@ export async function openPlatform({ settings, origin, clock, models }) {
     await migrate(db);
     await claimDatabase(db, origin);
     const { bus, rateLimits, close } = await connectToPeers(settings, db, log);
+    // Over a network, a commit that reports failure may have taken effect.
+    if (db.isPostgres) db.onHooksDropped(() => bus.publish('resync', {}));
     const parts = { origin, settings, clock, log, db, bus, rateLimits };
     const platform = { ...parts, jobs: createJobs(parts), duties: createDuties(parts) };
     return { platform, close: () => Promise.all([close(), db.close()]) };

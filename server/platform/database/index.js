@@ -1,4 +1,5 @@
 import { DataTypes } from 'sequelize';
+import { withHooksOnSuccess } from './after-commit.js';
 import { bulkWriters } from './bulk.js';
 
 // A transaction that fails is the caller's to repeat; Sequelize must not repeat one query of it.
@@ -43,6 +44,9 @@ export async function openDatabase(settings, definitions) {
   const findOne = async (model, options) => (await find(model, { ...options, limit: 1 }))[0];
 
   const { models } = sequelize;
-  const writers = bulkWriters(sequelize, isPostgres);
+  const writers = {
+    ...bulkWriters(sequelize, isPostgres),
+    ...withHooksOnSuccess(connection.write),
+  };
   return { sequelize, models, isPostgres, find, findOne, ...connection, ...writers };
 }

@@ -34,6 +34,14 @@ function recyclingDriver() {
   return { dialectModule: { ...sqlite3, Database }, closeAll };
 }
 
+/** After a failed commit Sequelize leaves the connection open, with its files and perhaps its lock. */
+function closeAfterFailure({ connectionManager }) {
+  connectionManager.destroyConnection = (connection) => {
+    delete connection.close;
+    connectionManager.releaseConnection(connection);
+  };
+}
+
 /** SQLite has one writer, so transactions wait in line here and not in the thread pool. */
 export async function connectSqlite(dataDir, options) {
   await mkdir(dataDir, { recursive: true, mode: 0o700 });
@@ -45,6 +53,7 @@ export async function connectSqlite(dataDir, options) {
     storage: sqliteFileIn(dataDir),
     transactionType: 'IMMEDIATE',
   });
+  closeAfterFailure(sequelize);
   await sequelize.query('PRAGMA journal_mode=WAL');
   // A write that forgot its transaction fails at once, instead of jumping the line.
   await sequelize.query('PRAGMA query_only=ON');
