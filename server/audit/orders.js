@@ -1,8 +1,8 @@
 import { ZERO, dec, sum, toCents } from '@aliquot/core/decimal';
 import { totalFee } from '@aliquot/core/fees';
+import { SIMULATED } from '@aliquot/core/orders/matching';
 import { withinLimit } from '@aliquot/core/orders/prices';
 import { isWorking } from '@aliquot/core/orders/states';
-import { SIMULATED } from '../trading/simulated-venue/index.js';
 import { Tally } from './tally.js';
 
 const ORDER_FIELDS = `id symbol side status stage venue qty limitPrice filledQty filledValue

@@ -1,7 +1,7 @@
+import { SIMULATED } from '@aliquot/core/orders/matching';
 import { findPage } from '../platform/http/paging.js';
 import { conflict, notFound } from '../platform/refusal.js';
 import { digest } from '../platform/secrets.js';
-import { SIMULATED } from '../trading/simulated-venue/index.js';
 
 /** The same parts always give the same id, and ids sort by their date. */
 export const datedId = (date, ...parts) => `${date}-${digest(JSON.stringify(parts)).slice(0, 24)}`;

@@ -15,14 +15,14 @@ export function createOrders(context, { desk, previews }) {
   const { Order, Fill } = db.models;
   const explain = (order) => explainOrder(context, order);
 
-  async function findOwn(user, id) {
-    const order = await db.findOne(Order, { where: { id } });
+  async function findOwn(user, id, attributes) {
+    const order = await db.findOne(Order, { attributes, where: { id } });
     if (!order || !(await accounts.isOwner(user, order.accountId))) throw notFound('Order');
     return order;
   }
 
   async function onWorkingOrder(user, id, decide) {
-    const { accountId, stage, status } = await findOwn(user, id);
+    const { accountId, stage, status } = await findOwn(user, id, ['accountId', 'stage', 'status']);
     const decideIfWorking = (book) => {
       const order = book.orders.get(id);
       if (order && order.expiresAt > book.now) return decide(book, order);

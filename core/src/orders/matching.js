@@ -7,6 +7,8 @@ import { qtyForAmount, unfilledAmount } from './costs.js';
 import { unfilledQty } from './holdings.js';
 import { reachesStop, withinLimit } from './prices.js';
 
+export const SIMULATED = 'simulated';
+
 export const awaitsTrigger = (order) => order.stopPrice != null && !order.triggeredAt;
 
 /** The last price, unless it is so far outside the bid and ask that it must be a bad print. */

@@ -2,7 +2,7 @@ import { formatWallTime } from '../dates.js';
 import { formatCount, formatPrice } from '../format.js';
 import { MARKET_CITIES, titleOf, unitOf } from '../instruments.js';
 import { isCrossed, isStale, oppositePrice } from '../quotes.js';
-import { awaitsTrigger, levelsFor } from './matching.js';
+import { SIMULATED, awaitsTrigger, levelsFor } from './matching.js';
 import { withinLimit } from './prices.js';
 
 function priceReason(order, instrument, quote) {
@@ -16,7 +16,7 @@ function priceReason(order, instrument, quote) {
     const name = oppositePrice(quote, side) ? { buy: 'ask', sell: 'bid' }[side] : 'last price';
     return `The ${name} is ${formatPrice(best)}; your limit is ${formatPrice(limitPrice)}.`;
   }
-  if (displayQty != null) {
+  if (displayQty != null && order.venue === SIMULATED) {
     return `An iceberg fills one slice of ${formatCount(displayQty, unitOf(instrument))} on each quote.`;
   }
 }
@@ -27,6 +27,15 @@ export function waitingReason(order, { instrument, quote, opensAt, nowMs }) {
   if (opensAt) {
     const when = `${formatWallTime(opensAt)} ${MARKET_CITIES[instrument.market]} time`;
     return `The market is closed for this order. It opens ${when}.`;
+  }
+  if (order.status === 'pending') return 'Waiting for the market to accept this order.';
+  if (order.venue !== SIMULATED) {
+    // An outside venue has prices of its own, and does not wait for our quotes.
+    const isSound = quote && !isCrossed(quote) && !isStale(quote, nowMs);
+    return (
+      (isSound && priceReason(order, instrument, quote)) ||
+      'Waiting for the market to fill this order.'
+    );
   }
   if (!quote) return 'There is no price quote yet.';
   if (isCrossed(quote)) return 'The bid is above the ask, so the quote cannot be trusted.';

@@ -12,6 +12,17 @@ test('a market buy goes out with a ceiling 5% up, held in full', async (t) => {
   assert.deepEqual(await trader.cash(), { available: '7969.00', held: '0.00' });
 });
 
+test("an order waits for the venue, and our quote's age is not blamed", async (t) => {
+  const { harness, trader, report } = await onOutsideVenue(t);
+  const order = await trader.buy('AAPL', '10', { limitPrice: '100' });
+  assert.equal(order.waitingReason, 'Waiting for the market to accept this order.');
+  await report('accepted', order);
+  const reason = async () => (await trader.order(order)).waitingReason;
+  assert.equal(await reason(), 'The ask is 200.00; your limit is 100.00.');
+  await harness.skip(60);
+  assert.equal(await reason(), 'Waiting for the market to fill this order.');
+});
+
 test('an amendment holds enough for either answer until the venue gives one', async (t) => {
   const { trader, report } = await onOutsideVenue(t);
   const order = await trader.buy('AAPL', '10', { limitPrice: '100' });
