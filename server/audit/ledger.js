@@ -2,7 +2,7 @@ import { ZERO, dec } from '@aliquot/core/decimal';
 import { CURRENCIES } from '@aliquot/core/instruments';
 import { Tally } from './tally.js';
 
-const ENTRY_FIELDS = ['id', 'kind', 'counterparty', 'currency', 'amount'];
+const ENTRY_FIELDS = ['id', 'kind', 'counterparty', 'currency', 'amount', 'sourceId'];
 const FOREIGN_KINDS = { demo: ['deposit', 'withdrawal'], live: ['demo_cash'] };
 const TRANSFER_KINDS = ['deposit', 'withdrawal', 'fx'];
 
@@ -10,10 +10,15 @@ const TRANSFER_KINDS = ['deposit', 'withdrawal', 'fx'];
 async function sumEntries({ book, pages, report }) {
   const { kind: accountKind, resetMark } = book.account;
   const sums = new Tally();
+  const paidActions = new Set();
   for await (const entries of pages('LedgerEntry', { attributes: ENTRY_FIELDS })) {
-    for (const { id, kind, counterparty, currency, amount } of entries) {
+    for (const { id, kind, counterparty, currency, amount, sourceId } of entries) {
       if (FOREIGN_KINDS[accountKind].includes(kind)) {
         report('separation', `Entry ${id} puts ${kind} in a ${accountKind} account`);
+      }
+      if (counterparty === 'issuer') {
+        if (paidActions.has(sourceId)) report('ledger', `Entry ${id} pays a ${kind} a second time`);
+        paidActions.add(sourceId);
       }
       sums.add(currency, amount);
       if (resetMark && id < resetMark) continue;

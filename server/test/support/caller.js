@@ -51,6 +51,18 @@ export class Caller {
   patch = this.#succeeding('PATCH');
   delete = this.#succeeding('DELETE');
 
+  /** Every row of a list, page after page. */
+  async getAll(firstPage) {
+    const rows = [];
+    for (let path = firstPage; path;) {
+      const { body, error, headers } = await this.request('GET', path);
+      if (error) throw new Error(`GET ${path}: ${error.message}`);
+      rows.push(...body);
+      path = headers.get('link')?.match(/<(.+?)>/)[1];
+    }
+    return rows;
+  }
+
   /** Opens a signed-in socket. `received(type, test?)` waits for an event and gives its data. */
   async connect(symbols) {
     const socket = new WebSocket(`${this.server.url.replace(/^http/, 'ws')}/ws`);
