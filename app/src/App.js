@@ -5,6 +5,7 @@ import { Poppins_700Bold } from '@expo-google-fonts/poppins/700Bold';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
@@ -12,6 +13,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { persistOptions, queryClient } from './api/query-client';
+import { CrashGuard } from './layout/CrashGuard';
 import { Navigator } from './layout/Navigator';
 import { SignedIn } from './layout/SignedIn';
 import { routes as authRoutes } from './screens/auth/routes';
@@ -26,6 +28,8 @@ const FONTS = {
   ...Ionicons.font,
 };
 
+SplashScreen.preventAutoHideAsync();
+
 export function App() {
   const [hasFonts, fontError] = useFonts(FONTS);
   const token = useSession((session) => session.token);
@@ -33,12 +37,12 @@ export function App() {
   if (token === undefined || !(hasFonts || fontError)) return null;
 
   return (
-    <GestureHandlerRootView style={styles.window}>
+    <GestureHandlerRootView style={styles.window} onLayout={SplashScreen.hide}>
       <SafeAreaProvider style={styles.phone}>
         <KeyboardProvider>
           <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
             <StatusBar style="dark" />
-            {token ? <SignedIn /> : <Navigator routes={authRoutes} />}
+            <CrashGuard>{token ? <SignedIn /> : <Navigator routes={authRoutes} />}</CrashGuard>
           </PersistQueryClientProvider>
         </KeyboardProvider>
       </SafeAreaProvider>

@@ -32,6 +32,7 @@ export const http = create({
 
 http.interceptors.request.use((request) => {
   if (useSession.getState().token) request.headers.Authorization = bearer();
+  request.deadline = Date.now() + request.timeout;
   return request;
 });
 
@@ -44,7 +45,9 @@ http.interceptors.response.use(
   async (error) => {
     const { response, config, code } = error;
     if (isCancel(error)) throw error;
-    if (code === 'ETIMEDOUT') throw new ApiError(TIMED_OUT);
+    // Android reports a call that ran out of time as a failed network.
+    const isOverdue = !response && Date.now() >= config?.deadline;
+    if (code === 'ETIMEDOUT' || isOverdue) throw new ApiError(TIMED_OUT);
     const refusal = response?.data?.error;
     setServerReachable(Boolean(refusal));
     if (refusal?.code === 'not_signed_in' && config.headers.Authorization === bearer()) {

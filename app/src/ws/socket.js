@@ -1,6 +1,6 @@
 import { SERVER_URL } from '../api/server-address';
 import { noteServerTime } from '../api/server-clock';
-import { setServerReachable } from '../store/connection';
+import { setHasNetwork, setServerReachable } from '../store/connection';
 import { receiveQuotes } from '../store/quotes';
 import { endSession } from '../store/session';
 import { dispatch } from './events';
@@ -22,6 +22,7 @@ function receive({ data }) {
       clearTimeout(timer);
       [isReady, failures] = [true, 0];
       noteServerTime(event.data.serverTime);
+      setHasNetwork(true);
       setServerReachable(true);
     }
     dispatch(event);

@@ -1,3 +1,4 @@
+import { AppState } from 'react-native';
 import { onServerEvent } from './events';
 import { send } from './socket';
 
@@ -14,14 +15,16 @@ function announce() {
   // One message covers all the rows that mount together.
   queueMicrotask(() => {
     isAnnouncing = false;
-    send({ type: 'subscribe', symbols: [...watchers.keys(), ...lingering] });
+    // Android keeps the socket in the background, where quotes would only cost data and battery.
+    const isHidden = AppState.currentState === 'background';
+    send({ type: 'subscribe', symbols: isHidden ? [] : [...watchers.keys(), ...lingering] });
   });
 }
 
 onServerEvent('ready', announce);
 
-export function releaseLingering() {
-  if (lingering.size === 0) return;
+/** Tells the server again what is on screen, and lets the rest go. */
+export function resubscribe() {
   lingering.clear();
   announce();
 }
@@ -35,6 +38,6 @@ export function watchSymbol(symbol) {
     watchers.set(symbol, watchers.get(symbol) - 1);
     if (watchers.get(symbol) > 0) return;
     watchers.delete(symbol);
-    if (lingering.add(symbol).size > MOST_LINGERING) releaseLingering();
+    if (lingering.add(symbol).size > MOST_LINGERING) resubscribe();
   };
 }

@@ -2,11 +2,11 @@ import NetInfo from '@react-native-community/netinfo';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { SERVER_URL } from '../api/server-address';
-import { setServerReachable } from '../store/connection';
-import { restoreQuotes, saveQuotes } from '../store/quotes';
+import { setHasNetwork } from '../store/connection';
+import { saveQuotes } from '../store/quotes';
 import { useSession } from '../store/session';
 import { connect, disconnect } from './socket';
-import { releaseLingering } from './subscriptions';
+import { resubscribe } from './subscriptions';
 
 const TIDY_EVERY_MS = 30_000;
 
@@ -14,7 +14,8 @@ const TIDY_EVERY_MS = 30_000;
 NetInfo.configure({ reachabilityUrl: `${SERVER_URL}/health`, reachabilityShouldRun: () => false });
 
 function tidy() {
-  releaseLingering();
+  // Only a write shows that a connection has died in silence.
+  resubscribe();
   saveQuotes();
 }
 
@@ -23,23 +24,25 @@ export function useServerLink() {
   const token = useSession((session) => session.token);
 
   useEffect(() => {
-    let hadNetwork = true;
+    let network;
     let wasSuspended = false;
-    restoreQuotes();
     connect(token);
 
-    const stopWatchingNetwork = NetInfo.addEventListener(({ isConnected }) => {
-      const hasNetwork = isConnected !== false;
-      if (hasNetwork === hadNetwork) return;
-      hadNetwork = hasNetwork;
-      if (hasNetwork) return connect(token);
-      disconnect();
-      setServerReachable(false);
+    const stopWatchingNetwork = NetInfo.addEventListener(({ type, isConnected }) => {
+      const before = network;
+      network = isConnected === false ? 'none' : type;
+      if (network === 'none') {
+        disconnect();
+        setHasNetwork(false);
+      } else if (before && before !== network) connect(token);
     });
     const appState = AppState.addEventListener('change', (state) => {
-      // A suspended app's socket can be dead and still look open.
-      if (state === 'active' && wasSuspended && hadNetwork) connect(token);
-      if (state === 'background') saveQuotes();
+      if (state === 'background') tidy();
+      // A suspended app's socket can be dead and still look open, and iOS tells it of no new network.
+      if (state === 'active' && wasSuspended) {
+        connect(token);
+        NetInfo.refresh();
+      }
       if (state !== 'inactive') wasSuspended = state === 'background';
     });
     const timer = setInterval(tidy, TIDY_EVERY_MS);

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { cleanup, configure, render, screen } from '@testing-library/react-native';
+import { cleanup, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { App } from '../../src/App';
 import { api } from '../../src/api/client';
 import { queryClient } from '../../src/api/query-client';
@@ -16,6 +16,9 @@ afterEach(() => {
   cleanup();
   return endSession();
 });
+
+export const press = async (name, role = 'button') =>
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
 
 export const newLogin = () => ({ email: `${randomUUID()}@example.com`, password: randomUUID() });
 

@@ -15,10 +15,12 @@ export function noteOrder({ id, revision, source, symbol }) {
 }
 
 /** Whether the customer is already looking at what a notification tells. */
-export function isInView({ kind, target: { orderId } }) {
+export function isInView({ kind, target: { orderId, transferId, screen } }) {
   if (AppState.currentState === 'background') return false;
   const { name, params } = currentRoute();
   if (topicOf(kind) === 'assistant') return name === 'Assistant';
+  if (transferId) return params?.transferId === transferId;
+  if (screen === 'AccountOpening') return name === screen;
   if (topicOf(kind) !== 'orders' || !orderId) return false;
   return params?.orderId === orderId || (name === 'Ticket' && orderId === sentFromTicket);
 }

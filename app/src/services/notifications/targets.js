@@ -17,11 +17,11 @@ export function labelled(notice) {
 const tab = (screen, params) => ['Tabs', { screen, params }, { pop: true }];
 
 function destinationOf(target) {
-  const { orderId, questionId, postId, userId, symbol, screen } = target;
+  const { orderId, questionId, transferId, postId, userId, symbol, screen } = target;
   if (orderId) return ['OrderStatus', { orderId }];
   if (questionId) return ['Assistant', { questionId }];
   if (target.planId) return tab('Trade', { section: 'plans' });
-  if (target.transferId) return tab('Trade', { section: 'funding' });
+  if (transferId) return ['Transfer', { transferId }];
   if (postId) return ['Post', { postId }];
   if (userId) return ['Profile', { userId }];
   if (symbol) return [CONTRACT_SYMBOL.test(symbol) ? 'OptionContract' : 'Stock', { symbol }];
