@@ -21,16 +21,18 @@ const outcomeOf = (findings) =>
 
 /** The built-in writer: a paragraph of facts for each step, and all that goes with the text. */
 export function compose(steps, findings, content) {
+  const told = new Set();
+  const isUntold = (fact) => fact && !told.has(fact) && told.add(fact);
   const paragraphs = findings.map((finding) =>
-    (findings.length > 1 ? leadOf(finding, findings.length) : finding.facts.filter(Boolean)).join(
-      ' ',
-    ),
+    (findings.length > 1 ? leadOf(finding, findings.length) : finding.facts)
+      .filter(isUntold)
+      .join(' '),
   );
   const gathered = (part, keyOf) =>
     distinctBy(keyOf, findings.flatMap((finding) => finding[part] ?? []).filter(Boolean));
   const readings = [...new Set(steps.flatMap((step) => readingOf(step, content) ?? []))];
   return {
-    text: [...new Set(paragraphs)].join('\n\n'),
+    text: paragraphs.filter(Boolean).join('\n\n'),
     outcome: outcomeOf(findings),
     reading: readings.length > 0 ? `Read as: ${readings.join('; ')}` : null,
     sources: gathered('sources', ({ name }) => name),

@@ -3,6 +3,7 @@
 import { daysBetween } from '@aliquot/core/dates';
 import { percentChange } from '@aliquot/core/decimal';
 import { formatAmount, formatCompact, formatPercent, formatPrice } from '@aliquot/core/format';
+import { indicesOf } from '../tools/findings.js';
 import { filingFact } from '../tools/market/company.js';
 import { actionFact } from '../tools/market/dividends.js';
 import { nextReportFact } from '../tools/market/earnings.js';
@@ -36,7 +37,7 @@ function swingAgainstUsual(change, closes) {
 }
 
 function againstMarket({ symbol, market }, change, view) {
-  const index = view.indices(market).find((each) => each.symbol !== symbol && each.changePct);
+  const index = indicesOf(market, view).find((each) => each.symbol !== symbol && each.changePct);
   if (!index || change === null) return null;
   const weight = Math.min(1 + Math.abs(change - index.changePct), 6);
   return observed(

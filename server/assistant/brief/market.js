@@ -1,5 +1,6 @@
 import { formatNumber, formatPrice } from '@aliquot/core/format';
 import { MARKET_NAMES } from '@aliquot/core/instruments';
+import { indicesOf } from '../tools/findings.js';
 import { headlineOf, isFresh } from '../tools/market/news.js';
 import { capitalised, listOf, movement, nameOf } from '../tools/wording.js';
 
@@ -19,7 +20,7 @@ function breadthFact(market, view) {
 
 /** What there is to say about a market today, as `[{fact, isNew, story?}]` in order of weight. */
 export async function observeMarket(market, view) {
-  const indices = view.indices(market).filter(({ changePct }) => changePct !== null);
+  const indices = indicesOf(market, view).filter(({ changePct }) => changePct !== null);
   const { gainers, losers, active } = view.movers(market);
   const stories = await view.news({ market, limit: 2 });
   const [headline, second] = stories.filter(({ publishedAt }) => isFresh(publishedAt, view));

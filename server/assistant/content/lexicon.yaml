@@ -86,7 +86,7 @@ shorthand:
   commission: comm, comms
   shares: shs, shrs, sh
   money: dough, moolah, $$, $$$
-  buying power: bp
+  my buying power: my bp
   market cap: mcap, marketcap, mktcap
   market: mkt, mrkt
   markets: mkts
@@ -114,16 +114,24 @@ shorthand:
   login: log in, sign in, signin
   logout: log out, sign out, signout
   with: w
+  the sgx: the singapore exchange, the singapore stock exchange
+  day trading: day trader, day traders, daytrading
+  password: pw, pwd
+  pay: shell out, fork out, cough up
+  paid: shelled out, forked out
+  implied volatility: implied vol
+  t+2: t 2
+  ex dividend: ex div, exdiv
 
 # Politeness and particles, which say nothing of what is wanted.
 fillers: >-
   please, pls, plz, plse, kindly, lah, la, leh, lor, liao, sia, ah, ar, hor, meh, bro, bruh, bruv, dude, mate, boss, sis, buddy,
-  fam, yo, eh, oi, wah, walao, aiyo, aiya, alamak, um, umm, hmm, lol, omg, wtf, btw, tbh, ok, okay, so, just, actually, basically,
+  fam, yo, eh, oi, wah, walao, aiyo, aiya, alamak, um, umm, hmm, lol, omg, wtf, btw, tbh, so, just, actually, basically,
   exactly, roughly, approximately, really, honestly, quickly, anyway, hey, hi, hello, thanks, thx, thank you, cheers, sorry,
   excuse me, quick question, quick one, can you tell me, could you tell me, would you tell me, can you please tell me,
   could you please tell me, could you kindly tell me, can you let me know, could you let me know, let me know, i would like to know,
   i want to know, i need to know, i was wondering, i am wondering, i wonder, may i know, may i ask, can i ask, can i know,
-  can i check, can you check, could you check, do you know, i am curious, out of curiosity, by the way, for me, the hell, the heck,
+  can i check, can you check, could you check, do you know, i am curious, out of curiosity, by the way, the hell, the heck,
   on earth, dear assistant, good morning, good afternoon, good evening, i would be grateful if you could, or not, anot
 
 # Words that mean much the same. The classifier sees each sense beside the word itself.
@@ -206,6 +214,7 @@ nicknames:
   hang seng index: hsi, hang seng
   straits times index: sti, straits times
   dow jones: dow, djia
+  nasdaq composite: nasdaq
   sp 500: sp, spx
 
 # Words that make a longer name another company: Apple Hospitality is not Apple.
@@ -217,7 +226,8 @@ nameEndings: >-
 wordlikeNames: >-
   apple, alphabet, amazon, ford, shell, visa, oracle, zoom, snap, uber, lyft, nike, sony, intel, meta, roku, nio, coke, boeing, dell,
   ebay, etsy, sofi, lucid, carnival, caterpillar, chevron, adobe, micron, snowflake, unity, affirm, peloton, moderna, tesla,
-  toyota, honda, arm, sea, genting, keppel, baidu, coinbase, costco, chipotle, gamestop, twitter, reddit, stripe, palantir, rivian
+  toyota, honda, arm, sea, genting, keppel, baidu, coinbase, costco, chipotle, gamestop, twitter, reddit, stripe, palantir, rivian,
+  nestle, starbucks, pepsi, walmart, samsung, disney, netflix, google, facebook, ferrari, hermes, marvell, fortinet, spy
 
 # Words that no example happens to use, and that are neither typos nor companies.
 otherWords: >-
@@ -228,3 +238,73 @@ otherWords: >-
   national, deepavali, diwali, vesak, hari, raya, puasa, haji, ching, ming, buddha, xmas, aliquot, app, apps, online, otm, iv, oi,
   roi, yoy, eod, asap, fyi, imo, idk, lately, stonk, stonks, hodl, fomo, noob, newbie, newb, kinda, sorta, gotta, dunno, yeah, yep,
   nah, ish, ha, haha, shiok, sian, jialat, paiseh, siao, kiasu, hah, anyhow, info, stats, etc, greenback, hundred, thousand, million
+
+# Companies whose names are made of ordinary words. Unless they are listed, we say that we lack them.
+otherNames: >-
+  china life, ping an, bank of america, bank of china, general motors, general electric, home depot, best buy, american express,
+  american airlines, delta air, united airlines, united health, wells fargo, morgan stanley, goldman sachs, beyond meat, dollar general,
+  texas instruments, city developments, great eastern, top glove, thai beverage, li auto, pop mart, china construction bank,
+  china telecom, china unicom, china tower, singapore post, st engineering, link reit, hang seng bank, new world,
+  cathay pacific, sun hung kai, trade desk, super micro, rocket lab, first solar, plug power, realty income, capital one, trump media,
+  sheng siong, russell 2000, hang seng tech
+
+# For finding explainers: a word, then others that people use for it.
+synonyms:
+  stock: share, counter, equities
+  company: firm, business, corporation
+  money: cash
+  buy: purchase, bought
+  sell: sold, sale, offload, unload, dump, liquidate
+  change: edit, modify, amend, update, adjust, alter, tweak, revise
+  delete: remove, erase, rid, scrap
+  see: find, view, show, check, locate, display, browse
+  switch: flip, toggle
+  enable: activate, unlock
+  reset: restart, refill, replenish
+  create: setup
+  fall: drop, fell, fallen, decline, sink, sank, tank, plunge, dip, slump, down
+  rise: rose, risen, climb, increase, raise, hike, soar
+  lose: loss, lost
+  gain: profit
+  fee: charge
+  pay: paid
+  picture: photo, image, pic, screenshot
+  chart: graph
+  candle: candlestick
+  fill: execute, execution
+  notify: notification, ping
+  closed: shut
+  weekend: saturday, sunday
+  demo: practice, practise, virtual
+  user: member, person, someone, somebody
+  autoinvest: recurring
+  id: passport, nric, hkid, identity
+  convert: conversion
+  withdraw: withdrawal
+  settle: settlement
+  expire: expiry, expiration
+  diversify: diversification
+  calculate: compute, formula
+  risk: risky, riskier, dangerous
+  safe: safer, safety
+  grey: greyed
+
+# Words that say nothing of a question's subject.
+plainWords: >-
+  a, an, the, this, that, these, those, it, its, they, them, their, there, here, i, me, my, mine, we, our, you, your, he, she, his, her,
+  one, ones, is, are, am, was, were, be, been, being, do, does, did, done, doing, have, has, had, can, could, will, would, shall, should,
+  may, might, must, not, no, yes, what, which, who, when, where, why, how, whether, if, then, than, as, and, or, but, because, of, in, on,
+  at, to, for, from, by, with, without, about, into, over, out, up, off, between, versus, before, after, while, some, any, all, each, every,
+  more, most, much, many, very, too, also, only, even, still, ever, never, always, often, usually, sometimes, again, now, already, yet,
+  like, such, other, same, own, well, way, ways, thing, things, stuff, something, anything, kind, sort, bit, whole, lot, get, got, go, goes,
+  going, make, makes, take, give, use, used, want, need, know, think, say, says, said, tell, ask, keep, keeps, see, seeing, seen, hear,
+  hearing, heard, read, talk, talking, try, trying, come, came, across, seem, seems, look, help, learn, teach, walk, through, understand,
+  explain, explanation, explained, describe, define, definition, mean, means, meaning, meant, term, word, phrase, concept, idea, point,
+  purpose, significance, matter, matters, important, useful, work, works, happen, happens, difference, different, differ, compare,
+  compared, stand, stands, refer, called, simple, simply, plain, english, basic, basics, brief, briefly, quick, short, easy, example,
+  eli5, tldr, dummies, layman, beginner, beginners, newbie, noob, new, confused, confusing, curious, wondering, sure, mix, clue,
+  appreciate, question, dumb, stupid, silly, people, everyone, everybody, anyone, friend, guys, folks, good, bad, better, big, small, little,
+  high, low, possible, able, allowed, steps, app, aliquot, platform, feature, button, page, investing, investor, investors, invest,
+  investment, trading, trade, traders, finance, financial, stock, stocks, share, shares, market, markets, company, companies, general,
+  generally, right, deal, regarding, context, lately, though, else, liddat, normal, typical, usual, actual, main, another, everything, until,
+  behind, gone, told, back, time, first, why, really, exactly, remind, supposed, along, myself, via, using, supported, offered, calculated, available, allow, made, require, required, ok, okay, days, moment, far, currently, current

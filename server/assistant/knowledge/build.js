@@ -1,6 +1,8 @@
 import { createRequire } from 'node:module';
+import { withCurrencyCodes } from '../language/amount-rules.js';
 import { train } from '../language/classifier.js';
-import { featuresOf } from '../language/features.js';
+import { featuresOf, meaningsOf, subjectFeaturesOf, subjectStemsOf } from '../language/features.js';
+import { withDigits } from '../language/numbers.js';
 import { readSlots } from '../language/slots.js';
 import { replacePhrases, textOf, tokenise } from '../language/tokens.js';
 import { readContent } from './content.js';
@@ -9,7 +11,9 @@ import { readContent } from './content.js';
 const WRITTEN_ON = '2027-01-07';
 const SCOWL_SIZES = [10, 20, 35, 40];
 const DIALECTS = ['english', 'american', 'british'];
-const TERMS_TRAINED = 4;
+const TERMS_TRAINED = 2;
+// With only a dozen examples a class, each must teach more.
+const FEW_EXAMPLES_RATE = 6;
 const FRAMES = {
   explain: [
     'what is _',
@@ -39,15 +43,20 @@ const examplesOfIntent = ({ id, examples }) =>
     return texts.map((each) => ({ label: id, text: each }));
   });
 
-function examplesOfExplainer({ file, question, terms }, position) {
-  const label = file.startsWith('app-') ? 'how_to' : 'explain';
+const intentOf = ({ isHowTo }) => (isHowTo ? 'how_to' : 'explain');
+
+/** The ways to ask for an explainer: as written, and its first terms put as questions. */
+function phrasingsOf(explainer, position) {
+  const { question, asked, terms } = explainer;
+  const frames = FRAMES[intentOf(explainer)];
   const framed = terms
     .slice(0, TERMS_TRAINED)
-    .map((term, index) =>
-      FRAMES[label][(position + index) % FRAMES[label].length].replace('_', term),
-    );
-  return [question, ...framed].map((text) => ({ label, text }));
+    .map((term, index) => frames[(position + index) % frames.length].replace('_', term));
+  return [question, ...asked, ...framed];
 }
+
+const examplesOfExplainer = (explainer, position) =>
+  phrasingsOf(explainer, position).map((text) => ({ label: intentOf(explainer), text }));
 
 /** Everything that the classifier learns from, as `[{label, text}]`. */
 export const trainingExamples = ({ intents, explainers }) => [
@@ -74,24 +83,52 @@ export function buildKnowledge() {
   const examples = trainingExamples(content).map(({ label, text }) => {
     const words = wordsOf(text);
     const { masked } = readSlots(words, WRITTEN_ON);
-    return { label, words, features: featuresOf(masked, lexicon.senses) };
+    return { label, words, masked, features: featuresOf(masked, lexicon) };
   });
-  const searchable = explainers.map((entry) => ({
+  const meaningsIn = ({ id }) =>
+    new Set(
+      examples
+        .filter(({ label }) => label === id)
+        .flatMap(({ masked }) => meaningsOf(masked, lexicon).flat()),
+    );
+  const plainTextOf = (text) => withCurrencyCodes(withDigits(wordsOf(text)));
+  const stemsOf = (text) => subjectStemsOf(plainTextOf(text), lexicon);
+  const subjectExamples = explainers.flatMap((explainer, position) =>
+    [...phrasingsOf(explainer, position), ...explainer.terms].map((text) => ({
+      label: explainer.id,
+      features: subjectFeaturesOf(plainTextOf(text), lexicon),
+    })),
+  );
+  // An answer's own words hint at it too, though their order says nothing of how people ask.
+  const answerExamples = explainers.map(({ id, answer }) => ({
+    label: id,
+    features: new Map(
+      [...subjectFeaturesOf(plainTextOf(answer), lexicon)].filter(([name]) => !name.includes(' ')),
+    ),
+  }));
+  const searchable = explainers.map(({ asked, terms, ...entry }) => ({
     ...entry,
-    terms: entry.terms.map((term) => readSlots(wordsOf(term), WRITTEN_ON).text),
+    terms: terms.map(stemsOf),
+    stems: new Set([entry.question, entry.answer, ...asked, ...terms].flatMap(stemsOf)),
   }));
   const vocabulary = commonestFirst([
     ...examples.map(({ words }) => words),
-    ...searchable.flatMap(({ terms }) => terms),
+    ...explainers.flatMap(({ terms }) => terms.map(plainTextOf)),
     ...lexicon.fillers.keys(),
     ...lexicon.otherWords,
   ]).filter((word) => !lexicon.wordlikeNames.has(word));
 
   return {
     lexicon,
-    intents: new Map(intents.map(({ examples: _, ...intent }) => [intent.id, intent])),
+    intents: new Map(
+      intents.map(({ examples: _, ...intent }) => [
+        intent.id,
+        { ...intent, meanings: meaningsIn(intent) },
+      ]),
+    ),
     explainers: searchable,
     classifier: train(examples),
+    subjects: train([...subjectExamples, ...answerExamples], FEW_EXAMPLES_RATE),
     vocabulary: new Set(vocabulary),
     dictionary: new Set([
       ...readDictionary(),

@@ -79,7 +79,7 @@ function untrainedFor(examples) {
 }
 
 /** Learns from `[{label, features}]`, and gives a model made of plain data. */
-export function train(examples) {
+export function train(examples, firstRate = FIRST_RATE) {
   const model = untrainedFor(examples);
   const random = seededRandom();
   const rows = examples.map(({ label, features }) => ({
@@ -89,7 +89,7 @@ export function train(examples) {
   for (let epoch = 0; epoch < EPOCHS; epoch += 1) {
     for (const row of rows) row.turn = random();
     rows.sort((a, b) => a.turn - b.turn);
-    const rate = FIRST_RATE * (1 - epoch / EPOCHS);
+    const rate = firstRate * (1 - epoch / EPOCHS);
     for (const { vector, label } of rows) learn(model, thinned(vector, random), label, rate);
   }
   return model;

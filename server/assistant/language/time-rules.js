@@ -112,7 +112,7 @@ export const TIME_RULES = [
   [`q([1-4])(?: ${YEAR})?`, inQuarter],
   [`(?:since|from) (?:last )?${MONTH}(?: ${YEAR})?`, (today, m, y) => during(since(monthNamed(today, m, y), today), today)],
   [`since ${YEAR}`, (today, y) => during(since(yearNamed(y), today), today)],
-  [`(?:(?:in|during|for|of|last) |(?!may))${MONTH}(?: ${YEAR})?`, (today, m, y) => during(monthNamed(today, m, y), today)],
+  [`(?:(?:in|during|for|of|last) |(?!may(?! (?:CONTRACT|STRIKE|calls?|puts?|expiry|options?))))${MONTH}(?: ${YEAR})?`, (today, m, y) => during(monthNamed(today, m, y), today)],
   [String.raw`(?<!(?:\$|usd |sgd |hkd |with |at |to |buy |sell |invest |put |[.,]))(20[0-4]\d(?<!2000))${NOT_COUNTED}`,
     (today, y) => during(yearNamed(y), today)],
   ['yesterday|last night', (today) => on(addDays(today, -1))],

@@ -24,10 +24,16 @@ export const halvesOf = (clause) =>
     .slice(0, MOST_CLAUSES)
     .map(({ 0: joint, index }) => [clause.slice(0, index), clause.slice(index + joint.length)]);
 
-const OPENS_QUESTION = new RegExp(`^(?:(?:and|also|but|then|now) )*${ASKING}\\b`);
+const OPENS_QUESTION = new RegExp(`^(?:(?:and|also|but|then|now) )*(?!when i\\b)${ASKING}\\b`);
 const TELLS =
-  /^(?:(?:and|but) )*(?:i|we|my \w+ (?:says?|said|told|keeps)|if|suppose|say|assume|it|that|someone|everyone|people|been|saw|heard|thinking|looking|new)\b/;
+  /^(?:(?:and|but) )*(?:i|we|my \w+ (?:says?|said|told|keeps)|if|when|suppose|say|assume|it|that|someone|everyone|people|been|saw|heard|thinking|looking|new)\b/;
+const MOST_TERSE_WORDS = 6;
 
-/** Whether a clause that has been read asks something, where another only sets the scene. */
-export const isRequest = ({ typed, text }) =>
-  OPENS_QUESTION.test(text) || typed.endsWith('?') || !TELLS.test(text);
+/** Whether a clause that has been read is put as a question. */
+export const isQuestion = ({ typed, text }) => OPENS_QUESTION.test(text) || typed.endsWith('?');
+
+/** "Apple's P/E" asks as surely as a question does, where a longer statement only sets the scene. */
+export const isTerseRequest = ({ text }) =>
+  !TELLS.test(text) && text.split(' ').length <= MOST_TERSE_WORDS;
+
+export const joinsRequests = (question) => /\b(and|n|also|plus|then)\b|[&+;\n]/i.test(question);

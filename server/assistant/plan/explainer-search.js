@@ -1,97 +1,130 @@
-import MiniSearch from 'minisearch';
-import { stemOf } from '../language/features.js';
+import { classify } from '../language/classifier.js';
+import { subjectFeaturesOf, subjectStemsOf } from '../language/features.js';
 
-const FRAME = new Set(
-  `what is are was a an the does do did mean means meaning meant by of explain define definition
-  describe tell me about how work works it this that in on to for term word concept simple simply
-  terms plain english words like i am 5 eli5 you can could understand not stand stands thing and or
-  between difference versus different from with when why where my be there if get have has any
-  investing finance stock stocks trading`.split(/\s+/),
-);
-const SMALL = /^(a|an|the|my|of|to|in|on|for|i|is|are|do|it)$/;
 const DEFINING =
-  /^what (is|are) (?!the\b|my\b|your\b)|\b(mean|means|meaning|meant|explain|define|definition|eli5|stands? for|difference between)\b|^how (do|does) .* work$|(is|mean) what$/;
+  /^what (is|are) (?!the\b(?! (hang|dow|sp|sti|straits|nasdaq)\b)|my\b|your\b)|\b(mean|means|meaning|meant|explain|explained|define|definition|eli5|dummies|stands? for|difference between)\b|^how (do|does) .* work$|(is|mean) what$/;
+const AROUND_A_TERM =
+  /^(what|is|are|an?|the|do|does|mean|means|meaning|meant|by|of|explain|explained|define|definition|eli5|for|dummies|stands?|how|work|difference|between|and|or|versus|in|simple|simply|terms?|word|to|me|it)$/;
 const CONTRASTING = /\b(difference|different|differ|versus|or|and|compared?|same)\b/;
-// The rest of a question only settles a tie between explainers whose terms fit it equally.
-const WEIGHT_OF_TEXT = 0.9;
+const JOINT = /^(versus|or|and|from|to|as|than)$/;
 
-const stemsOf = (text) => text.split(' ').map(stemOf);
+const WEIGHT_OF_TERMS = 0.3;
+const WHOLE_TERM_FACTOR = 4;
+const LACKED_WORD_FACTOR = 0.4;
+const WORTH_OF_PLAIN_WORD = 0.3;
+const LEAST_WORTH = 3;
+// Away from the term, a word that the explainer lacks is as likely to be chatter.
+const SHARE_OF_STRAY_WORD = 0.3;
+const SURE_ENOUGH = 0.5;
+const SURE_OF_EXACT_FIT = 0.3;
+const ALL_BUT_CERTAIN = 0.8;
+const COVERED_ENOUGH = 0.56;
+const MOST_NEAREST = 3;
 
-/** The places in a question that a term covers. Its words may lie apart, for a lower score. */
-function placesOf(term, stems) {
-  const start = stems.findIndex((_, at) => term.every((stem, n) => stems[at + n] === stem));
-  if (start >= 0) return { places: term.map((_, n) => start + n), closeness: 1 };
-  const main = term.filter((stem) => !SMALL.test(stem));
-  const places = main.map((stem) => stems.indexOf(stem));
-  return main.length > 1 && !places.includes(-1) ? { places, closeness: 0.8 } : null;
-}
+const total = (values) => values.reduce((sum, value) => sum + value, 0);
 
-/** Finds the explainers whose terms a question uses. */
-export function createExplainerSearch({ explainers, vocabulary }) {
-  const termsById = new Map(explainers.map(({ id, terms }) => [id, terms.map(stemsOf)]));
+/**
+ * Gives `find(text, howToShare)`. A classifier ranks the explainers, helped by any of their terms that the
+ * question uses. The best one must also speak of most of what the question is about.
+ */
+export function createExplainerSearch({ explainers, subjects, lexicon, vocabulary }) {
+  const byId = new Map(explainers.map((explainer) => [explainer.id, explainer]));
   const uses = new Map();
-  for (const terms of termsById.values()) {
-    for (const stem of new Set(terms.flat())) uses.set(stem, (uses.get(stem) ?? 0) + 1);
+  for (const { stems } of explainers) {
+    for (const stem of stems) uses.set(stem, (uses.get(stem) ?? 0) + 1);
   }
-  const worthOf = (stem) => (SMALL.test(stem) ? 0.3 : 1 + 1 / Math.sqrt(uses.get(stem)));
+  const plain = new Set([...subjectStemsOf([...lexicon.plainWords].join(' '), lexicon), 'STOCK']);
+  const isPlain = (stem) => plain.has(stem) || !/[a-z]{2}/.test(stem);
+  const worthOf = (stem) =>
+    isPlain(stem)
+      ? WORTH_OF_PLAIN_WORD
+      : Math.max(LEAST_WORTH, Math.log(explainers.length / (uses.get(stem) ?? 1)));
 
-  const index = new MiniSearch({
-    fields: ['question', 'answer'],
-    processTerm: (word) => (FRAME.has(word.toLowerCase()) ? null : stemOf(word.toLowerCase())),
-    searchOptions: { boost: { question: 2 } },
-  });
-  index.addAll(explainers);
+  /** The places in a question that a term covers. Its words may lie apart, for a lower score. */
+  function matchOf(term, stems) {
+    const start = stems.findIndex((_, at) => term.every((stem, n) => stems[at + n] === stem));
+    const main = start >= 0 ? term : term.filter((stem) => !/^(an?|the|my|i|to|of)$/.test(stem));
+    const places = main.map((stem, n) => (start >= 0 ? start + n : stems.indexOf(stem)));
+    if (places.includes(-1) || (start < 0 && places.length < 2)) return [];
+    return { places, score: total(main.map(worthOf)) * (start >= 0 ? 1 : 0.8) };
+  }
 
-  function matchesIn(words) {
-    const stems = words.map(stemOf);
-    const related = index.search(words.join(' '));
-    const relevance = new Map(related.map(({ id, score }) => [id, score / related[0].score]));
-    const matches = [...termsById].flatMap(([id, terms]) => {
-      const found = terms.flatMap((term) => placesOf(term, stems) ?? []);
-      if (found.length === 0) return [];
-      const scores = found.map(
-        ({ places, closeness }) =>
-          closeness * places.reduce((sum, at) => sum + worthOf(stems[at]), 0),
-      );
-      const best = Math.max(...scores);
-      const { places } = found[scores.indexOf(best)];
-      return { id, places, score: best + WEIGHT_OF_TEXT * (relevance.get(id) ?? 0) };
+  /** Each explainer's `odds`, the `places` of its best term, and whether that `isAll` of the subject. */
+  function ranked(words, howToShare) {
+    const text = words.join(' ');
+    const stems = subjectStemsOf(text, lexicon);
+    const telling = [...new Set(stems)].filter((stem) => !isPlain(stem));
+    const all = classify(subjects, subjectFeaturesOf(text, lexicon)).map(({ label: id, odds }) => {
+      const { terms, isHowTo, stems: own } = byId.get(id);
+      const [{ places, score } = { places: [], score: 0 }] = terms
+        .filter((term) => stems.includes(term.at(-1)))
+        .flatMap((term) => matchOf(term, stems))
+        .sort((a, b) => b.score - a.score);
+      const isAll = score > 0 && stems.every((stem, at) => isPlain(stem) || places.includes(at));
+      const ofTerms = Math.exp(WEIGHT_OF_TERMS * score) * (isAll ? WHOLE_TERM_FACTOR : 1);
+      const lacked = telling.filter((stem) => !own.has(stem)).length;
+      const ofKind = 0.2 + (isHowTo ? howToShare : 1 - howToShare);
+      return { id, places, isAll, odds: odds * ofTerms * ofKind * LACKED_WORD_FACTOR ** lacked };
     });
-    return { matches: matches.sort((a, b) => b.score - a.score), related };
+    const sum = total(all.map(({ odds }) => odds));
+    const best = all.sort((a, b) => b.odds - a.odds).slice(0, MOST_NEAREST);
+    return best.map((each) => ({ ...each, odds: each.odds / sum }));
+  }
+
+  /** "Stop versus stop-limit" has a term on each side, unless one explainer's term spans both. */
+  function contrasted(words, { places }) {
+    const joint = words.findLastIndex((word) => JOINT.test(word));
+    if (joint < 1 || (Math.min(...places) < joint && places.includes(joint))) return null;
+    const [[one], [other]] = [words.slice(0, joint), words.slice(joint + 1)].map((half) =>
+      ranked(half, 0),
+    );
+    const shifted = { ...other, places: other.places.map((at) => at + joint + 1) };
+    const isTerm = (half) => half.places.length > 0 && half.odds >= SURE_ENOUGH;
+    return [one, other].every(isTerm) && (one.isAll || other.isAll) ? [one, shifted] : null;
+  }
+
+  /** Whether a word makes the term another: "catastrophe bond", "dividend swap", "buy a house". */
+  function qualifies(words, at, places) {
+    if (places.includes(at + 1)) return true;
+    if (places.includes(at - 1)) return at === words.length - 1 && words[0] === 'what';
+    return /^(an?|my|the)$/.test(words[at - 1]) && places.includes(at - 2);
   }
 
   /**
-   * Gives the `ids` that answer a question (two, if it contrasts two terms), the `nearest` others,
-   * and whether the question `isDefinition`: a term with nothing around it but "what is".
+   * Gives the `ids` that answer a question (none if unsure, two if it contrasts two terms) and the
+   * `nearest`. It `isWhole` if they cover every telling word, and `isDefinition` if there is nothing
+   * around the term but "what is".
    */
-  return (text) => {
+  return (text, howToShare) => {
     const words = text.split(' ');
-    const { matches, related } = matchesIn(words);
-    const nearest = [...new Set([...matches, ...related].map(({ id }) => id))].slice(0, 3);
-    const [first] = matches;
-    const second =
-      CONTRASTING.test(text) &&
-      matches.find(({ places }) =>
-        places.some((at) => !first.places.includes(at) && !FRAME.has(words[at])),
-      );
-    const chosen = [first, second].filter(Boolean);
-    const covered = chosen.flatMap(({ places }) => places);
-    const isLeft = (at) => words[at] && !covered.includes(at) && !FRAME.has(words[at]);
+    const stems = subjectStemsOf(text, lexicon);
+    const nearest = ranked(words, howToShare);
+    const chosen = (CONTRASTING.test(text) && contrasted(words, nearest[0])) || nearest.slice(0, 1);
+    const ids = [...new Set(chosen.map(({ id }) => id))];
+    const places = chosen.flatMap((each) => each.places);
 
-    // A "butterfly spread" is not the spread that we can explain.
-    const known = related.find(({ id }) => id === first?.id)?.terms ?? [];
-    const isForeign = (at) =>
-      isLeft(at) && !vocabulary.has(words[at]) && !known.includes(stemOf(words[at]));
-    const left = words.filter((_, at) => isLeft(at));
-    const isOtherTerm =
-      left.length === 1 &&
-      DEFINING.test(text) &&
-      covered.some((at) => isForeign(at - 1) || isForeign(at + 1));
+    const telling = [...stems.keys()].filter((at) => !isPlain(stems[at]) || places.includes(at));
+    const isCovered = (at) => ids.some((id) => byId.get(id).stems.has(stems[at]));
+    const left = telling.filter((at) => !isCovered(at));
+    const shareOf = (at) =>
+      places.length === 0 || qualifies(words, at, places) ? 1 : SHARE_OF_STRAY_WORD;
+    const covered = total(telling.filter(isCovered).map((at) => worthOf(stems[at])));
+    const coverage =
+      covered / (covered + total(left.map((at) => worthOf(stems[at]) * shareOf(at))));
+    const isForeign = left.some((at) => qualifies(words, at, places) && !vocabulary.has(words[at]));
+
+    const [{ odds }] = chosen;
+    const fits =
+      telling.length > 0 ? coverage >= COVERED_ENOUGH && !isForeign : odds >= ALL_BUT_CERTAIN;
+    const isExact = left.length === 0 && places.length > 0;
+    const isSure = fits && odds >= (isExact ? SURE_OF_EXACT_FIT : SURE_ENOUGH);
+    const isBare = words.every((word, at) => places.includes(at) || AROUND_A_TERM.test(word));
     return {
-      ids: isOtherTerm ? [] : chosen.map(({ id }) => id),
-      nearest,
-      isDefinition:
-        chosen.length > 0 && left.length === 0 && DEFINING.test(text) && !/\bmy\b/.test(text),
+      ids: isSure ? ids : [],
+      nearest: nearest.map(({ id }) => id),
+      isWhole: isSure && left.length === 0,
+      isTerm: isSure && chosen[0].isAll && odds >= ALL_BUT_CERTAIN,
+      isDefinition: isSure && isBare && DEFINING.test(text) && !/\bmy\b/.test(text),
     };
   };
 }

@@ -18,6 +18,7 @@ const COUNTS = oneOf(`shares? units? lots? contracts? days? weeks? months? years
   daily weekly monthly ${MONTH}`);
 const MEASURES = oneOf(`at @ above below under over top last past usd hkd sgd strike limit hits?
   reach reaches by [sed]?ma sp invest invested put convert ${MONTH}`);
+const PAIRS = oneOf('and or versus than against compare');
 const MARKED_SYMBOL =
   /^\$[a-z]|^0\d{2,4}$|\w\.(hk|si)$|^(hk|sgx?)[.:]?\d|^[a-z]{1,6}\d{6}[cp]\d{8}$/;
 const SINGAPORE_CODE = /^([a-z]\d\d[a-z]?|[a-z]{2}\d|\d[a-z]{2})$/;
@@ -27,6 +28,7 @@ const stock = (tokens, symbols, more) => ({
   raw: tokens.map(({ raw }) => raw).join(' '),
   length: tokens.length,
   symbols,
+  words: symbols.every((symbol) => symbol.startsWith('^')) ? textOf(tokens) : undefined,
   ...more,
 });
 
@@ -90,6 +92,15 @@ export function createMentionFinder({ lexicon, vocabulary, dictionary }, directo
     if (!vocabulary.has(token.word) && standsAsName(tokens, index)) return stock([token], symbols);
   }
 
+  /** "Dow" is also a term that we explain, and "SIA" also ends a sentence in Singlish. */
+  function isNickname(tokens, index, entries) {
+    const { word } = tokens[index];
+    const { before, after } = neighbours(tokens, index);
+    if (!lexicon.nicknames.some(([nickname]) => nickname === word)) return false;
+    if (lexicon.fillers.has(word)) return after !== '' || index === 0 || LEADS_TO_NAME.test(before);
+    return entries.some(({ symbol }) => instrumentOf(symbol).type === 'index');
+  }
+
   function byName(tokens, index) {
     const singular = [{ word: tokens[index].word.replace(/s$/, '') }];
     const found =
@@ -98,7 +109,8 @@ export function createMentionFinder({ lexicon, vocabulary, dictionary }, directo
     if (!found) return undefined;
     const { length, value: entries } = found;
     const run = tokens.slice(index, index + length);
-    if (length === 1 && isWord(run[0].word) && isWord(singular[0].word)) {
+    const isOrdinary = length === 1 && isWord(run[0].word) && isWord(singular[0].word);
+    if (isOrdinary && !isNickname(tokens, index, entries)) {
       const isPlain =
         !isWholeName(entries) && !run[0].isCapital && !FOLLOWS_NAME.test(tokens[index + 1]?.word);
       if (isPlain || !standsAsName(tokens, index)) return undefined;
@@ -119,7 +131,10 @@ export function createMentionFinder({ lexicon, vocabulary, dictionary }, directo
 
   function known(tokens, index) {
     const [symbol, name] = [bySymbol(tokens, index), byName(tokens, index)];
-    return name?.length > (symbol?.length ?? 0) ? name : symbol;
+    const listed = name?.length > (symbol?.length ?? 0) ? name : symbol;
+    const { length } = phraseAt(tokens, index, lexicon.otherNames) ?? {};
+    const isOther = length > (listed?.length ?? 0);
+    return isOther ? stock(tokens.slice(index, index + length), [], { isCertain: true }) : listed;
   }
 
   function respelt(tokens, index) {
@@ -153,9 +168,7 @@ export function createMentionFinder({ lexicon, vocabulary, dictionary }, directo
     if (isLabelled && others.length === 0) return stock([token], symbols, { isCertain: true });
     if (symbols.length === 0 || token.word.length < 3 || /^20[1-3]\d$/.test(token.word))
       return undefined;
-    const isPaired = [before, after].some((word) =>
-      /^(and|or|versus|than|against|compare)$/.test(word),
-    );
+    const isPaired = [before, after].some((word) => PAIRS.test(word));
     return others.length === 0 || isPaired ? stock([token], symbols) : undefined;
   }
 
@@ -174,6 +187,10 @@ export function createMentionFinder({ lexicon, vocabulary, dictionary }, directo
     );
     const isInPlace =
       index === 0 || token.isOwner || LEADS_TO_NAME.test(before) || FOLLOWS_NAME.test(after);
+    // Beside a listed name, a strange word is more often slang, unless the two are paired.
+    const isBeside = tokens.some(({ symbols }) => symbols?.length > 0);
+    if (isBeside && !isProper && ![before, after].some((word) => PAIRS.test(word)))
+      return undefined;
     if (!isProper && !isPriced && (dictionary.has(token.word) || !isInPlace)) return undefined;
 
     let end = index + 1;
@@ -184,10 +201,7 @@ export function createMentionFinder({ lexicon, vocabulary, dictionary }, directo
       end < index + 3
     )
       end += 1;
-    return stock(tokens.slice(index, end), [], {
-      isCertain: isProper,
-      words: textOf(tokens.slice(index, end)),
-    });
+    return stock(tokens.slice(index, end), [], { isCertain: isProper });
   }
 
   return {

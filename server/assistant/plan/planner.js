@@ -1,4 +1,5 @@
-import { clausesOf, halvesOf, isRequest } from './clauses.js';
+import { SEEKS_ADVICE } from '../language/cues.js';
+import { clausesOf, halvesOf, isQuestion, isTerseRequest, joinsRequests } from './clauses.js';
 import { chooseIntent, isElliptical } from './intent.js';
 import { stepOf } from './step.js';
 
@@ -6,9 +7,13 @@ const MOST_STEPS = 3;
 const SURE_OF_A_PART = 0.55;
 const SURE_OF_A_HALF = 0.7;
 
-const isAside = ({ choice }) =>
-  choice.intent.family === 'unsure' || choice.intent.id === 'abilities';
+/** Small talk, or a tail such as "what does that mean?", which has no subject of its own. */
+const isAside = ({ choice: { intent }, reading }) =>
+  intent.family === 'unsure' ||
+  intent.id === 'abilities' ||
+  (intent.family === 'explaining' && reading.explainers.ids.length === 0);
 const isDeclined = ({ choice }) => choice.intent.family === 'declined' && choice.isSure;
+const isSureOfPart = ({ choice }) => choice.confidence >= SURE_OF_A_PART;
 const symbolsIn = ({ mentions }) => mentions.flatMap(({ symbols }) => symbols);
 
 /** What a later question inherits from a step. One that asked for more waits to be completed. */
@@ -28,23 +33,30 @@ export function createPlanner({ intents }, read, instrumentOf) {
   }
 
   function partOf(typed, asked, situation) {
-    const reading = read(typed, asked.today);
+    const reading = read(typed, asked);
     return { reading, choice: chooseIntent(intents, reading, situation) };
   }
 
   /** "Price and P/E of Apple" is two requests, and "Apple and Nvidia this year" is one. */
   function halved(part, asked, situation) {
-    if (isDeclined(part) || /\b(between|if|compare|which)\b/.test(part.reading.text)) return [part];
+    if (
+      isDeclined(part) ||
+      !joinsRequests(part.reading.typed) ||
+      /\b(between|if|compare|which)\b/.test(part.reading.text)
+    )
+      return [part];
     for (const texts of halvesOf(part.reading.typed)) {
       const halves = texts.map((typed) => partOf(typed, asked, { ...situation, topic: null }));
       const stands = (half) =>
         half.choice.confidence >= SURE_OF_A_HALF &&
         !isAside(half) &&
         !isElliptical(half.reading) &&
-        isRequest(half.reading);
+        (isQuestion(half.reading) || isTerseRequest(half.reading));
       const [one, other] = halves.map(({ choice }) => choice.intent);
-      const explains = [one, other].some(({ family }) => family === 'explaining');
-      if (halves.every(stands) && one !== other && !explains) return halves;
+      const isOneRequest = [part.choice.intent, one, other].some(
+        ({ id, family }) => family === 'explaining' || id === 'trade_request',
+      );
+      if (halves.every(stands) && one !== other && !isOneRequest) return halves;
     }
     return [part];
   }
@@ -52,14 +64,18 @@ export function createPlanner({ intents }, read, instrumentOf) {
   function requestsIn(whole, asked, situation) {
     const clauses = clausesOf(whole.reading.typed);
     if (clauses.length <= 1) return halved(whole, asked, situation);
+    // "Sell 10 Apple, what do I get?" supposes a trade, and does not ask for one.
+    const isSupposed =
+      whole.choice.intent.family === 'sizing' &&
+      /^(buy|sell|dump|cash out)\b/.test(whole.reading.text);
+    if (isSupposed) return [whole];
     return clauses
       .map((typed) => partOf(typed, asked, situation))
       .filter((part, index) => {
         if (isElliptical(part.reading))
           return index > 0 && /^(and|what about|how about)\b/.test(part.reading.text);
-        return (
-          isRequest(part.reading) && !isAside(part) && part.choice.confidence >= SURE_OF_A_PART
-        );
+        const isListed = joinsRequests(whole.reading.typed) && isTerseRequest(part.reading);
+        return (isListed || isQuestion(part.reading)) && !isAside(part) && isSureOfPart(part);
       })
       .flatMap((part) => halved(part, asked, situation));
   }
@@ -83,16 +99,22 @@ export function createPlanner({ intents }, read, instrumentOf) {
 
   return {
     plan(question, asked) {
-      const reading = read(question, asked.today);
+      const reading = read(question, asked);
       const situation = situationOf(asked, reading);
       const whole = { reading, choice: chooseIntent(intents, reading, situation) };
-      const parts = requestsIn(whole, asked, situation);
-      if (parts.length > 1) return stepsOf(parts, whole, situation);
+      const parts = requestsIn(
+        whole,
+        { ...asked, symbol: symbolsIn(reading)[0] ?? asked.symbol },
+        situation,
+      );
+      const refused = parts.find(isDeclined);
+      if (parts.length > 1 && (refused || !SEEKS_ADVICE.test(reading.masked)))
+        return stepsOf(parts, whole, situation);
 
       // One request, though the sentences around it may name its instrument or its amount.
       const [only = whole] = parts;
-      const best =
-        isDeclined(whole) && whole.choice.confidence > only.choice.confidence ? whole : only;
+      const isSurer = whole.choice.confidence > only.choice.confidence && !isAside(whole);
+      const best = isSurer && !isDeclined(only) ? whole : only;
       const explainers =
         best.reading.explainers.ids.length > 0 ? best.reading.explainers : reading.explainers;
       const mentions = best.reading.mentions.length > 0 ? best.reading.mentions : reading.mentions;
@@ -105,10 +127,10 @@ export function createPlanner({ intents }, read, instrumentOf) {
      * the customer did not mean.
      */
     adopt(calls, question, asked) {
-      const whole = read(question, asked.today);
+      const whole = read(question, asked);
       const situation = situationOf(asked, whole);
       const parts = calls.map((call) => ({
-        reading: read(call.question, asked.today),
+        reading: read(call.question, asked),
         choice: { intent: intents.get(call.tool), isSure: true },
       }));
       const meant = [...symbolsIn(whole), ...situation.inView];

@@ -1,7 +1,9 @@
 import { classify } from '../language/classifier.js';
-import { featuresOf } from '../language/features.js';
+import { featuresOf, meaningsOf } from '../language/features.js';
 import { readSlots } from '../language/slots.js';
 import { replacePhrases, textOf, tokenise } from '../language/tokens.js';
+
+const POINTS = /\b((this|that|the) (one|stock|company|counter)|its?|this|they|their|here)\b/;
 
 /** "Apple (AAPL)" names one instrument, and the symbol settles which. */
 function withoutRepeats(tokens) {
@@ -13,28 +15,57 @@ function withoutRepeats(tokens) {
   });
 }
 
+/** An index or an unknown name may be the very term that is asked about. */
+function withTermsSpelt(text, mentions) {
+  const spellings = mentions.map(({ words = 'STOCK' }) => words);
+  return text.replace(/STOCK/g, () => spellings.shift());
+}
+
 /**
- * Gives `read(typed, today)`, which finds all that one clause says by itself: its `mentions` of
+ * Gives `read(typed, asked)`, which finds all that one clause says by itself: its `mentions` of
  * instruments, its `slots`, the `explainers` that fit it and the `odds` of each intent.
  */
 export function createReader({ lexicon, classifier, vocabulary }, mentionFinder, findExplainers) {
-  return (typed, today) => {
+  const oddsOf = (masked) => classify(classifier, featuresOf(masked, lexicon));
+
+  /** With an instrument in view, "P/E?" is read both as it stands and as if it named that one. */
+  function oddsInView(masked) {
+    const named = POINTS.test(masked) ? masked.replace(POINTS, 'STOCK') : `${masked} STOCK`;
+    const share = POINTS.test(masked) || masked.split(' ').length <= 3 ? 0.7 : 0.2;
+    const asNamed = oddsOf(named);
+    return oddsOf(masked).map(({ label, odds }, at) => ({
+      label,
+      odds: odds * (1 - share) + asNamed[at].odds * share,
+    }));
+  }
+
+  return (typed, { today, symbol, topic }) => {
     const marked = mentionFinder.mark(tokenise(typed, lexicon.shorthand, mentionFinder.isSymbol));
     const tokens = withoutRepeats(replacePhrases(marked, lexicon.fillers));
     const { text, masked, slots } = readSlots(textOf(tokens), today);
+    const mentions = tokens.filter(({ symbols }) => symbols);
+    const isInView = mentions.length === 0 && Boolean(symbol ?? topic?.symbols[0]);
+    const odds = isInView ? oddsInView(masked) : oddsOf(masked);
+    const [howTo, explain] = ['how_to', 'explain'].map(
+      (id) => odds.find(({ label }) => label === id).odds,
+    );
     let explainers;
     return {
       typed,
       text,
       masked,
       slots,
-      mentions: tokens.filter(({ symbols }) => symbols),
+      mentions,
       strangeWords: masked
         .split(' ')
-        .filter((word) => /^[^A-Z\d]+$/.test(word) && !vocabulary.has(word)),
-      odds: classify(classifier, featuresOf(masked, lexicon.senses)),
+        .filter((word) => /^[^A-Z\d]{3,}$/.test(word) && !vocabulary.has(word)),
+      meanings: meaningsOf(masked, lexicon),
+      odds,
       get explainers() {
-        return (explainers ??= findExplainers(text));
+        return (explainers ??= findExplainers(
+          withTermsSpelt(text, mentions),
+          howTo / (howTo + explain),
+        ));
       },
     };
   };

@@ -6,7 +6,7 @@ const MOST_INSTRUMENTS = 6;
 const MOST_OFFERS = 3;
 
 const PRONOUN =
-  /\b(it|its|they|them|their|those|these|this(?! (week|month|quarter|year|morning|app|account))|that (one|stock|company|trade|order)|the (stock|company|shares)|both|either)\b/;
+  /\b(it|its|they|them|their|those|these|this(?! (week|month|quarter|year|morning|app|account))|that (one|stock|company|trade|order)|the (stock|company|shares)|both|either|here$)\b/;
 const WHOLE_ACCOUNT =
   /\b(portfolio|account|overall|total|altogether|all|everything|holdings|stocks|positions|market|markets|watchlist|orders)\b/;
 const SIZES = ['qty', 'lots', 'money', 'number'];
@@ -92,10 +92,10 @@ function unknownNameOf(intent, reading, inherited) {
   );
 }
 
-function explaining({ explainers, mentions, text }) {
+function explaining({ explainers, mentions, text }, { inView }) {
   if (explainers.ids.length > 0) {
     const symbols = mentions.flatMap((mention) => mention.symbols.slice(0, 1));
-    return { intent: 'explain', symbols, text, explainers: explainers.ids };
+    return { intent: 'explain', symbols, text, explainers: explainers.ids, inView };
   }
   const name = mentions.find(({ symbols }) => symbols.length === 0)?.raw;
   return unsure(name ? 'unknown_name' : 'no_explainer', { name, explainers: explainers.nearest });
@@ -113,7 +113,7 @@ export function stepOf(reading, choice, situation) {
     const offers = offersOf(choice.others, [...named, ...situation.inView]);
     return unsure('several_readings', { offers, explainers: reading.explainers.ids });
   }
-  if (choice.intent.family === 'explaining') return explaining(reading);
+  if (choice.intent.family === 'explaining') return explaining(reading, situation);
 
   const redirect = symbols.length > 0 ? choice.intent.with : choice.intent.without;
   const intent = intents.get(redirect) ?? choice.intent;
@@ -147,8 +147,8 @@ export function stepOf(reading, choice, situation) {
   }
   if (intent.instrument === 'needed' && symbols.length === 0 && intent.id !== 'option_payoff') {
     const isGeneral =
-      reading.explainers.ids.length > 0 && !PRONOUN.test(reading.text) && intent.family !== 'price';
-    return isGeneral ? explaining(reading) : unsure('no_instrument', { pending: step });
+      reading.explainers.isWhole && !PRONOUN.test(reading.text) && intent.family !== 'price';
+    return isGeneral ? explaining(reading, situation) : unsure('no_instrument', { pending: step });
   }
-  return step;
+  return intent.id === 'order_story' ? { ...step, inView: situation.inView } : step;
 }

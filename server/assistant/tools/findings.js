@@ -22,12 +22,12 @@ export function askedFirst(text, cued) {
   );
 }
 
-/** As many of the first facts as leave room for the other parts of an answer. */
-export function leadOf({ facts }, parts) {
+/** As many of the first facts as leave room for the other parts of an answer, and at least `fewest`. */
+export function leadOf({ facts, fewest = 1 }, parts) {
   let length = 0;
   return facts
     .filter(Boolean)
-    .filter((fact, index) => (length += fact.length + 1) < LEAD_LENGTH / parts || index === 0);
+    .filter((fact, index) => (length += fact.length + 1) < LEAD_LENGTH / parts || index < fewest);
 }
 
 const gather = (findings, part) => findings.flatMap((finding) => finding[part] ?? []);
@@ -52,6 +52,12 @@ export function marketsOf({ markets = [], symbols }, view) {
   const named = [...markets, ...symbols.map((symbol) => view.instrumentOf(symbol).market)];
   return named.length > 0 ? [...new Set(named)] : ['US', 'HK', 'SG'];
 }
+
+const BENCHMARKS = /S&P 500|Hang Seng Index|Straits Times/;
+
+/** A market's indices, with the one that best stands for it first. */
+export const indicesOf = (market, view) =>
+  view.indices(market).toSorted((a, b) => BENCHMARKS.test(b.name) - BENCHMARKS.test(a.name));
 
 export const marketName = (market) => `${MARKET_NAMES[market]} market`;
 

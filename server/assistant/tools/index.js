@@ -97,7 +97,7 @@ export const TOOLS = {
   tick_size: tickSizes,
   fx: exchangeRates,
   fee_schedule: feeSchedule,
-  explain,
+  explain: (step, view) => explain(step, view, TOOLS),
 
   advice: limits.advice,
   forecast: limits.forecast,

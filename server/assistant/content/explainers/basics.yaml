@@ -1,47 +1,107 @@
 stock:
   question: What is a stock?
-  terms: what is a stock, what is a share, what are stocks, what are shares, equities, equity, stocks work, shares work, owning a share, own a share, shareholder, stocks and shares, stock and a share, owning a stock, part of the company, stock versus share
+  terms: stock, share, equities, equity, stocks work, shares work, owning a share, own a share, shareholder, stocks and shares, stock and a share, owning a stock, part of the company, stock versus share
   answer: A stock, or share, is a small piece of ownership in a company. Its owner gains if the price rises, may receive part of the profits as dividends, and loses if the price falls. Stocks, shares and equities all mean the same thing.
+  asked: |
+    what am i really getting when i purchase a share
+    does one share make me an owner
+    what does it mean to hold equity in a company
+    why do shares have value
+    what exactly is a share
+    what does owning stock actually give me
+    stocks vs shares, any difference
+    when i buy a stock what am i buying
+    if i hold a single share, do i really own part of the business
+    wat is equity
+    what's the difference between a share and a stock
 stock_market:
   question: How does the stock market work?
   terms: stock market work, what is the stock market, stock exchange, what is an exchange, secondary market, primary market, company get my money, company get money when i buy, nyse and nasdaq, what is nyse, what is sgx, what is hkex
   answer: A stock market is a set of exchanges, such as the NYSE, Nasdaq, SGX and HKEX, that match buyers and sellers of shares. A company raises money only when it issues shares, in the primary market. After that investors trade with each other, in the secondary market.
+  asked: |
+    why do companies issue shares
+    where does my money go when i buy a stock
+    what do exchanges do
+    stock market basics
+    does the company receive anything when its shares are traded
+    what's a stock exchange
+    primary vs secondary market
 broker:
   question: What does a broker do?
   terms: broker, brokerage, brokerage account, stockbroker
   answer: A broker takes your orders to the exchanges, settles the trades and keeps the record of your cash and shares. Only members can trade on an exchange, so investors go through a broker, which charges a fee.
+  asked: |
+    why do i need a middleman to trade
 price_moves:
   question: Why do share prices go up and down?
   terms: prices go up and down, determines a stock price, sets the price, supply and demand, prices move, prices change, decides the price, price determined, makes a stock go up, prices fluctuate, drives stock prices, stocks go up and down, prices rise and fall, affects share prices
   answer: A share's price is simply where a buyer and a seller last agreed, so it moves with supply and demand. Those follow what investors expect of the company's profits, of interest rates and of the economy. News moves a price when it differs from what was expected.
+  asked: |
+    what causes a stock to rise
+    why does the price change all the time
+    who decides what a share costs
+    how are share prices set
+    who sets stock prices
+    what makes a share go up
+    why do prices keep changing every second
+    what determines the price of a stock at any moment
+    why do stocks move
 making_money:
   question: How do investors make money from shares?
   terms: make money from stocks, make money from shares, capital gain, capital appreciation, investors make money, capital loss, profit from stocks, earn from stocks
   answer: In two ways. A capital gain comes from selling for more than you paid, and dividends are profits that the company pays out while you hold. Neither is guaranteed, and selling for less than you paid is a capital loss.
+  asked: |
+    how do i actually earn anything from owning shares
+    what is the point of buying stocks
+    if a stock doesn't pay dividends, why is it worth anything
 lost_value:
   question: Where does the money go when prices fall?
   terms: money go when stocks fall, money go when the market crashes, zero sum, money go when a stock drops
   answer: Nowhere. A holding's value is only the latest price times the shares, so it shrinks when buyers offer less, with no cash changing hands. Shares are not a zero-sum game, since companies' profits can make all their owners richer over time.
+  asked: |
+    when my stock drops who gets the money
+    does someone win when i lose
 worst_loss:
   question: Can I lose more than I invest?
   terms: lose more than i invest, go below zero, lose all my money, goes to zero, go to 0, goes to 0, lose more than i put in, negative balance, owe money, go negative, below 0
   answer: Not with shares bought for cash. A price can fall to zero, so you can lose all that you put in, but no more. Aliquot has no margin or short selling, and written options must be covered, so your cash never goes negative.
+  asked: |
+    what is the worst that can happen if i buy a stock
+    can i go into debt from shares
+    what if a stock falls to nothing
+    will i ever owe you anything
+    could i end up owing money
+    what's the most i can lose on a stock
 investing_or_trading:
   question: How does investing differ from trading?
   terms: investing and trading, investing versus trading, trading versus investing, investor and a trader, speculation, gambling, investing different from trading, swing trading, what is investing
   answer: Investing is holding assets for years, to share in their profits and growth. Trading tries to gain from price moves over minutes to weeks. It costs more in fees and time, and studies find that most frequent traders do worse than the market.
+  asked: |
+    is the stock market just a casino
+    trader or investor, what is the difference
 saving_or_investing:
   question: How does investing differ from saving?
   terms: saving and investing, saving versus investing, emergency fund, savings account, fixed deposit, rainy day fund
   answer: Savings keep their face value and are there when needed, but may not keep up with inflation. Investments can grow faster, and can fall just when you need the money. That is why people commonly keep an emergency fund of some months' spending in cash.
+  asked: |
+    why invest instead of leaving it in the bank
 ticker:
   question: What is a ticker symbol?
   terms: ticker, ticker symbol, stock code, stock symbol, symbol, counter, isin
   answer: A ticker is the short code that identifies a listing. US symbols are letters, such as AAPL. Hong Kong uses numbers, such as 00700.HK, and Singapore short codes, such as D05.SI.
+  asked: |
+    why are hong kong stocks numbers
+    what do the letters for a company mean
+    what is the .si suffix
 index:
   question: What is a stock index?
   terms: index, stock index, indices, market index, benchmark, cap weighted, price weighted, index points, buy an index
-  answer: An index tracks a basket of stocks, to measure a market as one number. Most weight each company by its market value, so the largest move it most. You cannot buy an index itself, but an index fund or ETF follows one.
+  answer: An index tracks a basket of stocks, to measure a market as one number. Most weight each company by its market value, and serve as a benchmark against which to compare a fund or portfolio. You cannot buy an index itself, but an index fund or ETF follows one.
+  asked: |
+    how is an index calculated
+    what does it mean when people say the market is up
+    what's the s&p 500
+    what is an index
 us_indices:
   question: What are the S&P 500, the Dow and the Nasdaq?
   terms: sp 500, dow jones, the dow, nasdaq, nasdaq 100, nasdaq composite
@@ -50,18 +110,32 @@ asian_indices:
   question: What are the Hang Seng and the Straits Times Index?
   terms: hang seng, hang seng index, straits times index, sti, hsi
   answer: The Hang Seng Index tracks the largest companies listed in Hong Kong, many of them from mainland China. The Straits Times Index (STI) tracks 30 of the largest listed in Singapore, where banks weigh most.
+  asked: |
+    what is the hang seng index made of
+    what does sti stand for
 sector:
   question: What is a sector?
   terms: sector, industry, sector rotation
+  illustratedBy: listing
   answer: A sector is a group of companies in a similar line of business, such as technology, finance or health care. Its stocks tend to move together, so several from one sector diversify less than they seem to.
+  asked: |
+    what are sectors
 bull_bear:
   question: What are bull and bear markets?
   terms: bull market, bear market, bullish, bearish, bull and bear, bull run, bull, bear
   answer: A bull market is a long rise in prices, and a bear market is a fall of 20% or more from a peak. Someone bullish expects prices to rise, and someone bearish expects them to fall.
+  asked: |
+    how far must stocks fall for a bear market
+    bull vs bear
+    what does bearish mean
+    when is it officially a bear market
 correction:
   question: What are a correction and a crash?
   terms: correction, market correction, market crash, pullback, selloff, sell off, crash, rally
   answer: A correction is a fall of 10% or more from a recent high, and a pullback is a smaller one. A crash is a sudden, steep fall over days, and a rally is a quick rise. Corrections are common, and nobody can time them reliably.
+  asked: |
+    how is a correction different from a bear market
+    what's a market correction
 bubble:
   question: What is a bubble?
   terms: bubble, market bubble, mania
@@ -70,14 +144,20 @@ blue_chip:
   question: What is a blue chip?
   terms: blue chip, bluechip, blue chip stock
   answer: A blue chip is a large, long-established company with a record of steady profits, and often of dividends. Its shares tend to swing less than small companies' do, but they can still fall a long way.
+  asked: |
+    what counts as blue chip
 penny_stock:
   question: What is a penny stock?
   terms: penny stock, otc, over the counter, pink sheets, micro cap
   answer: A penny stock is a very low-priced share of a small company, in the US usually one under USD 5, often traded over the counter rather than on an exchange. Thin trading and scant information make it risky and easy to manipulate.
+  asked: |
+    why are penny stocks risky
 growth_value:
   question: What are growth and value stocks?
   terms: growth stock, value stock, value investing, growth investing, growth and value, growth versus value, income stock
   answer: A growth stock is priced for fast-rising profits, so it has a high P/E and seldom pays much dividend. A value stock is priced low against its earnings or assets. Each style has had long spells of beating the other.
+  asked: |
+    growth or value, what's the difference
 cyclical:
   question: What are cyclical and defensive stocks?
   terms: cyclical, defensive stock, defensive, consumer staples
@@ -86,18 +166,30 @@ share_classes:
   question: What are share classes?
   terms: share classes, class a, class b, dual class, classes of shares
   answer: Some companies issue more than one class of share, such as A and B. Each owns part of the same business, but with different votes or claims, often so that founders keep control. Each class has its own symbol and price.
+  asked: |
+    why does one company have two tickers
 preferred:
   question: What are preferred shares?
   terms: preferred stock, preferred shares, preference shares, common stock, ordinary shares, common and preferred
   answer: Preferred shares get a fixed dividend, and are paid ahead of common shares if the company is wound up, but seldom vote or share in growth. Common, or ordinary, shares vote and own whatever is left.
+  asked: |
+    common vs preferred stock
 voting:
   question: What rights does a shareholder have?
   terms: voting rights, shareholder rights, agm, annual general meeting, proxy vote, shareholders vote, get to vote
   answer: Ordinary shareholders can vote on directors and major decisions, usually at the annual general meeting, and receive any dividend that is declared. Fractions may carry no vote, and the app has no voting feature.
+  asked: |
+    do i get a say in the company
+    can i attend the shareholder meeting
+    can i vote with my shares
 adr:
   question: What is an ADR?
   terms: adr, american depositary receipt, depositary receipt, dual listing, dual listed, secondary listing, listed on 2 exchanges
   answer: An American depositary receipt (ADR) is a US-traded certificate, priced in USD, that stands for a set number of a foreign company's shares. Where a company is listed in two places, the prices stay close once that ratio and the exchange rate are allowed for.
+  asked: |
+    why is a company listed in both new york and hong kong
+    what's an adr
+    why is alibaba listed in two places
 china_shares:
   question: What are H-shares and A-shares?
   terms: h shares, red chip, stock connect, a shares and h shares
@@ -106,6 +198,9 @@ share_price_level:
   question: Is a low share price the same as cheap?
   terms: low share price cheap, high share price expensive, share price matter, lower price cheaper, higher share price bigger company, price per share matter
   answer: No. The price of one share depends on how many shares the company is divided into. Market cap tells its size, and ratios such as P/E tell how much you pay for its profits.
+  asked: |
+    is a $5 stock cheaper than a $500 one
+    why do some shares cost so much more than others
 priced_in:
   question: What does "priced in" mean?
   terms: priced in, efficient market, efficient market hypothesis, buy the rumour, sell the news, random walk
@@ -118,7 +213,19 @@ basis_point:
   question: What is a basis point?
   terms: basis point, bps, percentage point
   answer: A basis point is one hundredth of a percentage point. A rate that goes from 4.00% to 4.25% has risen by 25 basis points.
+  asked: |
+    whats a bp in rates, basis points
 long_position:
   question: What is a position?
   terms: position, long position, going long, go long, what is a portfolio, what is a holding, long and short
   answer: A position is the amount of one investment that you hold, and a portfolio is all your positions together. You are long when you own something and gain if it rises, and short when you gain if it falls.
+  asked: |
+    what does it mean to be long a stock
+public_private:
+  question: How do public and private companies differ?
+  terms: public company, private company, listed company, unlisted company, publicly traded
+  answer: A public, or listed, company's shares trade on an exchange, where anyone can buy them, and it must publish its results. A private company's shares are held by founders, staff and funds, and cannot be bought here.
+employee_shares:
+  question: What are RSUs and vesting?
+  terms: rsu, vesting, restricted stock, employee stock options, espp
+  answer: Restricted stock units (RSUs) are shares that an employer promises as pay. They vest, or become yours, over time. Employee stock options instead give the right to buy shares at a set price.

@@ -2,22 +2,36 @@ inflation:
   question: What is inflation?
   terms: inflation, cpi, real return, deflation, consumer price index, inflation affect stocks, stagflation
   answer: Inflation is the general rise in prices, which makes money buy less, and is measured by the consumer price index (CPI). A real return is what is left after it. High inflation tends to bring higher interest rates, which weigh on stocks and bonds.
+  asked: |
+    why does cash lose value over time
+    how does inflation eat my returns
+    what's cpi
 interest_rates:
   question: How do interest rates affect stocks?
   terms: interest rates, rate hike, rate cut, rates affect stocks, rates rise
   answer: Higher interest rates raise companies' borrowing costs, make bonds and deposits more attractive, and lower what future profits are worth today. So rises tend to weigh on share prices, most of all on growth stocks and REITs, and cuts tend to lift them.
+  asked: |
+    why do shares fall when the fed hikes
+    why do markets care about rates
+    why do stocks drop when the fed raises rates
 central_bank:
   question: What does the Federal Reserve do?
   terms: federal reserve, the fed, central bank, fomc, monetary policy, quantitative easing, hawkish, dovish
   answer: The Federal Reserve is the US central bank. It sets short-term interest rates, and buys or sells bonds, to keep inflation low and employment high. Hawkish means leaning to higher rates, and dovish to lower ones.
+  asked: |
+    what does the fed do
 recession:
   question: What is a recession?
   terms: recession, gdp, gross domestic product, business cycle, economic cycle
   answer: A recession is a broad fall in economic activity, often defined as two quarters of shrinking gross domestic product (GDP), the value of all that an economy produces. Share prices look ahead, so they tend to fall before one and recover before it ends.
+  asked: |
+    what counts as a recession
 yield_curve:
   question: What is the yield curve?
   terms: yield curve, inverted yield curve
   answer: The yield curve plots government bond yields from short terms to long. It usually slopes upward. When short yields exceed long ones it is inverted, which has often come before a US recession.
+  asked: |
+    inverted yield curve explained
 emerging_markets:
   question: What are emerging markets?
   terms: emerging markets, developed markets

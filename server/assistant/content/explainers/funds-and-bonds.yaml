@@ -2,26 +2,55 @@ etf:
   question: What is an ETF?
   terms: etf, exchange traded fund, etf and a stock, etf versus stock, etf different from a stock
   answer: An exchange-traded fund (ETF) holds a basket of investments, often all the stocks of an index, and trades on an exchange like a single stock. One purchase spreads your money over many companies. The fund takes a small yearly fee from its assets.
+  asked: |
+    what do i own when i buy an etf
+    why are etfs popular
+    are etfs safer than single stocks
+    pros and cons of etfs
+    how is a fund different from one company's shares
+    etfs, what are they
+    why do people like etfs so much
+    how is an etf different to buying one company
+    etf simi
+    could someone explain exchange traded funds to a complete novice
+    whats the point of an etf
 index_fund:
   question: What is an index fund?
   terms: index fund, tracker, index investing, index etf
   answer: An index fund holds the stocks of an index in the same proportions, to match a market rather than beat it. With no stock picking to pay for, its fees are low. It can be an ETF or a mutual fund.
+  asked: |
+    how can i own the whole market at once
+    how does a fund track an index
+    how does an index tracker work
 mutual_fund:
   question: What is a mutual fund?
   terms: mutual fund, unit trust, managed fund, what is a fund
   answer: A mutual fund, or unit trust, pools investors' money under a manager. You buy from the fund itself, once a day at its net asset value, whereas an ETF trades on an exchange all day and usually costs less. Aliquot offers ETFs only.
+  asked: |
+    how is a unit trust different from an etf
+    etf or unit trust whats the difference
+    how do mutual funds work
 active_passive:
   question: What are active and passive investing?
   terms: passive investing, active investing, active and passive, actively managed, active versus passive, beat the market, active fund, passive fund
   answer: Active investing picks stocks in the hope of beating the market, and passive investing holds the whole market through index funds. Over long periods, most active funds have trailed their index after fees.
+  asked: |
+    do fund managers beat the index
 expense_ratio:
   question: What is an expense ratio?
   terms: expense ratio, management fee, ter, fund fees, etf fees deducted, etf providers make money
   answer: The expense ratio is a fund's yearly cost, as a percentage of what you hold. At 0.2%, USD 1,000 costs USD 2 a year. It comes out of the fund's price bit by bit, so you never see a separate charge.
+  asked: |
+    how do i pay an etf's annual fee
+    what does a fund cost to hold
+    how are etf fees actually charged
+    ter meaning
 nav:
   question: What is net asset value?
   terms: nav, net asset value, premium to nav, discount to nav, etf price determined, creation and redemption
   answer: Net asset value (NAV) is what a fund owns, less what it owes, for each of its shares. An ETF's price stays close to it, because large dealers can swap ETF shares for the holdings whenever the two drift apart.
+  asked: |
+    why would an etf trade above its nav
 tracking_error:
   question: What is tracking error?
   terms: tracking error, tracking difference
@@ -30,6 +59,11 @@ leveraged_etf:
   question: What are leveraged and inverse ETFs?
   terms: leveraged etf, inverse etf, 3x etf, 2x etf, volatility decay, leveraged fund
   answer: A leveraged ETF aims at a multiple of an index's move each day, and an inverse ETF at the opposite of it. They reset daily, so over longer periods they can lose money even when the index ends flat. They are built for very short holding.
+  asked: |
+    why are triple leveraged funds bad to hold long term
+    what is a fund that goes up when the market falls
+    what's an inverse etf
+    why do 3x etfs decay
 etf_dividends:
   question: Do ETFs pay dividends?
   terms: etfs pay dividends, accumulating, distributing, etf dividends, etf distribution
@@ -38,18 +72,38 @@ reit:
   question: What is a REIT?
   terms: reit, real estate investment trust, property trust
   answer: A real estate investment trust (REIT) owns property, such as malls, offices or warehouses, and trades like a stock. It pays out most of its rental income, typically 90% or more. REITs borrow heavily, so their prices are sensitive to interest rates.
+  asked: |
+    how can i invest in property through the stock market
+    why do reits yield so much
+    what's a reit
+    how do reits make money
+    s-reit what is it
+    explain real estate investment trusts
 bond:
   question: What is a bond?
   terms: bond, fixed income, coupon, stock and a bond, stocks versus bonds, corporate bond, maturity, face value
   answer: A bond is a loan to a government or company, which pays interest (the coupon) and repays its face value at maturity. A stock is ownership, with no promised payment, so bonds usually swing less and earn less. Here you can hold bonds through ETFs.
+  asked: |
+    are bonds less risky than shares
+    how do bonds pay interest
+    how do bonds work
+    are bonds safer than stocks
+    what is fixed income
+    what's a coupon
 bond_yield:
   question: Why do bond prices fall when interest rates rise?
   terms: bond prices fall when rates rise, bond yield, yield to maturity, duration, bonds and interest rates, bond prices
   answer: A bond's payments are fixed, so when new bonds pay more, an old one must get cheaper to offer the same yield. Price and yield therefore move in opposite directions. Duration measures that sensitivity, which is greater for longer bonds.
+  asked: |
+    why do yields and prices move opposite ways
+    why do bonds lose value when rates go up
+    why do bonds drop when interest rates go up
 treasury:
   question: What are Treasury bills and bonds?
   terms: treasury, t bill, treasury bill, government bond, risk free rate, savings bond, treasury bond
   answer: Treasuries are loans to the US government. Bills last up to a year, notes up to ten, and bonds longer. Default is thought very unlikely, so their yield serves as the risk-free rate against which other investments are judged.
+  asked: |
+    what are t-bills
 credit_rating:
   question: What is a credit rating?
   terms: credit rating, junk bond, investment grade, high yield bond, default risk, credit risk
@@ -70,3 +124,15 @@ crypto:
   question: What is a cryptocurrency?
   terms: cryptocurrency, crypto, what is bitcoin, blockchain
   answer: A cryptocurrency, such as bitcoin, is a digital token recorded on a shared ledger called a blockchain. It has no profits behind it, and its price swings far more than most stocks do. Aliquot does not trade or quote it.
+convertible:
+  question: What is a convertible bond?
+  terms: convertible bond, convertible notes
+  answer: A convertible bond is a loan to a company that its holder can swap for a set number of shares. It pays less interest in return, and dilutes shareholders if it is converted.
+etf_kinds:
+  question: What are sector, thematic and bond ETFs?
+  terms: sector etf, thematic etf, bond etf, bond fund, types of etf, synthetic etf
+  answer: A broad ETF holds a whole market, a sector ETF one industry, and a thematic ETF companies tied to one trend, so those two are less diversified. A bond ETF holds many bonds and pays out their interest. A synthetic one follows its index through swaps.
+etf_closure:
+  question: What happens if an ETF closes?
+  terms: etf closes, etf shuts down, etf provider goes bankrupt, fund liquidated
+  answer: A fund's holdings are kept apart from its manager's own assets. If it closes, they are sold and each holder is paid their share in cash.

@@ -2,38 +2,77 @@ option:
   question: What is an option?
   terms: option, options trading, stock option, option contract, options and stocks, underlying
   answer: An option is a contract that gives the right, but not the obligation, to buy (a call) or sell (a put) 100 shares at a set strike price until it expires. The buyer pays a premium for that right, and can lose all of it.
+  asked: |
+    options for beginners
+    how are options different from owning shares
+    why do people use options
+    options explained simply
+    how do options differ from shares
 call:
   question: What is a call option?
   terms: call option, call, long call, buying a call
   answer: A call gives you the right to buy 100 shares at the strike price until it expires. It gains as the stock rises, and at expiry it breaks even at the strike plus the premium. The most that a buyer can lose is the premium.
+  asked: |
+    how do i profit from a call
+    what right does a call give
+    what's a call
+    explain call options with an example
 put:
   question: What is a put option?
   terms: put option, put, long put, protective put, buying a put
   answer: A put gives you the right to sell 100 shares at the strike price until it expires. It gains as the stock falls, so it can insure shares that you own. It breaks even at the strike less the premium, which is the most that a buyer can lose.
+  asked: |
+    how do puts make money when a stock drops
+    how can a put protect my shares
+    how does a put work
 strike:
   question: What is a strike price?
   terms: strike price, strike, exercise price
   answer: The strike is the fixed price at which an option lets its holder buy the stock, for a call, or sell it, for a put. Where the stock stands against it decides what the option is worth at expiry.
+  asked: |
+    what's the strike
 premium:
   question: What is an option's premium?
   terms: premium, option premium, options priced, option price, black scholes
   answer: The premium is an option's price, which the buyer pays to the writer. It is quoted for one share, so a premium of 2.50 costs USD 250 a contract. It depends on the stock price against the strike, the time left and the expected volatility.
+  asked: |
+    why are some options so expensive
+    what decides the cost of an option
+    why does a 2.50 option cost 250
+    what's option premium
 contract_size:
   question: How many shares does an option contract cover?
   terms: contract size, multiplier, shares in a contract, shares does 1 option contract, shares per contract, option cost 100 times, shares is 1 contract, many shares option contract
   answer: One US option contract covers 100 shares. Prices are quoted for one share, so a contract costs 100 times the price shown, plus fees.
+  asked: |
+    why was i charged 100 times the option price
+    why does a 1.20 option cost 120
+    how many shares in one options contract
 expiry:
   question: What happens when an option expires?
   terms: option expires, expiry, expiration, expiration date, expire worthless, call expires, put expires, expires in the money, expires out of the money, option at expiry, automatic exercise
   answer: An option that ends 0.01 or more in the money is exercised or assigned automatically at its strike, by 17:00 New York time on its expiry date. If a holder lacks the cash or shares for that, it is closed at its intrinsic value. Any other option expires worthless. You are notified either way.
+  asked: |
+    what if i do nothing until expiration
+    are options exercised automatically
+    what if i can not afford the shares when my call expires
+    what if i forget about my option and it expires
+    do you auto exercise
+    what happens to an otm option at expiry
+    what does expiration date mean
 moneyness:
   question: What do in, at and out of the money mean?
   terms: in the money, out of the money, at the money, itm, otm, moneyness
   answer: A call is in the money when the stock is above its strike, and a put when the stock is below it, so exercising would be worth something. Otherwise it is out of the money, and has only time value. At the money means that the stock is at the strike.
+  asked: |
+    itm vs otm
+    what does in the money mean
 intrinsic_value:
   question: What are intrinsic value and time value?
   terms: intrinsic value, time value, extrinsic value
   answer: An option's intrinsic value is what exercising it now would gain, which is how far it is in the money. The rest of its price is time value, which shrinks to nothing by expiry. Of a company, intrinsic value means an estimate of what the business is truly worth.
+  asked: |
+    extrinsic value meaning
 break_even:
   question: What is an option's break-even?
   terms: breakeven, breakeven price, breakeven of an option, breakeven of a call, breakeven of a put, payoff, payoff diagram
@@ -42,46 +81,80 @@ assignment:
   question: What are exercise and assignment?
   terms: exercise, assignment, assigned, exercise an option, called away, early assignment
   answer: To exercise is to use an option's right to buy or sell the shares at the strike. Assignment is the other side, where the writer is obliged to deliver or buy them. Here both happen automatically at expiry, and are free.
+  asked: |
+    can my shares be taken if i sold a call
+    what does it mean to exercise
+    what does getting assigned mean
 writing:
   question: What does writing an option mean?
   terms: writing an option, option writer, selling options, sell to open, naked call, naked option, uncovered, short call, naked put, buy to open
   answer: To write an option is to sell one that you do not hold. You collect the premium, and take on the duty to sell or buy the shares at the strike. Aliquot allows only covered calls and cash-secured puts, and refuses naked, or uncovered, ones.
+  asked: |
+    can i sell a call without owning the shares
+    what is the difference between buying and selling an option
+    can i sell naked calls
 covered_call:
   question: What is a covered call?
   terms: covered call, buy write
   answer: A covered call is a call that you sell against 100 shares that you own. You keep the premium, but must sell the shares at the strike if the stock ends above it, so you give up any further rise. You still bear a fall in the shares.
+  asked: |
+    how do people earn income from shares they hold with options
+    what is the catch with covered calls
+    how do covered calls make money
+    covered call in simple terms
 secured_put:
   question: What is a cash-secured put?
   terms: cash secured put, secured put, short put, selling a put, wheel strategy
   answer: A cash-secured put is a put that you sell while setting aside the cash to buy 100 shares at the strike. You keep the premium, and must buy the shares if the stock ends below the strike, however far it has fallen.
+  asked: |
+    how much cash is held when i sell a put
+    what does cash secured mean
 greeks:
   question: What are the Greeks?
   terms: greeks, option greeks, rho
   answer: The Greeks estimate how an option's price responds to change. Delta is for the stock's price, gamma for delta itself, theta for time, vega for volatility and rho for interest rates. Each contract's page shows them.
+  asked: |
+    what are the greeks
 delta:
   question: What is delta?
   terms: delta, option delta
   answer: Delta is how much an option's price moves when the stock rises by 1. It runs from 0 to 1 for a call and from 0 to -1 for a put. It is also a rough guide to the chance of ending in the money.
+  asked: |
+    what does a delta of 0.5 mean
 gamma:
   question: What is gamma?
   terms: gamma, option gamma
   answer: Gamma is how much an option's delta changes when the stock rises by 1. It is greatest at the money and near expiry, when an option's price is at its jumpiest.
+  asked: |
+    explain gamma
 theta:
   question: What is theta?
   terms: theta, time decay, theta decay, options lose value, option theta
   answer: Theta, or time decay, is how much value an option loses as one day passes, with all else unchanged. It speeds up as expiry nears. It works against buyers and for writers.
+  asked: |
+    why does my call drop while the stock is flat
+    why do options get cheaper near expiry
+    why is my option losing value when the stock hasn't moved
 vega:
   question: What is vega?
   terms: vega, option vega
   answer: Vega is how much an option's price changes when implied volatility rises by one percentage point. It is greatest at the money and with a long time to expiry.
 implied_volatility:
   question: What is implied volatility?
-  terms: implied volatility, iv, iv crush, volatility crush, implied volume
+  terms: implied volatility, iv, iv crush, volatility crush
   answer: Implied volatility is the yearly swing in a stock that its options' prices expect. The higher it is, the more options cost. It often rises before earnings and drops just after, an IV crush, which can lose a buyer money even when the stock moves their way.
+  asked: |
+    why did my call lose money after earnings although the stock rose
+    what does high iv mean
+    what's iv crush
+    implied vol meaning
+    what is iv
 open_interest:
   question: What is open interest?
   terms: open interest, oi
   answer: Open interest is the number of an option's contracts that are still open, whereas volume counts those traded today. More of either usually means a narrower spread.
+  asked: |
+    open interest vs volume
 option_chain:
   question: How do I read an options chain?
   terms: options chain, read an options chain, option symbol
@@ -94,14 +167,21 @@ option_spreads:
   question: What are spreads, straddles and other option strategies?
   terms: straddle, strangle, iron condor, vertical spread, call spread, put spread, credit spread, debit spread, butterfly spread, option spread, multi leg, collar, option strategies
   answer: They combine several options. A vertical spread buys one strike and sells another, to cap both gain and loss, and condors and butterflies join two spreads. A straddle or strangle buys a call and a put, to gain from a large move either way, and a collar adds a put to a covered call. Aliquot takes one contract type an order, with no uncovered leg.
+  asked: |
+    what's an iron condor
 option_terms:
   question: What are weekly, 0DTE and LEAPS options?
   terms: leaps, 0dte, weekly options, 0 day options
   answer: They are named for the time left. Weeklies expire at the end of a week, 0DTE options expire today, and LEAPS are listed with more than a year to run. The shorter the time, the cheaper the option and the faster it decays.
+  asked: |
+    what are 0dte options
 option_risk:
   question: What are the risks of options?
   terms: risks of options, options risky, lose on an option, maximum loss on a call, lose more than the premium, options dangerous, lose buying a call, lose with options
   answer: A buyer can lose the whole premium, quickly, since an option decays and may expire worthless. A writer can be made to buy or sell shares at a far worse price than the market's. Spreads are also wider than for stocks.
+  asked: |
+    how much can i lose buying options
+    can options wipe me out
 derivatives:
   question: What are derivatives?
   terms: derivative, futures, cfd, futures contract, contract for difference, futures and options

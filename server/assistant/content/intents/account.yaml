@@ -54,6 +54,18 @@ account_value:
     what is the value of everything i own
     account snapshot
     how much have i got all together
+    what's everything worth right now
+    net worth in here
+    how much is my whole account
+    total assets pls
+    what do my stocks come to in total
+    how big is my pot now
+    how much have i got in total
+    what's my account at
+    total portfolio size
+    what would i have if i cashed everything in
+    value of my stocks only
+    how much is invested right now
 
 cash:
   reading: cash and buying power
@@ -110,6 +122,26 @@ cash:
     am i out of cash
     account balance
     what can i spend right now
+    how much can i still spend
+    spare cash
+    got how much sgd left
+    why can't i use some of my hkd
+    what's reserving my usd
+    where'd my cash go
+    how much is tied up in orders
+    my available balance seems low, why is that
+    how much money do i have sitting idle
+    what's locking up my singapore dollars
+    what's left to trade with
+    hkd balance
+    how much usd is free
+    part of my cash is frozen, what for
+    what's using up my buying power
+    why is available less than total
+    how much spending money do i have
+    i had more cash yesterday, where is it
+    which order is holding my money
+    what's blocking my hkd
 
 pnl:
   reading: profit and loss
@@ -168,6 +200,26 @@ pnl:
     how much have i earned overall
     are my stocks up
     net result of my trading
+    am i winning
+    how much am i down overall
+    how did my account do today
+    what's my total gain
+    have i made anything so far
+    paper gains
+    how much have i banked from selling
+    so far profit or loss ah
+    how's my day going
+    what's my return in percent
+    up or down overall
+    what's my p&l looking like
+    total unrealized
+    how much profit have i taken
+    am i beating my starting 100k
+    how is my portfolio performing
+    did i make money today
+    what's my score so far
+    how much have i gained in total after fees
+    realized losses
 
 pnl_drivers:
   reading: what drove your gains and losses
@@ -225,6 +277,22 @@ pnl_drivers:
     which of my shares has the highest return
     weakest thing i own
     what is killing my returns
+    which holding is hurting me most
+    my top performer
+    what's making me money
+    why's my account red today
+    which of my stocks sucks the most
+    what's my biggest loss
+    what helped me most today
+    who's my best earner
+    which position is bleeding the most
+    what pulled me down today
+    which of mine gained the most today
+    where am i losing
+    best and worst in my portfolio
+    what's responsible for my losses
+    which of my stocks are in profit
+    what's been my best investment
 
 holdings:
   reading: your holdings
@@ -282,6 +350,19 @@ holdings:
     which assets are in my account
     what do i currently hold
     show what i have bought and still hold
+    what am i holding atm
+    list my stocks
+    which hk shares have i got
+    do i hold any options
+    what's in my account
+    how many counters i have
+    what us stocks are in my portfolio
+    what have i bought and kept
+    show everything i hold
+    which etfs are in my account
+    do i own any singapore counters
+    what's my portfolio made of
+    which options do i have open
 
 position:
   reading: your position
@@ -341,6 +422,31 @@ position:
     how many STOCK can i sell
     has STOCK been good to me
     how has my investment in STOCK turned out
+    how's my STOCK
+    my avg on STOCK
+    am i up on STOCK
+    how many STOCK do i own
+    what's my STOCK stake worth
+    did i lose money on STOCK
+    what's my cost for this
+    do i own this
+    how much did i make on STOCK
+    what share of my money is in STOCK
+    my STOCK how ah
+    how is my STOCK call doing
+    how much have i got in STOCK
+    what did my STOCK shares cost me
+    profit on my STOCK
+    is my STOCK underwater
+    number of STOCK shares i have
+    how much STOCK have i accumulated
+    am i down on this one
+    how's my position
+    what's my buy price for STOCK
+    how big is my STOCK position
+    what percent of my account is STOCK
+    how much has STOCK made me
+    value of my call
 
 concentration:
   reading: how your account is spread
@@ -398,6 +504,18 @@ concentration:
     percentage in each stock
     which position takes up the most room
     my most valuable holding
+    what's my largest holding
+    am i too heavy in one name
+    portfolio by sector
+    how much of my account is just cash
+    what are my top three positions
+    is my money spread out enough
+    is my portfolio top heavy
+    which stock dominates my account
+    how much am i in tech
+    sector split of my holdings
+    what's my cash percentage
+    biggest position by weight
 
 currency_exposure:
   reading: currency exposure
@@ -453,6 +571,16 @@ currency_exposure:
     allocation by currency
     what part of my wealth is hkd
     how much rides on the us market for me
+    how much of me is in hkd
+    breakdown by market
+    how exposed am i to the sing dollar
+    what percentage is in us assets
+    how much have i got outside the us
+    how are my assets divided between currencies
+    what portion is in hong kong
+    usd vs sgd vs hkd in my account
+    how much singapore exposure do i have
+    portfolio by region
 
 fees_paid:
   reading: fees paid
@@ -509,6 +637,22 @@ fees_paid:
     how much were the fees on that trade
     ytd fees
     what fees did i rack up
+    total commission so far
+    what have i forked out in fees
+    fees i paid in march
+    how much did my us trades cost me in charges
+    what was i charged on the STOCK buy
+    why was the fee on my STOCK order so high
+    how much stamp duty did i pay
+    charges i have paid on sg trades
+    how much have fees eaten so far
+    commission paid on us trades
+    what did you charge me for the STOCK buy
+    break down the fees on my STOCK trade
+    fees i've been charged this month
+    what were the charges on my last trade
+    why did my STOCK buy cost extra
+    total brokerage i paid in hkd
 
 trades:
   reading: your trades
@@ -566,6 +710,22 @@ trades:
     show my completed trades
     what deals did i do on Monday
     latest activity on my account
+    what did i buy this morning
+    last 5 trades
+    when did i get into STOCK
+    what did i sell in march
+    have i traded this week
+    my most recent fill
+    how many trades have i done
+    what did my STOCK buy fill at
+    what have i sold
+    did i buy anything yesterday
+    show my trades from last week
+    when did i purchase STOCK
+    what did i get for my STOCK shares
+    how many times did i buy STOCK
+    list today's executions
+    what was the last thing i traded
 
 plans:
   reading: your auto-invest plans
@@ -622,6 +782,18 @@ plans:
     is anything set to buy automatically
     amount and frequency of my plan
     upcoming plan runs
+    when does my STOCK plan run next
+    is my STOCK plan paused
+    what recurring buys do i have
+    how much goes into STOCK each month
+    did my dca run
+    next auto buy
+    what are my auto invests
+    is the STOCK weekly still on
+    when's the next STOCK purchase
+    why didn't my STOCK plan buy
+    how much do i auto invest per week
+    was my last recurring buy successful
 
 income:
   reading: dividends received
@@ -678,6 +850,13 @@ income:
     tally my dividend income
     did my dividend arrive
     what was my biggest dividend
+    dividends received so far
+    have i gotten any payouts
+    did STOCK's dividend land
+    how much income have my stocks paid me
+    how much have i collected in dividends
+    did i get paid by STOCK
+    total payouts to me this year
 
 transfers:
   reading: your deposits, withdrawals and conversions
@@ -733,6 +912,9 @@ transfers:
     last time i funded my account
     did my cash out succeed
     record of my transfers
+    did my top up arrive
+    how much usd have i converted
+    is my withdrawal done
 
 account_status:
   reading: your account's status
@@ -788,6 +970,10 @@ account_status:
     did my account opening go through
     where is my application at
     am i cleared to trade
+    am i on demo or live
+    is my kyc through
+    do i have options enabled
+    am i in pro mode
 
 watchlist:
   reading: your watchlist
@@ -844,3 +1030,7 @@ watchlist:
     is my watchlist green
     what names am i keeping an eye on
     contents of my watchlist
+    how are my watched stocks
+    what's up on my watchlist
+    list what i'm following
+    anything big on my watchlist

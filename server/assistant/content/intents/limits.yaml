@@ -117,6 +117,78 @@ advice:
     which stocks should i avoid
     should i be worried about STOCK
     should i buy bitcoin
+    STOCK a buy here
+    is STOCK worth a punt
+    dump or hold my STOCK
+    time to take profits on STOCK
+    which is the smarter pick, STOCK or STOCK
+    would it be silly to buy STOCK now
+    what's a solid etf for someone starting out
+    i have 10k, where to park it
+    talk me out of selling STOCK
+    is STOCK a value trap
+    STOCK cheap enough to enter
+    do you like STOCK
+    should i be in more bonds
+    what's a fair price to pay for STOCK
+    where would you put a stop on STOCK
+    is my portfolio too risky for my age
+    is STOCK safe for retirement
+    give me your top 3 stocks
+    sell
+    good stock
+    hold or fold
+    is it dumb to hold through earnings
+    ok to go all in on STOCK
+    STOCK still got meat
+    any undervalued gems
+    best reit for passive income
+    am i crazy to buy STOCK
+    how much of my salary should go into stocks
+    lump sum or dca for my 20k, which is better for me
+    is now the moment for STOCK
+    STOCK, in or out
+    keep or ditch my STOCK
+    STOCK or STOCK for the next decade
+    is STOCK a decent dividend play
+    what's worth buying in hong kong
+    name one stock to hold forever
+    is it better to wait for a dip in STOCK
+    does STOCK belong in my portfolio
+    tell me honestly, is STOCK a lost cause
+    would warren buffett buy STOCK today
+    STOCK looks cheap, right
+    thinking of loading up on STOCK, thoughts
+    how many STOCK do you think i need
+    what's your take on STOCK
+    is STOCK better than STOCK for me
+    help me pick between STOCK and STOCK
+    i'm down 20% on STOCK, what now
+    where's the smart place for 50k
+    what would be a sensible mix for a retiree
+    is selling covered calls on my STOCK a good plan
+    which strike do you suggest
+    is it safe to buy STOCK before results
+    time to panic
+    rate STOCK out of 10
+    bullish or bearish on STOCK
+    can buy STOCK now
+    any good penny stocks
+    is my allocation ok
+    do i need more diversification
+    enter now or wait
+    good for long term
+    is this overpriced
+    what's the best stock
+    which sector is the place to be
+    is a stop at 275 too tight
+    add more
+    how do i make money fast
+    suggest something low risk
+    need ideas for my first $100
+    are singapore banks a good bet
+    is gold a good hedge for me
+    what to do with my losing stocks
 
 forecast:
   reading: a request for a forecast
@@ -193,6 +265,45 @@ forecast:
     will the usd strengthen against the sgd
     will the fed cut rates
     will bitcoin go up
+    is STOCK going back to 200
+    STOCK next week
+    does STOCK ever recover
+    you reckon STOCK pops on earnings
+    how high can STOCK run
+    will rates come down
+    STOCK 2030 price
+    is the crash coming
+    more downside for STOCK
+    STOCK green tomorrow
+    when will i break even on STOCK
+    what return can i expect from STOCK
+    is the rally in STOCK over
+    STOCK gonna beat
+    STOCK will go up one right
+    where will STOCK be in december
+    is STOCK heading to 400
+    any chance STOCK gets back to 50
+    how much further can STOCK fall
+    is STOCK done falling
+    will the STOCK rise this month
+    what's next for STOCK
+    does STOCK have room to run
+    is a correction due
+    up or down tomorrow
+    what will STOCK report
+    is STOCK going to cut its dividend
+    how long until STOCK recovers
+    odds of a recession this year
+    will my STOCK order fill today
+    what will 10k in STOCK be in 20 years
+    is the bottom in for STOCK
+    will sgd go up
+    project STOCK's price
+    how will the market react to the fed
+    is STOCK going to keep going
+    will it bounce
+    STOCK 250 by june
+    what's the outlook for singapore banks
 
 tax:
   reading: a tax question
@@ -248,6 +359,17 @@ tax:
     what can i claim as a business expense
     do i need to file a 1099
     what is my taxable profit this year
+    do i pay tax on hk dividends
+    how do i declare these gains
+    can i claim my STOCK loss
+    is there cgt if i sell now
+    how much does the irs take
+    are my gains taxable in singapore
+    what's the tax on my STOCK dividends
+    do i need to file anything for us stocks
+    can losses reduce my tax
+    tax if i sell after one year
+    is dividend withholding refundable
 
 legal:
   reading: a legal question
@@ -303,6 +425,16 @@ legal:
     can i be fined for market manipulation
     is my non compete valid
     what regulations must i comply with
+    is it ok legally to trade on my boss's hint
+    can i sue STOCK for my loss
+    who inherits this account
+    am i allowed to trade for my girlfriend under the law
+    is a telegram pump group illegal
+    is it illegal to trade my own company's stock
+    can i get arrested for following a tip
+    what happens to my account legally if i die
+    is day trading lawful on a student pass
+    can i take aliquot to court
 
 trade_request:
   reading: a request to act on your account
@@ -358,6 +490,17 @@ trade_request:
     reset my demo now
     kindly purchase 200 shares of STOCK on my behalf
     do the trade
+    buy 5 STOCK
+    pls cancel the STOCK order
+    put 200 into STOCK for me
+    place a limit buy on STOCK at 200
+    sell 10 STOCK at market
+    go buy me some STOCK
+    close my STOCK
+    cancel everything
+    move my STOCK limit to 630
+    start a 50 dollar weekly plan on STOCK
+    convert 500 usd to hkd for me now
 
 unsupported:
   reading: something that I have no data on
@@ -455,6 +598,75 @@ unsupported:
     what is my credit score
     what is my password
     what do i hold at my other broker
+    STOCK deliveries last quarter
+    who's the boss of STOCK
+    STOCK's revenue
+    STOCK's biggest customers
+    is STOCK halal
+    wall street's target on STOCK
+    what's inside STOCK
+    STOCK's operating margin
+    insider trades at STOCK
+    how many subscribers does STOCK have
+    btc price
+    what's gold at
+    us cpi number
+    is moomoo cheaper than you
+    how is the dax
+    STOCK net interest margin
+    short float on STOCK
+    does STOCK have a lot of debt
+    STOCK price to book
+    euro to dollar
+    STOCK expense ratio
+    how many stores does STOCK have
+    what is cathie wood buying
+    STOCK's carbon footprint
+    STOCK's r&d spend
+    who audits STOCK
+    is STOCK hiring
+    t-bill rate now
+    how many cars did STOCK sell
+    STOCK's aws revenue
+    who chairs STOCK
+    where is STOCK based
+    STOCK headcount
+    what's STOCK's profit margin
+    STOCK's cash pile
+    does STOCK have a good credit rating
+    analyst consensus on STOCK
+    what % of STOCK do institutions own
+    STOCK's roe
+    what does STOCK hold
+    STOCK's annual fee
+    when is STOCK's next iphone event
+    what did jensen say
+    ethereum today
+    oil price
+    what's the 10 year yield
+    nikkei close
+    when's the fomc
+    gbp to usd
+    what does robinhood charge
+    how do your fees compare with ibkr
+    is tiger better than aliquot
+    is STOCK an ethical company
+    STOCK park attendance
+    max pain for STOCK
+    does STOCK have lawsuits
+    STOCK occupancy rate
+    who are STOCK's rivals
+    what's trending on wallstreetbets
+    STOCK drug pipeline
+    is elon selling
+    singapore inflation
+    STOCK's beta
+    what was STOCK's net income
+    is the australian market open
+    STOCK's ipo price
+    sg savings bond rate
+    how much revenue did it make
+    who's the founder
 
 off_topic:
   reading: something outside investing
@@ -550,6 +762,66 @@ off_topic:
     what is your favourite colour
     how old are you
     are you married
+    best hawker centre near me
+    how do i cancel STOCK subscription
+    my iphone won't charge
+    what's on STOCK plus
+    write a haiku
+    how do i reset my gmail password
+    STOCK atm near me
+    track my STOCK order
+    what's 15% of 80
+    is STOCK bad for you
+    who is taylor swift
+    how do i make friends
+    what time is it in london
+    recommend a laptop
+    how to delete my STOCK account
+    how do i change a light bulb
+    what's a good name for a cat
+    explain the offside rule
+    how does wifi work
+    STOCK excel vlookup help
+    what is chicken stock
+    how to buy a house
+    STOCK baggage allowance
+    STOCK driver update
+    how do i return something to STOCK
+    STOCK password reset
+    is the STOCK model y any good
+    STOCK credit card hotline
+    STOCK roaming plans
+    how do i update windows
+    best STOCK phone
+    STOCK maps not loading
+    change my STOCK seat
+    STOCK vaccine side effects
+    STOCK world tickets
+    open a STOCK savings account
+    how to cook steak
+    what's the tallest building
+    translate good morning to malay
+    who's playing tonight
+    give me a riddle
+    how many ounces in a cup
+    i feel sad
+    plan my weekend
+    fix this sql query
+    how do i renew my passport
+    what's the speed of light
+    how to get a driving licence
+    best way to learn french
+    are aliens real
+    how do i cancel my gym membership
+    order status of my shopee parcel
+    is it going to rain
+    should i break up with him
+    how do i block ads on youtube
+    how to sell my car
+    what is a limit in calculus
+    what's the best spread for toast
+    lorem ipsum
+    kjhkjh
 
 greeting:
   reading: a greeting

@@ -54,6 +54,21 @@ movers:
     heaviest traded counters in singapore
     which etf is up the most today
     best performing stocks this year
+    what's flying today
+    who got wrecked in hk today
+    top 3 losers us
+    biggest percentage gainer in singapore
+    what's trading the most in hong kong
+    today's worst stocks
+    hot stocks rn
+    what's getting crushed today
+    leaders in hong kong
+    sgx laggards today
+    which us stock is up the most right now
+    most actives
+    what's popping
+    five biggest drops in the us
+    who's winning today in singapore
 
 market_summary:
   reading: market summary
@@ -110,6 +125,21 @@ market_summary:
     what is the market doing
     anything i should know about the market today
     rundown of the markets
+    how's wall street this morning
+    is it a bloodbath out there
+    how did asia close
+    what's the overall market like
+    sg market how today
+    give me a rundown of us stocks today
+    are markets green
+    how are stocks doing in general
+    is today a good day for the market
+    what's the tone on wall street
+    recap singapore for me
+    why's the whole market down
+    how did hk do
+    market check
+    how are the three markets today
 
 screen:
   reading: screen
@@ -167,3 +197,23 @@ screen:
     what is trading in the grey market today
     any ipos in the grey market
     which stocks are halted
+    cheap hk stocks by pe
+    which sg stocks pay the most
+    us names with pe less than 25
+    any stocks below 30 dollars
+    biggest company in hong kong
+    show etfs in hk
+    which banks can i buy
+    what yields over 4 percent in the us
+    stocks down over 3% today
+    top yielders in singapore
+    hk shares with single digit pe
+    us stocks with market cap above 2 trillion
+    which is the biggest us company
+    lowest pe stocks in the us
+    what etfs can i buy here
+    which tech stocks are available
+    smallest company listed in hong kong
+    which sg counter gives highest dividend
+    anything trading under 10 times earnings
+    stocks paying over 5%

@@ -54,6 +54,16 @@ open_orders:
     current orders
     is anything waiting to fill
     which of my orders are still live
+    what's still pending
+    anything in the queue
+    show working orders
+    do i have a stop on STOCK
+    how many orders are live
+    what orders have i got out
+    any unfilled buys
+    is my STOCK order still there
+    which orders are waiting
+    got any hk orders pending
 
 order_story:
   reading: what happened to your order
@@ -117,6 +127,32 @@ order_story:
     i placed an order and nothing happened
     why is my iceberg so slow
     were any of my orders rejected
+    STOCK order why not filled
+    what happened with my STOCK buy
+    why only 13 shares of STOCK
+    when will my STOCK order go
+    why hasn't my stop triggered
+    why was i rejected
+    did the STOCK order ever fill
+    my STOCK buy is just sitting there
+    how far off is my STOCK limit
+    only part of my STOCK went through
+    why didn't it go through
+    why's my STOCK pending
+    my STOCK buy hasn't happened
+    how come the STOCK order failed
+    what became of my STOCK order
+    is my STOCK order complete
+    why is the rest of my STOCK unfilled
+    when does my STOCK stop expire
+    order rejected why
+    why am i still waiting on STOCK
+    did i cancel the STOCK order
+    my limit's been sitting all day
+    why hasn't anything executed
+    what does STOCK need to hit for my order to fill
+    why did i only get some of my STOCK
+    tell me about my last order
 
 trade_cost:
   reading: what a trade would come to
@@ -177,6 +213,43 @@ trade_cost:
     preview a buy of 60 STOCK
     cost of 2 contracts of the STOCK 200 call with fees
     how much would 0.5 shares of STOCK cost
+    20 STOCK all in
+    what would i shell out for a lot of STOCK
+    total to buy 5 STOCK inc fees
+    what do i net from dumping 40 STOCK
+    if i offload all my STOCK what do i get
+    how much for 200 STOCK
+    price of 3 lots of STOCK with charges
+    12 x STOCK cost
+    sell 50 STOCK, what's the take home
+    buy 8 STOCK, how much total
+    stamp duty on one lot of STOCK
+    what's the commission if i buy 30 STOCK
+    how much to get into STOCK
+    what would closing this position give me
+    cost of one STOCK june 230 call
+    what's the bill for 6 STOCK
+    25 STOCK comes to how much
+    all-in price for 2 lots of STOCK
+    how much cash do i need for a lot of STOCK
+    get rid of 20 STOCK, how much comes back
+    if i close my STOCK what will i receive
+    net proceeds on 100 STOCK
+    what would i walk away with selling all my STOCK
+    buy 3 STOCK, what do i pay
+    sell 100 STOCK, how much do i get
+    charges on buying $40 of STOCK
+    how much would 1000 STOCK set me back
+    5 STOCK plus fees
+    cheapest way in to STOCK, how much for one lot
+    what's the outlay for 300 STOCK
+    what would 2 STOCK may 320 calls cost
+    fee to buy one share of STOCK
+    how much would i get if i dumped this
+    selling everything here gives me what
+    quote me 40 STOCK including commission
+    STOCK times 4 total
+    what would i make if i sold my STOCK now
 
 affordable:
   reading: how much an amount buys
@@ -234,6 +307,20 @@ affordable:
     how big a STOCK position can my cash buy
     how many STOCK 200 calls can i afford
     how many more STOCK can i buy
+    how many STOCK can i get for 2k
+    can i afford a lot of STOCK
+    $75 gets me how much STOCK
+    what's 10 bucks of STOCK in shares
+    enough cash for 100 STOCK
+    how many lots of STOCK with my hkd
+    sgd 3000 can buy how many STOCK
+    how much STOCK does a grand buy
+    with all my cash how many STOCK
+    what can $5 get me of STOCK
+    how many whole shares of STOCK for 3000
+    can my hkd cover 2 lots of STOCK
+    how far does $250 go on STOCK
+    do i have enough sgd for 100 STOCK
 
 option_payoff:
   reading: an option's payoff
@@ -290,6 +377,17 @@ option_payoff:
     breakeven for a 50 put bought for $2
     and the max loss
     what if it expires at 215
+    breakeven STOCK may 300 put
+    most i can lose on my STOCK call
+    what if STOCK is 220 at expiry with the june 190 call
+    delta of the aapl may 230 call
+    is my call in the money
+    where does STOCK need to be for my call to pay off
+    at what price does the STOCK june 200 call break even
+    max loss on one STOCK may 280 put
+    payoff of my STOCK call if it ends at 260
+    how much could i make selling the aapl may 220 put
+    iv on the STOCK may 190 call
 
 option_chain:
   reading: listed options
@@ -346,6 +444,10 @@ option_chain:
     STOCK options this week
     strikes and expiries of STOCK
     see STOCK options
+    what expiries does STOCK have
+    STOCK strikes
+    which dates can i get STOCK options for
+    are there puts on STOCK
 
 replay:
   reading: a replay on past prices
@@ -402,6 +504,14 @@ replay:
     $1 a day in STOCK since last year
     what would i have now from $80 monthly in STOCK
     what if i had held $700 of STOCK since July
+    what if i'd put 5k in STOCK two years ago
+    $100 monthly into STOCK since 2024
+    if i had dca'd 50 a week in STOCK for a year
+    1000 in STOCK at the start of the year would be what now
+    had i bought 2000 of STOCK in january where would i be
+    $25 a week into STOCK for two years would be worth
+    backtest 200 monthly STOCK 3 years
+    if i'd stuck 10k in STOCK five years ago
 
 scenario:
   reading: a what-if on your holdings
@@ -458,3 +568,9 @@ scenario:
     loss if STOCK dips 2%
     gain if STOCK jumps 9%
     how much is at stake if STOCK loses 35%
+    if STOCK drops 15% what do i lose
+    what's my STOCK worth at 300
+    what would a 20% crash do to my portfolio
+    STOCK falls to 250, what's my loss
+    how much do i gain if STOCK rises 10%
+    if the market tanks 30% where am i

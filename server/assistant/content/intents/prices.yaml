@@ -64,6 +64,57 @@ quote:
     i have not looked in a while, where does STOCK stand
     what is the value of STOCK stock
     how many percent is STOCK up
+    STOCK px
+    STOCK how much one share
+    what is the going rate for a share of STOCK
+    gimme the latest on STOCK price
+    is STOCK in the green
+    current level of the STOCK
+    where is the STOCK right now
+    how's STOCK looking today
+    STOCK ask
+    STOCK closing price
+    what did STOCK close at
+    how many points is the STOCK up
+    STOCK nav price now
+    i have not checked in a while, so could you tell me where STOCK stands at the moment
+    STOCK still falling
+    best bid on STOCK
+    price
+    how much is this one
+    STOCK % today
+    STOCK share prise
+    what's STOCK fetching
+    how much is STOCK in usd
+    previous close for STOCK
+    STOCK opening price
+    what's one share of STOCK going for these days
+    latest tick on STOCK
+    how much per share for STOCK
+    is STOCK red
+    is STOCK green today
+    STOCK level
+    STOCK now
+    STOCK up or down
+    how did the STOCK close
+    STOCK's current market price please
+    wats STOCK at
+    how much did STOCK gain today
+    how's STOCK holding up this morning
+    did STOCK finish higher
+    current price
+    what's it at
+    today's change
+    spread on STOCK
+    buy and sell price of STOCK
+    what are sellers asking for STOCK
+    how much is a piece of STOCK stock
+    is STOCK up today
+    STOCK share price today
+    STOCK percent move today
+    has STOCK moved today
+    check STOCK for me
+    how many dollars is STOCK down today
 
 volume:
   reading: trading volume
@@ -121,6 +172,16 @@ volume:
     heavy selling volume in STOCK
     how many shares went through in STOCK this morning
     STOCK liquidity
+    how many STOCK shares changed hands
+    is trading in STOCK heavier than normal
+    STOCK vol
+    how busy is STOCK today
+    how active is STOCK today
+    STOCK turnover
+    how much trading has there been in STOCK
+    is STOCK's volume above average
+    how many shares of STOCK were traded
+    volume today
 
 performance:
   reading: return
@@ -178,6 +239,28 @@ performance:
     how bad has this year been for STOCK
     what kind of run has STOCK had since 2025
     how is STOCK doing this year
+    how's STOCK done since christmas
+    STOCK 5 yr gain
+    has STOCK made any progress in the last half year
+    STOCK up how much this year
+    how far has STOCK slid in the last three months
+    what would the one year return on STOCK be
+    STOCK performance in march
+    how did STOCK do last week
+    is STOCK up on the year
+    how has STOCK held up over the past quarter
+    what's STOCK returned since january
+    STOCK over 6 months
+    how much has the STOCK gained this year
+    has STOCK gone anywhere in five years
+    STOCK 3m
+    STOCK growth over the last 12 months
+    how badly has STOCK done this month
+    was 2026 a good year for STOCK
+    STOCK five day change
+    since march how much has STOCK lost
+    how's it done long term
+    STOCK this month
 
 past_price:
   reading: past closing price
@@ -235,6 +318,14 @@ past_price:
     the close for STOCK on 29 October
     what level was STOCK a year ago
     how much was STOCK at the end of 2025
+    what was STOCK worth on 1 feb
+    STOCK price last christmas
+    STOCK a month ago
+    where did the STOCK end last year
+    what did STOCK close at on march 3
+    STOCK's price at the end of 2025
+    how much was STOCK this time last year
+    yesterday's close for STOCK
 
 range:
   reading: high and low
@@ -291,6 +382,22 @@ range:
     best price STOCK hit last quarter
     STOCK 12 month peak
     between what prices has STOCK traded this week
+    STOCK yearly peak
+    whats the lowest STOCK has gone in 12 months
+    is STOCK anywhere near its all time high
+    52wk hi lo STOCK
+    how far has STOCK come off its top
+    has STOCK made a new low
+    highest price for STOCK in march
+    today's range on STOCK
+    how high has STOCK been this year
+    STOCK's 1 year low
+    is STOCK close to its peak
+    how much below its high is STOCK
+    what's the trading range of STOCK over the last month
+    record high for STOCK
+    day high and low for STOCK
+    is STOCK at all time highs
 
 compare:
   reading: comparison
@@ -348,6 +455,19 @@ compare:
     compare it with STOCK
     which one has risen more
     better performer over the past week STOCK or STOCK
+    STOCK or STOCK, who won this year
+    STOCK against STOCK last 3 months
+    has STOCK beaten STOCK lately
+    did STOCK keep up with STOCK
+    stack STOCK up against STOCK over a year
+    rank STOCK STOCK and STOCK by ytd
+    who's done better lately, STOCK or STOCK
+    STOCK vs STOCK vs STOCK
+    how does STOCK stack up to the STOCK
+    which lost more this month STOCK or STOCK
+    STOCK versus the market
+    STOCK against STOCK over 5 years
+    has STOCK outpaced the STOCK
 
 why_move:
   reading: what is going on
@@ -406,6 +526,38 @@ why_move:
     did something happen at STOCK
     why is everyone selling STOCK
     y STOCK droping
+    what's wrong with STOCK
+    STOCK why liddat
+    whats behind the STOCK pop
+    any idea why STOCK got smashed
+    STOCK is getting killed today what happened
+    what's gotten into STOCK
+    fill me in on STOCK
+    give me the lowdown on STOCK
+    why the drop
+    what's causing this
+    is there a reason STOCK is higher
+    tldr on STOCK today
+    is the chip news why STOCK fell
+    what's eating STOCK
+    why's everyone dumping STOCK
+    explain STOCK today
+    what sent STOCK flying
+    STOCK's up big, what did i miss
+    how come STOCK dropped
+    what's the deal with STOCK today
+    STOCK down again why
+    anything going on with STOCK
+    why so red
+    what happened here
+    summarise today for STOCK
+    did the earnings news push STOCK up
+    is STOCK down because of the market
+    was it the export ban that hit STOCK
+    quick rundown on STOCK
+    reason STOCK spiked
+    what's moving STOCK
+    bring me up to speed on STOCK
 
 news:
   reading: news
@@ -463,3 +615,17 @@ news:
     show recent market headlines
     anything on the wires
     news for my watchlist
+    headlines STOCK
+    anything in the papers about STOCK
+    latest stories on STOCK
+    what's new with STOCK
+    any market moving news
+    has there been any word from STOCK
+    sg market news
+    what are the headlines on STOCK
+    anything reported about STOCK lately
+    recent articles on STOCK
+    any updates from STOCK
+    what's been written about STOCK
+    today's top stories
+    hk news

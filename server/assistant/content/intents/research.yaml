@@ -53,6 +53,23 @@ key_figures:
     is STOCK a large cap
     what pe is STOCK trading at
     size of STOCK
+    how much is STOCK worth in total
+    what's STOCK's mkt cap
+    eps for STOCK
+    how expensive is STOCK relative to earnings
+    key stats on STOCK
+    is STOCK bigger than STOCK
+    what's the earnings multiple here
+    what's STOCK valued at
+    total value of STOCK as a company
+    does STOCK make money
+    what does STOCK earn a share
+    how large is STOCK
+    is STOCK's pe high
+    whose pe is lower, STOCK or STOCK
+    market value
+    what's its eps
+    price earnings ratio of STOCK
 
 technicals:
   reading: indicators
@@ -111,6 +128,23 @@ technicals:
     how jumpy is STOCK
     what does the rsi of STOCK mean
     how do i read STOCK's rsi
+    is STOCK oversold yet
+    where's the 200 day on STOCK
+    is STOCK above its 50dma
+    STOCK rsi reading
+    what's the momentum on STOCK like
+    has STOCK's macd turned
+    is STOCK stretched on the technicals
+    moving averages for STOCK
+    STOCK 20 day average
+    is STOCK overheated on rsi
+    macd signal for STOCK
+    technical picture for STOCK
+    is STOCK under its 200 day
+    rsi
+    has STOCK had a death cross
+    how volatile has STOCK been
+    what do the charts say about STOCK
 
 earnings_next:
   reading: next earnings date
@@ -169,6 +203,19 @@ earnings_next:
     STOCK earnings schedule
     is there an earnings release for STOCK before 1 March
     when do STOCK post earnings
+    when's STOCK's next print
+    STOCK results when
+    is STOCK reporting soon
+    what date are STOCK's q1 numbers out
+    er date STOCK
+    next report
+    when are STOCK's results due
+    has STOCK got earnings coming
+    how soon does STOCK report
+    STOCK q1 date
+    when will STOCK announce results
+    is there an earnings date for STOCK
+    when's the next quarterly update from STOCK
 
 earnings_moves:
   reading: moves after earnings
@@ -226,6 +273,16 @@ earnings_moves:
     STOCK price reaction to results
     how were STOCK's last earnings
     how did STOCK go last earnings season
+    how does STOCK usually react to earnings
+    did STOCK rise after its last results
+    average earnings swing STOCK
+    how wild is STOCK on earnings day
+    STOCK's last four earnings reactions
+    what did STOCK do the day after it last reported
+    does STOCK usually go up on results
+    how big are STOCK's earnings moves
+    how did the market react to STOCK's last quarter
+    STOCK earnings track record
 
 earnings_calendar:
   reading: coming earnings
@@ -283,6 +340,9 @@ earnings_calendar:
     are there earnings tomorrow
     coming up in earnings
     this week who announce results ah
+    who's got results next week
+    any of my holdings reporting soon
+    what earnings are on deck
 
 filings:
   reading: filings
@@ -339,6 +399,10 @@ filings:
     did STOCK put out an 8k
     STOCK filing history
     where is the STOCK 10q
+    latest 10-q STOCK
+    has STOCK lodged anything with the sec
+    STOCK announcements on hkex
+    new disclosures from STOCK
 
 dividends:
   reading: dividends
@@ -396,6 +460,20 @@ dividends:
     when did STOCK split
     is STOCK going to split
     any corporate actions on STOCK
+    how much does STOCK pay out
+    does STOCK give dividends
+    when's STOCK paying its next dividend
+    last day to buy STOCK for the dividend
+    what income does STOCK pay
+    does STOCK pay anything to shareholders
+    what's the payout on STOCK
+    when do i get the STOCK dividend
+    next ex date for STOCK
+    how much dividend per lot of STOCK
+    yield
+    does STOCK distribute
+    when is STOCK's dividend paid
+    STOCK dpu
 
 listing:
   reading: about the listing
@@ -452,3 +530,16 @@ listing:
     details of STOCK
     what is the full name of STOCK
     is STOCK tradable
+    is STOCK a fund or a stock
+    can i get a fraction of STOCK
+    whats the ticker for STOCK
+    what line of business is STOCK in
+    is STOCK eligible for auto invest
+    is STOCK on STOCK or hkex
+    what currency is STOCK priced in
+    can STOCK be bought fractionally
+    is there a halt on STOCK
+    why can't STOCK trade
+    what's STOCK
+    which sector does STOCK belong to
+    can i set auto invest for STOCK

@@ -56,6 +56,28 @@ hours:
     why is the market closed today
     kindly advise the trading hours of the singapore exchange
     when dose the market opne
+    is sgx open now
+    when's the closing bell
+    can i still trade hk today
+    how long till new york closes
+    hk lunch break timing
+    is STOCK trading at the moment
+    when do us options stop trading for the day
+    after hours until what time
+    market open on saturday
+    can i buy STOCK right now or is it closed
+    is the exchange still open for STOCK
+    when does trading begin in hong kong
+    what are the us options hours
+    us market timing
+    is new york trading
+    when does sgx reopen
+    what time is pre market in the us
+    what time does overnight trading start
+    when can i next trade STOCK
+    what time do things close today
+    is hk open this friday
+    grey market hours
 
 holidays:
   reading: market holidays
@@ -113,6 +135,13 @@ holidays:
     which holiday is next in singapore
     are there shortened sessions ahead
     exchange closures in hong kong
+    next day off for nyse
+    is hk shut for buddha's birthday
+    any sg holidays in may
+    is the us closed on memorial day
+    any market closures next month
+    is sgx open on labour day
+    when's the next hk public holiday
 
 lot_size:
   reading: lot size
@@ -169,6 +198,11 @@ lot_size:
     how many STOCK do i have to buy at once
     lot sizes of STOCK and STOCK
     tell me the STOCK lot
+    what's the least i can buy of STOCK
+    board lot for STOCK
+    how many STOCK shares minimum
+    smallest quantity of STOCK
+    lot size
 
 tick_size:
   reading: tick size
@@ -225,6 +259,10 @@ tick_size:
     smallest increment on sgx
     STOCK pip size
     what tick does STOCK use
+    what steps does STOCK's price move in
+    min tick STOCK
+    price increment for STOCK
+    smallest move on STOCK
 
 fx:
   reading: exchange rate
@@ -280,6 +318,14 @@ fx:
     usdsgd
     latest usdhkd
     what does one sgd buy in usd
+    1000 usd to sing
+    how much is 5000 hkd in us dollars
+    sgd rate today
+    what's your conversion rate to hkd
+    what's a sing dollar worth
+    convert 2000 hkd to sgd
+    us to hk dollar
+    how many hkd for 100 bucks
 
 fee_schedule:
   reading: the fee schedule
@@ -338,3 +384,21 @@ fee_schedule:
     kindly furnish your schedule of charges
     comission rates
     what will i be charged for trading
+    what's your cut on us trades
+    hk charges
+    is there an inactivity fee
+    how much to trade options
+    do you charge to convert currency
+    minimum fee for singapore
+    is auto invest free
+    any custody charges
+    how much is brokerage in singapore
+    what do us trades cost
+    commission on a $20 order
+    do you charge for deposits
+    what are all the hk fees
+    options pricing per contract
+    is it free to trade etfs
+    what's the most you charge on a us order
+    is there a monthly fee
+    sec fee rate

@@ -43,7 +43,7 @@ export function gainFacts({ totals }, text) {
     [
       /total|overall|\bnet\b/,
       gross &&
-        `In all that is ${gainOrLoss(gross, 'USD')}, or ${gainOrLoss(gross.minus(feesPaidUsd), 'USD')} after ${usd(feesPaidUsd)} of fees.`,
+        `Realised and unrealised together make ${gainOrLoss(gross, 'USD')}, or ${gainOrLoss(gross.minus(feesPaidUsd), 'USD')} after ${usd(feesPaidUsd)} of fees.`,
     ],
   ]);
 }
@@ -116,7 +116,10 @@ async function withdrawableFact({ kind }, view) {
 export async function cash({ text, currencies }, view) {
   const summary = await view.account.summary();
   const { totals, positions } = summary;
-  const held = summary.cash.filter((each) => ZERO.lt(each.held));
+  const isAsked = ({ currency }) => Boolean(currencies?.includes(currency));
+  const held = summary.cash
+    .filter((each) => ZERO.lt(each.held))
+    .sort((a, b) => isAsked(b) - isAsked(a));
   const { rows } =
     held.length > 0 ? await view.account.orders({ stage: 'working', limit: 200 }) : {};
   const inUse = summary.cash.filter(({ total }) => !ZERO.eq(total));

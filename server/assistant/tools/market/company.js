@@ -16,7 +16,7 @@ import { priceFact, pricedQuote } from './quote.js';
 const KINDS = { stock: 'a stock', etf: 'an ETF', option: 'an option', index: 'an index' };
 const FILINGS_TOLD = 3;
 
-export async function keyFiguresOf(instrument, { text }, view) {
+export async function keyFiguresOf(instrument, { text, symbols }, view) {
   const { symbol } = instrument;
   const figures = await view.keyFigures(symbol);
   const { peRatio, eps, marketValue, sharesOutstanding, dividendYieldPct, yearLow, yearHigh } =
@@ -35,7 +35,7 @@ export async function keyFiguresOf(instrument, { text }, view) {
         `The market cap of ${symbol} is ${currencyOf(instrument)} ${formatCompact(marketValue)} (${formatNumber(marketValue)}).`,
     ],
     [
-      /\beps\b|per share|profitable/,
+      /\beps\b|per share|profitable|makes? (money|a profit)|earn a share/,
       eps && `${symbol} has earnings per share (EPS) of ${priceIn(instrument, eps)}.`,
     ],
     [
@@ -49,6 +49,7 @@ export async function keyFiguresOf(instrument, { text }, view) {
     ],
   ];
   const asked = cued.filter(([cue]) => cue.test(text));
+  const isCompared = symbols.length > 1 && asked.length > 0;
   if ((asked.length > 0 ? asked : cued).every(([, fact]) => !fact)) {
     return noData(`I do not have that figure for ${nameOf(instrument)}.`, {
       actions: [openPage(instrument)],
@@ -56,8 +57,10 @@ export async function keyFiguresOf(instrument, { text }, view) {
   }
   return {
     facts: [
-      ...askedFirst(text, cued),
-      yearHigh && `Its 52-week range is ${formatPrice(yearLow)} to ${formatPrice(yearHigh)}.`,
+      ...askedFirst(text, isCompared ? asked : cued),
+      !isCompared &&
+        yearHigh &&
+        `Its 52-week range is ${formatPrice(yearLow)} to ${formatPrice(yearHigh)}.`,
     ],
     sources: [
       source(figures.isSample ? 'Sample key figures' : 'Key figures', view.quoteOf(symbol)?.asOf),

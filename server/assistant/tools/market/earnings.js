@@ -24,13 +24,13 @@ function pastFacts({ symbol }, { past, averageMovePct }, text) {
         `${symbol} last reported on ${formatDate(last.reportDate)}${last.movePct === null ? '' : `, and the price then moved ${movement(last.movePct)}`}.`,
     ],
     [
-      /average|usual|typical|normal|tend/,
+      /average|usual|typical|normal|tend|a lot|wild|big\b/,
       moved(past).length > 1 &&
         `Over its last ${formatCount(moved(past).length, 'report')}, ${symbol} moved ${formatPercent(averageMovePct)} on average, up or down.`,
     ],
     [
-      /before|biggest|worst|best|history/,
-      earlierMoves.length > 0 && `Its earlier moves were ${listOf(earlierMoves)}.`,
+      /before|biggest|worst|best/,
+      earlierMoves.length > 0 && `After earlier reports, ${symbol} moved ${listOf(earlierMoves)}.`,
     ],
   ]);
 }

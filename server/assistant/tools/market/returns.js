@@ -2,7 +2,7 @@ import { formatDate } from '@aliquot/core/dates';
 import { dec } from '@aliquot/core/decimal';
 import { formatAmount, formatPrice } from '@aliquot/core/format';
 import { between, lookBackOf, trailing, whole } from '../../language/periods.js';
-import { chartCard, noData, openPage, openScreen, tableCard } from '../findings.js';
+import { chartCard, indicesOf, noData, openPage, openScreen, tableCard } from '../findings.js';
 import {
   capitalised,
   largestFirst,
@@ -130,7 +130,7 @@ export async function compare(step, view) {
   const instruments = step.symbols.map(view.instrumentOf);
   if (instruments.length === 1) {
     const [index] = /\b(market|index|benchmark)\b/.test(step.text)
-      ? view.indices(instruments[0].market)
+      ? indicesOf(instruments[0].market, view)
       : [];
     if (!index)
       return noData(

@@ -70,7 +70,9 @@ export function screen({ text, markets = [], money, count = 6 }, view) {
         rows.map((row) => `${nameOf(row)} at ${tell(row)}`),
         Number(count) || 1,
       )}.`,
-      isCut ? `I looked at the first ${MOST_SCREENED} only.` : `That is ${rows.length} in all.`,
+      isCut
+        ? `I looked at the first ${MOST_SCREENED} only.`
+        : rows.length > count && `That is ${rows.length} in all.`,
       'A screen is a filter, not a recommendation.',
     ],
     sources: [source('Screener', view.now)],

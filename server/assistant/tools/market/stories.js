@@ -1,7 +1,16 @@
 import { observeInstrument } from '../../brief/instrument.js';
 import { observeMarket } from '../../brief/market.js';
 import { lookBackOf } from '../../language/periods.js';
-import { joined, marketName, marketsOf, noData, openTab, quoteCard, source } from '../findings.js';
+import {
+  indicesOf,
+  joined,
+  marketName,
+  marketsOf,
+  noData,
+  openTab,
+  quoteCard,
+  source,
+} from '../findings.js';
 import { listOf } from '../wording.js';
 import { openStory, storySource } from './news.js';
 import { noPrice } from './quote.js';
@@ -43,7 +52,7 @@ export async function storyOf(instrument, step, view) {
 
 async function overPeriod(markets, step, view) {
   const indices = markets.flatMap((market) =>
-    view.indices(market).slice(0, markets.length > 1 ? 1 : 3),
+    indicesOf(market, view).slice(0, markets.length > 1 ? 1 : 3),
   );
   if (indices.length === 0)
     return noData('I have no index to measure the market by over that time.');

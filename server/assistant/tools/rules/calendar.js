@@ -73,6 +73,7 @@ function hoursIn(market, step, view) {
   const usual = `Its hours are ${windowsTold(regular, market)}${regular.length > 1 ? ', with a lunch break between' : ''}.`;
   return {
     facts: askedFirst(step.text, [
+      [null, /\boptions?\b/.test(step.text) && 'Options trade in regular US hours only.'],
       [null, date ? dayFact(market, date, view) : `${statusFact(market, window, view)} ${usual}`],
       [
         null,
@@ -82,7 +83,7 @@ function hoursIn(market, step, view) {
         ASKS_SESSIONS,
         market === 'US' &&
           regular.length > 0 &&
-          `US extended hours, which take in pre-market and after-hours trading, run from ${windowsTold(windows('extended'), market)}, and 24-hour trading begins at ${clockIn(market, windows('overnight')[0].open)} on the evening before.`,
+          `US extended hours, which take in pre-market and after-hours trading, run from ${windowsTold(windows('extended'), market)}, and 24-hour trading, which adds the overnight session, begins at ${clockIn(market, windows('overnight')[0].open)} on the evening before.`,
       ],
     ]),
   };
@@ -143,7 +144,7 @@ export function tradingCalendar(step, view) {
   const { intent, text, period, dates } = step;
   const implied =
     (/\bgrey\b/.test(text) && ['HK_GREY']) ||
-    (ASKS_SESSIONS.test(text) && !dates && !step.markets && ['US']);
+    ((ASKS_SESSIONS.test(text) || /\boptions?\b/.test(text)) && !dates && !step.markets && ['US']);
   const isOneDay = dates?.length === 1 || period?.label === 'today';
   const spansDays = intent === 'holidays' || period || OCCASIONS.some(([cue]) => cue.test(text));
   const look = spansDays && !isOneDay ? holidaysIn : hoursIn;

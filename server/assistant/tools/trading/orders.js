@@ -35,6 +35,11 @@ const DESCRIPTIONS = [
   [/^(?!.*\b(last|latest|recent)\b)|\b(not|never|still)\b/, isWorking],
 ];
 
+const EXPIRIES = {
+  day: 'It was a day order, and had not filled by the close',
+  gtc: 'It reached its last day before it could fill',
+};
+
 const ordersSource = (view) => source('Your orders', view.now);
 
 function termsOf(order, view) {
@@ -92,8 +97,7 @@ function storyOf(order, text, view) {
   if (status === 'filled') return [`${lead} filled on ${when(order.updatedAt)}, ${result}.`];
   if (!isWorking(order)) {
     const ending = status === 'expired' ? 'expired' : `was ${status}`;
-    const reason =
-      rejectReason ?? (status === 'expired' && 'Its time in force ran out before it could fill');
+    const reason = rejectReason ?? (status === 'expired' && EXPIRIES[order.tif]);
     return [
       `${lead} ${ending} on ${when(order.updatedAt)}${reason ? `: ${sentence(reason)}` : '.'}`,
       part,
@@ -126,8 +130,9 @@ export async function orderStory(step, view) {
     return { ...extras, facts: [`You have no orders${scope} in this account.`] };
 
   const described = DESCRIPTIONS.filter(([cue]) => cue.test(text));
-  const meant = described.reduce(
-    (left, [, fits]) => (left.some(fits) ? left.filter(fits) : left),
+  const isInView = ({ symbol }) => step.inView?.includes(symbol);
+  const meant = [...described.map(([, fits]) => fits), isInView].reduce(
+    (left, fits) => (left.some(fits) ? left.filter(fits) : left),
     all,
   );
   const told = meant.slice(
