@@ -55,6 +55,7 @@ export async function up(schema) {
     updatedAt: instant(),
   });
   await schema.addIndex('orders', ['accountId', 'id']);
+  await schema.addIndex('orders', ['accountId', 'symbol', 'id']);
   await schema.addIndex('orders', ['accountId', 'stage', 'id']);
   await schema.addIndex('orders', ['symbol'], { where: { stage: 'working' } });
   await schema.addIndex('orders', ['dueAt', 'id'], { where: { dueAt: { [Op.not]: null } } });
@@ -76,7 +77,8 @@ export async function up(schema) {
     at: instant(),
   });
   await schema.addIndex('fills', ['accountId', 'id']);
-  await schema.addIndex('fills', ['orderId']);
+  await schema.addIndex('fills', ['accountId', 'symbol', 'id']);
+  await schema.addIndex('fills', ['orderId', 'accountId', 'id']);
 
   await schema.createTable('taken_sizes', {
     accountId: key(),
