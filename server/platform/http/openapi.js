@@ -5,7 +5,7 @@ import { RefusalShape } from './shapes.js';
 const BEARER = { type: 'http', scheme: 'bearer' };
 const SECURITY_SCHEMES = { customer: BEARER, feed: BEARER, monitor: BEARER };
 
-function schemaOf(shape, io) {
+export function schemaOf(shape, io) {
   const { $schema, ...schema } = z.toJSONSchema(shape, {
     io,
     unrepresentable: 'any',

@@ -14,7 +14,7 @@ const MESSAGE_RATE = { name: 'socket', most: 1200, perSeconds: 60 };
 
 const CLOSE = { failed: 1011, busy: 1013, malformed: 4400, notSignedIn: 4401, tooMany: 4429 };
 
-const Message = z.discriminatedUnion('type', [
+export const Message = z.discriminatedUnion('type', [
   z.object({ type: z.literal('auth'), token: z.string().max(200) }),
   z.object({ type: z.literal('subscribe'), symbols: z.array(symbol).max(MOST_SYMBOLS) }),
 ]);
