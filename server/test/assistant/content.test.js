@@ -1,0 +1,54 @@
+import assert from 'node:assert/strict';
+import { after, before, test } from 'node:test';
+import fc from 'fast-check';
+import { createEngine } from '../../assistant/engine.js';
+import { readContent } from '../../assistant/knowledge/content.js';
+import { startHarness } from '../support/harness.js';
+import { setScene } from './scene.js';
+
+const { explainers, intents } = readContent();
+const BROKEN = /undefined|\bnull\b|NaN|Infinity|\[object/;
+
+let harness, engine, mei, newcomer;
+before(async () => {
+  harness = await startHarness();
+  [mei, newcomer] = [await setScene(harness), await harness.trader()];
+  engine = await createEngine(harness.context);
+});
+after(() => harness.stop());
+
+const answerTo = (question, { user, accountId } = mei, symbol = null) =>
+  engine.answer({ question, userId: user.id, accountId, symbol });
+
+test('each explainer has its own name, and answers its own question', async () => {
+  assert.equal(new Set(explainers.map(({ id }) => id)).size, explainers.length);
+  const misread = [];
+  for (const { question } of explainers) {
+    const { extras } = await answerTo(question, mei, 'AAPL');
+    if (extras.reading !== `Read as: "${question}"`) misread.push([question, extras.reading]);
+  }
+  assert.deepEqual(misread, []);
+});
+
+test('every tool copes with an index, an option, a bare listing and an empty account', async () => {
+  const symbols = ['AAPL', '^SPX', 'AAPL270115C00210000', 'D05.SI'];
+  for (const { examples } of intents) {
+    for (const [index, example] of examples.filter((_, at) => at % 7 === 0).entries()) {
+      const [symbol, other] = [index, index + 1].map((at) => symbols[at % symbols.length]);
+      const question = example.replace('STOCK', symbol).replaceAll('STOCK', other);
+      const { answer } = await answerTo(question, index % 3 ? mei : newcomer).catch((cause) => {
+        throw new Error(question, { cause });
+      });
+      assert.doesNotMatch(answer, BROKEN, question);
+    }
+  }
+});
+
+test('no jumble of words, figures and signs makes it fail', async () => {
+  const words = `apple 700 ^SPX buy sell cost afford lots shares call put breakeven rsi since if
+    falls monthly at in usd hkd tick top day years ago ytd open holidays fees 0 -5 0.0000001 1e9
+    99999999999999999999 $0 0% 500% 31/2 29/2/2028 1900 9999 "" <b> STOCK constructor 株 💥 ? , and`;
+  const jumbles = fc.array(fc.constantFrom(...words.split(/\s+/)), { minLength: 1, maxLength: 8 });
+  const isAnswered = async (jumble) => assert.doesNotMatch((await answerTo(jumble.join(' '))).answer, BROKEN);
+  await fc.assert(fc.asyncProperty(jumbles, isAnswered), { seed: 5, numRuns: 400 });
+});
