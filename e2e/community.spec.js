@@ -52,7 +52,7 @@ test('a like, a comment and a follow show at once, and stay', async ({ phone, ha
   const { reader, post } = await postByPriya(harness, 'Slow and steady');
   await phone.open('community', reader);
   await phone.tap('Like, 0 likes');
-  await phone.tap('Comment, 0 comments');
+  await phone.text('Slow and steady').click();
   await phone.type('Your comment', 'Agreed');
   await phone.tap('Send comment');
   await phone.sees('1 comment');
@@ -117,7 +117,7 @@ test('a draft is neither queued offline nor lost without asking', async ({ phone
   await expect(phone.button('Post')).toBeEnabled();
 
   await phone.tap('Close');
-  await phone.tap('Keep writing');
+  await phone.tap('Keep editing');
   await expect(phone.field('Your post')).toHaveValue('Written in a tunnel');
   expect(await author.get('/posts')).toEqual([]);
 });

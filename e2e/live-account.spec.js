@@ -99,8 +99,53 @@ test('a rejected applicant sees why at once, and applies again without retyping'
   await phone.tap('Continue');
   await phone.sees('Your investing');
   await phone.tap('Continue');
+  await phone.tap('Edit Details');
+  await phone.type('Legal name', 'Tan Mei Lin');
+  await phone.tap('Continue');
   await phone.tap('Submit application');
   await phone.sees('Account under review');
+  expect((await applicant.get('/kyc')).legalName).toBe('Tan Mei Lin');
+});
+
+test('an applicant verifies their address while they wait', async ({ phone, harness }) => {
+  const applicant = await harness.trader();
+  await apply(applicant);
+  await phone.open('live-account', applicant);
+  await phone.tap('Verify now');
+  await phone.tap('Send code');
+  await phone.sees('Enter your code');
+  await phone.type('Code', await codeSentTo(harness, applicant.login.email));
+  await phone.sees('In review');
+  await expect(phone.button('Verify now')).toBeHidden();
+});
+
+test("a bank deposit's reference can be copied, and the deposit cancelled", async ({ phone, harness }) => {
+  const trader = await liveTrader(harness);
+  await phone.page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  await phone.open('me', trader);
+  await phone.tap('Deposit, withdraw and convert');
+  await phone.tap('Deposit');
+  await phone.type('Amount (USD)', '500');
+  await phone.tap('Continue');
+  await phone.tap('Copy Reference');
+  await phone.sees('Reference copied');
+  const [{ reference }] = await trader.list('transfers');
+  expect(await phone.page.evaluate(() => navigator.clipboard.readText())).toBe(reference);
+
+  await phone.tap('Cancel deposit');
+  await phone.sees('Cancel this deposit?');
+  await phone.tap('Cancel deposit');
+  await phone.sees('Not completed');
+});
+
+test('converting more than there is says so while it is typed', async ({ phone, harness }) => {
+  await harness.publishRates();
+  await phone.open('convert', await harness.trader());
+  await phone.type('Amount (USD)', '100,000.01');
+  await phone.sees('Insufficient funds. You have USD 100,000.00');
+  await phone.tap('All');
+  await phone.tap('Convert');
+  await phone.sees('You got HKD 780,000.00');
 });
 
 test('a card deposit is paid on the card page and arrives at once', async ({ phone, harness }) => {
@@ -150,11 +195,9 @@ test.describe(() => {
     });
 
     await test.step('verify the address and deposit', async () => {
-      await phone.tap('Verify now');
       await phone.tap('Send code');
       await phone.sees('Enter your code');
       await phone.type('Code', await codeSentTo(harness, login.email));
-      await phone.tap('Verify');
       await phone.type('Amount (USD)', '10,000');
       await phone.tap('Continue');
       await phone.sees('Aliquot Client Money');

@@ -4,6 +4,7 @@ import { expect, test } from './support/fixtures.js';
 
 async function typeCode(phone, harness, to) {
   await expect(phone.field('Code')).toBeVisible();
+  await phone.isAccessible();
   await phone.type('Code', await codeSentTo(harness, to));
 }
 
@@ -18,8 +19,6 @@ test('a number that is linked in Me then signs in by code', async ({ phone, harn
   await phone.type('Your password', customer.login.password);
   await phone.tap('Send code');
   await typeCode(phone, harness, '+6591234567');
-  await phone.isAccessible();
-  await phone.tap('Link number');
   await phone.tap('Sign out');
 
   await phone.tap('Sign in');
@@ -27,7 +26,6 @@ test('a number that is linked in Me then signs in by code', async ({ phone, harn
   await phone.type('Phone number', '+65 9123-4567');
   await phone.tap('Send code');
   await typeCode(phone, harness, '+6591234567');
-  await phone.tap('Sign in');
   await phone.sees('Demo account');
 });
 

@@ -1,4 +1,6 @@
+import { subWeeks } from 'date-fns/subWeeks';
 import { addOperator } from '../../server/office/operators.js';
+import { toInstant } from '../../server/platform/clock.js';
 import { newId } from '../../server/platform/ids.js';
 import { apply } from './applications.js';
 import { LOGINS } from './logins.js';
@@ -15,12 +17,19 @@ async function claimSeeding({ db }) {
   return Boolean(await db.findOne(Property, { where: claim }));
 }
 
+/** Registers someone who joined before the oldest sample post. */
+async function join({ auth, db, clock }, login) {
+  const { user } = await auth.entry.register(login);
+  const createdAt = toInstant(subWeeks(clock.now(), 1).getTime());
+  return db.write((transaction) => auth.users.update(user.id, { createdAt }, transaction));
+}
+
 async function seed(context) {
   if (!(await claimSeeding(context))) return;
   await addOperator(context.db, LOGINS.operator);
   const people = {};
   for (const name of ['beginner', 'trader', 'applicant']) {
-    people[name] = (await context.auth.entry.register(LOGINS[name])).user;
+    people[name] = await join(context, LOGINS[name]);
   }
   // The trader has no demo yet, so the app opens on the live account and its history.
   for (const user of [people.beginner, people.applicant]) await context.accounts.openDemo(user);

@@ -6,6 +6,7 @@ import { apply } from './applications.js';
 import { LOGINS } from './logins.js';
 
 const DEPOSIT_USD = '150000';
+const BANK = { bankName: 'Sandbox Bank', swiftCode: 'SANDSGS0', accountNumber: '0007654321' };
 const CONVERSIONS_USD = { HKD: '25000', SGD: '12000' };
 const WATCHED = ['D05.SI', '00700.HK', 'SPY', 'TSLA', 'NVDA', 'AAPL'];
 const PURCHASES = [
@@ -44,6 +45,9 @@ async function fund({ funding }, { user, accountId }) {
   for (const [toCurrency, amount] of Object.entries(CONVERSIONS_USD)) {
     await transfer({ kind: 'fx', toCurrency, amount });
   }
+  await funding.bankAccounts.add(user, { ...BANK, password: LOGINS.trader.password });
+  // This one is left for the operator to credit.
+  await transfer({ kind: 'deposit', method: 'bank', amount: '2000' });
 }
 
 async function trade({ trading, market }, { user, accountId }) {

@@ -7,7 +7,7 @@ import { symbol, text } from '../../server/platform/http/shapes.js';
 import { againstRule } from '../../server/platform/refusal.js';
 import { show } from './pages.js';
 
-const SHOWN_MESSAGES = 20;
+const SHOWN_MESSAGES = 8;
 const SKIPS = { 1: '1 hour', 24: '1 day', 72: '3 days', 168: '1 week' };
 
 /** The control page at `/dev`, and its two forms. */

@@ -8,13 +8,13 @@ const MODES = [
     mode: 'lite',
     name: 'Lite',
     icon: 'leaf-outline',
-    summary: 'Plain words and a simple ticket. Buy by amount from USD 1, and invest on a schedule.',
+    summary: 'Plain words and a simple ticket. Buy by amount, from USD 1.',
   },
   {
     mode: 'pro',
     name: 'Pro',
     icon: 'pulse-outline',
-    summary: 'Adds options, iceberg orders, the grey market, market depth and advanced charts.',
+    summary: 'Adds options, iceberg orders, the grey market and advanced charts.',
   },
 ];
 

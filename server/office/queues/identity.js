@@ -6,6 +6,8 @@ import { approve, reject } from './choices.js';
 
 const countryName = (code) => new Intl.DisplayNames('en', { type: 'region' }).of(code);
 
+const STATES = { pending: 'Waiting', approved: 'Approved', rejected: 'Rejected' };
+
 const summaryOf = ({ id, legalName, country, submittedAt }) => ({
   id,
   title: legalName,
@@ -38,8 +40,8 @@ export const applicationRoute = ({ kyc, auth, files }, desk, audit) =>
 
       const card = summaryOf(submission);
       card.facts.push(
-        ['State', submission.state],
-        ['E-mail', email ?? 'closed'],
+        ['State', STATES[submission.state]],
+        ['E-mail', email ?? 'Account closed'],
         ['Date of birth', formatDate(submission.dob)],
         ['Tax ID', submission.taxId],
         ...answersInWords(submission.riskAnswers),

@@ -16,6 +16,7 @@
 }
 h1,
 h2,
+h3,
 a,
 .brand {
   color: var(--indigo);
@@ -55,8 +56,11 @@ main {
   white-space: nowrap;
 }
 nav {
+  flex-wrap: nowrap;
   gap: 2px;
   padding-top: 0;
+  overflow-x: auto;
+  white-space: nowrap;
 }
 main,
 .card,
@@ -73,7 +77,8 @@ main {
   max-width: 420px;
 }
 form,
-footer {
+footer,
+.actions {
   display: flex;
   flex-wrap: wrap;
   gap: 10px;
@@ -97,7 +102,7 @@ label {
 }
 input,
 select {
-  min-width: 260px;
+  min-width: min(260px, 70vw);
   min-height: 44px;
   padding: 0 12px;
   border: 1.5px solid #9ca3af;
@@ -175,6 +180,20 @@ dl {
 .tiles {
   grid-template-columns: repeat(auto-fill, minmax(200px, 1fr));
 }
+.wide {
+  grid-template-columns: repeat(auto-fit, minmax(250px, 1fr));
+  align-items: stretch;
+}
+.tiles .card {
+  gap: 8px;
+}
+samp {
+  font-size: 14px;
+  user-select: all;
+}
+summary {
+  cursor: pointer;
+}
 .tiles strong {
   font-size: 36px;
   line-height: 1;
@@ -183,7 +202,7 @@ dl {
   grid-template-columns: repeat(auto-fit, minmax(min(380px, 100%), 1fr));
 }
 dl {
-  grid-template-columns: fit-content(55%) 1fr;
+  grid-template-columns: fit-content(42%) 1fr;
   gap: 6px 24px;
 }
 dd {
@@ -206,5 +225,5 @@ td {
   padding: 10px 12px 10px 0;
   border-bottom: 1px solid var(--line);
   text-align: left;
-  vertical-align: top;
+  white-space: nowrap;
 }

@@ -34,13 +34,17 @@ function Resend({ send }) {
 }
 
 /** Boxes for the `code` of a formik `form`. One input lies over them, so that paste and autofill work. */
-export function CodeField({ form, resend }) {
+export function CodeField({ form, resend, onComplete }) {
   const [isFocused, setFocused] = useState(false);
   const { code } = form.values;
   const error = form.touched.code && form.errors.code;
   const cursor = isFocused ? Math.min(code.length, CODE_DIGITS - 1) : -1;
-  const take = (typed) =>
-    form.setFieldValue('code', compact(typed).replace(/\D/g, '').slice(0, CODE_DIGITS));
+
+  async function take(typed) {
+    const digits = compact(typed).replace(/\D/g, '').slice(0, CODE_DIGITS);
+    await form.setFieldValue('code', digits);
+    if (digits.length === CODE_DIGITS && digits !== code) onComplete?.();
+  }
 
   return (
     <Column gap={6}>

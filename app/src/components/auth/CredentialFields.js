@@ -1,15 +1,33 @@
 import { useState } from 'react';
 import { FormField, IconButton } from '../kit';
 
-export const EmailField = ({ form }) => (
+/** Props that make a field's return key move on to the input that `ref` holds. */
+export const leadsTo = (ref) => ({
+  enterKeyHint: 'next',
+  submitBehavior: 'submit',
+  onSubmitEditing: () => ref.current.focus(),
+});
+
+export const NameField = (props) => (
   <FormField
-    form={form}
+    name="displayName"
+    label="Your name"
+    hint="Shown on your posts in the community"
+    autoComplete="name"
+    autoCapitalize="words"
+    {...props}
+  />
+);
+
+export const EmailField = (props) => (
+  <FormField
     name="email"
     label="E-mail"
     inputMode="email"
     autoComplete="email"
     autoCapitalize="none"
     autoCorrect={false}
+    {...props}
   />
 );
 

@@ -1,6 +1,6 @@
 import { string } from 'yup';
 import { FormField } from '../kit';
-import { CountryField } from './CountryField';
+import { CountryField } from '../forms/CountryField';
 
 export const PHONE_VALUES = { country: 'SG', phone: '' };
 export const PHONE_RULES = { phone: string().trim().required('Enter your phone number') };

@@ -1,14 +1,15 @@
 import { commentProblem } from '@aliquot/core/posts';
-import { ActivityIndicator, StyleSheet, TextInput } from 'react-native';
 import { refresh } from '../../hooks/useApi';
 import { useForm } from '../../hooks/useForm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { usePostOnce } from '../../hooks/usePostOnce';
-import { colors, fonts, space } from '../../theme';
+import { useIsOffline } from '../../store/connection';
 import { ruledBy } from '../../utils/forms';
-import { IconButton, Row, Text } from '../kit';
+import { MessageBox } from '../MessageBox';
+import { Text } from '../kit';
 
 export function CommentBox({ postId, inputRef }) {
+  const isOffline = useIsOffline();
   const send = usePostOnce(`/posts/${postId}/comments`);
   const form = useForm({
     initialValues: { body: '' },
@@ -21,7 +22,7 @@ export function CommentBox({ postId, inputRef }) {
   });
   const hasWords = form.values.body.trim() !== '';
   useLeaveGuard(hasWords, 'Discard this comment?');
-  const problem = ((hasWords || form.touched.body) && form.errors.body) || form.status;
+  const problem = (hasWords && form.errors.body) || form.status;
 
   return (
     <>
@@ -30,41 +31,21 @@ export function CommentBox({ postId, inputRef }) {
           {problem}
         </Text>
       )}
-      <Row>
-        <TextInput
-          ref={inputRef}
-          aria-label="Your comment"
-          placeholder="Write a comment"
-          placeholderTextColor={colors.grey}
-          multiline
-          maxFontSizeMultiplier={1.6}
-          readOnly={form.isSubmitting}
-          value={form.values.body}
-          onChangeText={(text) => form.setFieldValue('body', text)}
-          style={styles.input}
-        />
-        {form.isSubmitting ? (
-          <ActivityIndicator aria-label="Sending" color={colors.indigo} style={styles.sending} />
-        ) : (
-          <IconButton filled icon="arrow-up" label="Send comment" onPress={form.submitForm} />
-        )}
-      </Row>
+      <MessageBox
+        ref={inputRef}
+        label="Your comment"
+        placeholder={isOffline ? 'Reconnect to comment' : 'Write a comment'}
+        multiline
+        rows={hasWords ? 3 : 1}
+        readOnly={form.isSubmitting}
+        value={form.values.body}
+        onChangeText={form.handleChange('body')}
+        sendLabel="Send comment"
+        canSend={hasWords && !isOffline}
+        isSending={form.isSubmitting}
+        onSend={form.submitForm}
+      />
     </>
   );
 }
 
-const styles = StyleSheet.create({
-  input: {
-    flex: 1,
-    minHeight: space.target,
-    maxHeight: 110,
-    paddingVertical: 10,
-    paddingHorizontal: 15,
-    borderRadius: 20,
-    backgroundColor: colors.mist,
-    fontFamily: fonts[400],
-    fontSize: 16,
-    color: colors.ink,
-  },
-  sending: { width: space.target },
-});

@@ -68,7 +68,7 @@ export function PostActions({ post, onComment }) {
 const styles = StyleSheet.create({
   strip: { paddingHorizontal: 2, backgroundColor: colors.mist },
   action: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: 12 },
-  ticker: { flexShrink: 1, marginLeft: 'auto', gap: 2 },
+  ticker: { flexShrink: 1, marginLeft: 'auto', gap: 4 },
   shrinks: { flexShrink: 1 },
   move: { minWidth: 50 },
 });

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { colors } from '../../theme';
 import { Button, Column, IconButton, Notice, Row } from '../kit';
 import { Byline } from './Byline';
@@ -42,7 +42,10 @@ export const PostCard = memo(function PostCard({ post, isWhole, onComment, onGon
           </Notice>
         )}
         <Column>
+          {/* A shortcut for fingers. Screen readers and keyboards have the Comment button. */}
+          <Pressable accessible={false} tabIndex={-1} onPress={isWhole ? undefined : open}>
           <TaggedText text={text} cashtags={post.cashtags} />
+          </Pressable>
           {text !== post.body && (
             <Button kind="link" label="Read more" onPress={open} style={styles.more} />
           )}

@@ -3,7 +3,7 @@ import { formatCompact } from '@aliquot/core/format';
 import { useNavigation } from '@react-navigation/native';
 import { blockQuestion, useTie } from '../../hooks/community/people';
 import { confirm } from '../../store/dialog';
-import { Avatar, Button, Card, Column, FigureColumns, Row, Text } from '../kit';
+import { Avatar, Button, Card, Column, Row, Text } from '../kit';
 import { FollowButton } from './FollowButton';
 
 function OwnActions() {
@@ -57,11 +57,8 @@ function OthersActions({ profile }) {
 }
 
 export function ProfileCard({ profile, isOwn }) {
-  const figures = [
-    { label: 'Posts', value: formatCompact(profile.postCount) },
-    { label: 'Followers', value: formatCompact(profile.followerCount) },
-    { label: 'Following', value: formatCompact(profile.followingCount) },
-  ];
+  const counts = {
+ Posts: profile.postCount, Followers: profile.followerCount, Following: profile.followingCount };
   return (
     <Card raised>
       <Column gap={14}>
@@ -72,7 +69,14 @@ export function ProfileCard({ profile, isOwn }) {
             <Text variant="caption">Joined {formatDate(profile.joinedOn)}</Text>
           </Column>
         </Row>
-        <FigureColumns figures={figures} />
+        <Row>
+          {Object.entries(counts).map(([label, count]) => (
+            <Column key={label} accessible grow>
+              <Text variant="title" align="center">{formatCompact(count)}</Text>
+              <Text variant="fine" align="center">{label}</Text>
+            </Column>
+          ))}
+        </Row>
         {isOwn ? <OwnActions /> : <OthersActions profile={profile} />}
       </Column>
     </Card>

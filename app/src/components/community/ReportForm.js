@@ -4,7 +4,8 @@ import { api } from '../../api/client';
 import { refreshCommunity } from '../../hooks/community/people';
 import { useForm } from '../../hooks/useForm';
 import { ruledBy } from '../../utils/forms';
-import { Button, Column, FormError, FormField, Icon, MenuRow, Text, showToast } from '../kit';
+import { RadioRows } from '../forms/RadioRows';
+import { Button, FormError, FormField, Text, showToast } from '../kit';
 
 const OTHER = 'Something else';
 const CHOICES = [
@@ -12,7 +13,7 @@ const CHOICES = [
   'A scam or market manipulation',
   'Abuse or harassment',
   OTHER,
-];
+].map((value) => ({ value, label: value }));
 
 export function ReportForm({ postId, onDone }) {
   const [choice, setChoice] = useState(null);
@@ -29,18 +30,7 @@ export function ReportForm({ postId, onDone }) {
   return (
     <>
       <Text variant="caption">The author is not told who reported it.</Text>
-      <Column role="radiogroup" aria-label="Reason">
-        {CHOICES.map((each) => (
-          <MenuRow
-            key={each}
-            role="radio"
-            aria-checked={each === choice}
-            label={each}
-            after={<Icon name={each === choice ? 'radio-button-on' : 'radio-button-off'} />}
-            onPress={() => setChoice(each)}
-          />
-        ))}
-      </Column>
+      <RadioRows label="Reason" options={CHOICES} value={choice} onChange={setChoice} />
       {choice === OTHER && <FormField form={form} name="reason" label="What is wrong?" autoFocus />}
       <FormError form={form} />
       <Button

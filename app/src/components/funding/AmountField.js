@@ -18,15 +18,20 @@ export const CurrencyChoice = ({ label = 'Currency', ...choice }) => (
   </Column>
 );
 
-/** The `amount` of a formik `form`, in its `currency`. `most` adds a button that fills it in. */
+/** The `amount` of a formik `form`, in its `currency`. `most` can be filled in, and warns above it. */
 export function AmountField({ form, most, hint }) {
   const fill = () => form.setFieldValue('amount', writeNumber(most));
+  const amount = readNumber(form.values.amount);
+  // Once a transfer has been sent, `most` may already be without it.
+  const isUnsent = !form.isSubmitting && !form.status;
+  const isTooMuch = isUnsent && most && amount && dec(amount).gt(most);
   return (
     <FormField
       form={form}
       name="amount"
       label={`Amount (${form.values.currency})`}
       hint={hint}
+      {...(isTooMuch && { error: `Insufficient funds. ${hint}` })}
       inputMode="decimal"
       after={
         dec(most ?? 0).gt(0) && <Button kind="link" label="All" onPress={fill} style={styles.all} />

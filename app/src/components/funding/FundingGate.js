@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useApi } from '../../hooks/useApi';
 import { chooseAccount, useAccount, useUser } from '../../hooks/useCustomer';
+import { finishInPlace } from '../../hooks/useFinish';
 import { Empty, Loaded, Screen } from '../kit';
 import { KYC_STATES } from '../kyc/states';
+import { EmailAddressForm } from '../me/EmailAddressForm';
 
 const UNAVAILABLE = {
   icon: 'construct-outline',
@@ -16,39 +18,26 @@ const IN_DEMO = {
   action: { label: 'Switch to live', onPress: () => chooseAccount('live') },
 };
 
-function obstacleOf({ kycState, emailVerifiedAt }, { mail }, navigation) {
-  const opening = (screen, label) => ({ label, onPress: () => navigation.navigate(screen) });
-  if (kycState !== 'approved') {
-    return {
-      ...KYC_STATES[kycState],
-      action: opening('AccountOpening', KYC_STATES[kycState].action),
-    };
-  }
-  if (emailVerifiedAt) return undefined;
-  if (!mail) return UNAVAILABLE;
-  return {
-    icon: 'mail-outline',
-    title: 'Verify your e-mail address',
-    message: 'Before real money moves, we make sure that we can reach you.',
-    action: opening('EmailAddress', 'Verify now'),
-  };
-}
-
 /** Shows its screen once real money may move, and until then the next thing to do. */
 export function FundingGate({ title, isOffered = () => true, inAnyAccount, children }) {
   const navigation = useNavigation();
-  const user = useUser();
+  const { kycState, emailVerifiedAt } = useUser();
   const isInDemo = useAccount().kind === 'demo' && !inAnyAccount;
   const capabilities = useApi('/capabilities');
-  const obstacleWith = (abilities) =>
-    isOffered(abilities)
-      ? (obstacleOf(user, abilities, navigation) ?? (isInDemo && IN_DEMO))
-      : UNAVAILABLE;
-
-  if (capabilities.data && !obstacleWith(capabilities.data)) return children;
-  return (
+  const explain = (obstacle) => (
     <Screen title={title}>
-      <Loaded query={capabilities}>{(abilities) => <Empty {...obstacleWith(abilities)} />}</Loaded>
+      <Loaded query={capabilities}>{() => <Empty {...obstacle} />}</Loaded>
     </Screen>
   );
+
+  if (!capabilities.data || !isOffered(capabilities.data)) return explain(UNAVAILABLE);
+  if (kycState !== 'approved') {
+    const { action: label, ...state } = KYC_STATES[kycState];
+    const onPress = () => navigation.navigate('AccountOpening');
+    return explain({ ...state, action: { label, onPress } });
+  }
+  if (isInDemo) return explain(IN_DEMO);
+  if (emailVerifiedAt) return children;
+  if (!capabilities.data.mail) return explain(UNAVAILABLE);
+  return <EmailAddressForm title={title} finish={finishInPlace} />;
 }

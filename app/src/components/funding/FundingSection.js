@@ -1,19 +1,14 @@
-import { dec } from '@aliquot/core/decimal';
-import { formatAmount, formatMoney } from '@aliquot/core/format';
+import { formatAmount } from '@aliquot/core/format';
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { refreshAccounts, usePages } from '../../hooks/useApi';
 import { useAccount } from '../../hooks/useCustomer';
-import { colors, space } from '../../theme';
-import { formatMoment } from '../../utils/time';
-import { Button, Card, Column, FigureRow, Icon, List, Row, Rule, Tag, Text, Touch } from '../kit';
-import { STATUSES, nameOf } from './transfers';
+import { space } from '../../theme';
+import { Button, Card, Column, FigureRow, List, Row, Rule, Section, Text, Touch } from '../kit';
+import { KindIcon } from './KindIcon';
+import { TransferRow } from './TransferRow';
 
-const KINDS = {
-  deposit: { icon: 'arrow-down', screen: 'Deposit' },
-  withdrawal: { icon: 'arrow-up', screen: 'Withdraw' },
-  fx: { icon: 'swap-horizontal', screen: 'Convert' },
-};
+const SCREENS = { deposit: 'Deposit', withdrawal: 'Withdraw', fx: 'Convert' };
 
 const NOTHING_YET = {
   live: 'Your deposits, withdrawals and conversions will be listed here.',
@@ -26,7 +21,7 @@ function Actions() {
     return (
       <Button
         small
-        icon={KINDS.fx.icon}
+        icon="swap-horizontal"
         label="Convert"
         onPress={() => navigation.navigate('Convert')}
       />
@@ -34,11 +29,9 @@ function Actions() {
   }
   return (
     <Row>
-      {Object.values(KINDS).map(({ icon, screen }) => (
+      {Object.entries(SCREENS).map(([kind, screen]) => (
         <Touch key={screen} onPress={() => navigation.navigate(screen)} style={styles.action}>
-          <View style={[styles.disc, styles.filled]}>
-            <Icon name={icon} color="white" />
-          </View>
+<KindIcon kind={kind} size={44} filled />
           <Text variant="label">{screen}</Text>
         </Touch>
       ))}
@@ -56,38 +49,9 @@ const Summary = ({ balances }) => (
       <Rule />
       <Actions />
     </Card>
-    <Text variant="heading" role="heading" aria-level={2}>
-      History
-    </Text>
+<Section title="History" />
   </Column>
 );
-
-function TransferRow({ transfer }) {
-  const navigation = useNavigation();
-  const { id, kind, amount, currency, status, createdAt } = transfer;
-  const change = kind === 'withdrawal' ? dec(amount).neg() : amount;
-  return (
-    <Card onPress={() => navigation.navigate('Transfer', { transferId: id })}>
-      <Row gap={10}>
-        <View style={styles.disc}>
-          <Icon name={KINDS[kind].icon} size={18} />
-        </View>
-        <Column grow gap={2}>
-          <Row spread wrap gap={0}>
-            <Text variant="strong">{nameOf(transfer)}</Text>
-            <Text variant="strong" color={status === 'failed' ? 'grey' : 'ink'}>
-              {formatMoney(change, currency, { signed: kind !== 'fx' })}
-            </Text>
-          </Row>
-          <Row spread>
-            <Text variant="caption">{formatMoment(createdAt)}</Text>
-            <Tag {...STATUSES[status]} />
-          </Row>
-        </Column>
-      </Row>
-    </Card>
-  );
-}
 
 /** The current account's cash, the ways to move it, and its transfers. */
 export function FundingSection() {
@@ -105,6 +69,4 @@ export function FundingSection() {
 
 const styles = StyleSheet.create({
   action: { flex: 1, alignItems: 'center', gap: 4, paddingTop: 4 },
-  disc: { padding: 9, borderRadius: 24, backgroundColor: colors.lavender },
-  filled: { padding: 12, backgroundColor: colors.indigo },
 });

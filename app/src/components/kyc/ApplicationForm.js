@@ -8,7 +8,8 @@ import { refresh } from '../../hooks/useApi';
 import { useForm } from '../../hooks/useForm';
 import { UPLOAD, formWithPhotos } from '../../services/photos';
 import { ruledBy } from '../../utils/forms';
-import { FormScreen, Intro } from '../auth/FormScreen';
+import { FormScreen } from '../forms/FormScreen';
+import { Intro } from '../forms/Intro';
 import { Column, Row, showFailure } from '../kit';
 import { ProgressRing } from './ProgressRing';
 import { STEPS } from './steps';
@@ -40,12 +41,19 @@ async function send({ idImage, riskAnswers, submittedAt, ...details }) {
 /** The steps of an application. `earlier` fills in what a rejected one held. */
 export function ApplicationForm({ title, questions, earlier }) {
   const [index, setIndex] = useState(0);
+  const [isEditing, setEditing] = useState(false);
   const step = STEPS[index];
   const isLast = index === STEPS.length - 1;
 
+  /** Opens the step that holds a field. Continuing from it comes straight back to the last. */
+  function edit(field) {
+    const holder = STEPS.findIndex(({ fields }) => fields.includes(field));
+    if (holder < 0) return;
+    setIndex(holder);
+    setEditing(true);
+  }
   function returnToFault(error) {
-    const faulty = STEPS.findIndex(({ fields }) => fields.includes(error.field));
-    if (faulty >= 0) setIndex(faulty);
+    edit(error.field);
     throw error;
   }
   const form = useForm({
@@ -59,7 +67,8 @@ export function ApplicationForm({ title, questions, earlier }) {
       Object.fromEntries(step.fields.map((name) => [name, true])),
     );
     const fault = step.fields.find((name) => errors[name]);
-    if (!fault) setIndex(index + 1);
+    const isComplete = isEditing && Object.keys(errors).length === 0;
+    if (!fault) setIndex(isComplete ? STEPS.length - 1 : index + 1);
     // The question that was missed may have scrolled out of sight.
     if (fault === 'riskAnswers') showFailure({ message: errors.riskAnswers });
   }
@@ -79,7 +88,7 @@ export function ApplicationForm({ title, questions, earlier }) {
           <Intro title={step.title}>{step.lead}</Intro>
         </Column>
       </Row>
-      <step.Fields form={form} questions={questions} />
+      <step.Fields form={form} questions={questions} onEdit={edit} />
     </FormScreen>
   );
 }

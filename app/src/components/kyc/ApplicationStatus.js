@@ -1,13 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { refresh } from '../../hooks/useApi';
 import { chooseAccount, useOpenDemo, useUser } from '../../hooks/useCustomer';
-import { Button, Column, Empty, Notice, Screen } from '../kit';
+import { Intro } from '../forms/Intro';
+import { Button, Notice, Screen } from '../kit';
+import { Milestones } from './Milestones';
 import { KYC_STATES } from './states';
 
 export function ApplicationStatus({ title, onApplyAgain }) {
   const navigation = useNavigation();
   const { kycState, kycRejectReason } = useUser();
-  const { action, ...state } = KYC_STATES[kycState];
+  const state = KYC_STATES[kycState];
   const openDemo = useOpenDemo();
 
   function deposit() {
@@ -30,10 +32,8 @@ export function ApplicationStatus({ title, onApplyAgain }) {
       onRefresh={() => refresh('/me')}
       footer={<Button {...nextSteps[kycState]} />}
     >
-      <Column style={{ marginVertical: 'auto' }}>
-        <Empty {...state} />
-        {kycState === 'rejected' && <Notice tone="bad">{kycRejectReason}</Notice>}
-      </Column>
+      <Intro scene={kycState} title={state.title}>{state.message}</Intro>
+      {kycState === 'rejected' ? <Notice tone="bad">{kycRejectReason}</Notice> : <Milestones />}
     </Screen>
   );
 }

@@ -15,12 +15,12 @@ export const KYC_STATES = {
   approved: {
     icon: 'shield-checkmark-outline',
     title: 'Your live account is open',
-    message: 'We have confirmed your identity.',
+    message: 'Make a deposit, and you can invest from USD 1.',
   },
   rejected: {
     icon: 'alert-circle-outline',
     title: 'Application not approved',
-    message: 'Put it right and apply again.',
+    message: 'You can put it right and apply again at once.',
     action: 'See why',
   },
 };

@@ -3,7 +3,8 @@ import { useState } from 'react';
 import { api } from '../../api/client';
 import { CodeStep } from '../../components/auth/CodeStep';
 import { EmailField, PasswordField } from '../../components/auth/CredentialFields';
-import { FormScreen, Intro } from '../../components/auth/FormScreen';
+import { FormScreen } from '../../components/forms/FormScreen';
+import { Intro } from '../../components/forms/Intro';
 import { useForm } from '../../hooks/useForm';
 import { beginSession } from '../../store/session';
 import { ruledBy } from '../../utils/forms';
@@ -25,7 +26,7 @@ export function ForgotPasswordScreen() {
   });
 
   return isSent ? (
-    <CodeStep
+    <CodeStep scene="mail"
       title="Reset password"
       message={`If ${form.values.email.trim()} has an account, we have mailed it a code.`}
       action="Save and sign in"
@@ -38,10 +39,10 @@ export function ForgotPasswordScreen() {
     />
   ) : (
     <FormScreen form={form} title="Reset password" action="Send code" isDisposable>
-      <Intro title="Forgot your password?">
+      <Intro scene="mail" title="Forgot your password?">
         We will mail you a code, so that you can choose a new one.
       </Intro>
-      <EmailField form={form} />
+      <EmailField form={form} onSubmitEditing={form.submitForm} />
     </FormScreen>
   );
 }

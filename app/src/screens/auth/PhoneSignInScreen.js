@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { api } from '../../api/client';
 import { CodeStep } from '../../components/auth/CodeStep';
-import { FormScreen, Intro } from '../../components/auth/FormScreen';
+import { FormScreen } from '../../components/forms/FormScreen';
+import { Intro } from '../../components/forms/Intro';
 import { PHONE_RULES, PHONE_VALUES, PhoneFields } from '../../components/auth/PhoneFields';
 import { useForm } from '../../hooks/useForm';
 import { beginSession } from '../../store/session';
@@ -17,7 +18,7 @@ export function PhoneSignInScreen() {
   });
 
   return isSent ? (
-    <CodeStep
+    <CodeStep scene="phone"
       title="Sign in"
       message={`If ${form.values.phone.trim()} is linked to an account, we have texted it a code.`}
       action="Sign in"
@@ -29,7 +30,7 @@ export function PhoneSignInScreen() {
     />
   ) : (
     <FormScreen form={form} title="Sign in" action="Send code" isDisposable>
-      <Intro title="Sign in by phone">Use the number linked to your account.</Intro>
+      <Intro scene="phone" title="Sign in by phone">Use the number linked to your account.</Intro>
       <PhoneFields form={form} />
     </FormScreen>
   );

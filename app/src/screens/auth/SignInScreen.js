@@ -1,8 +1,10 @@
 import { checkEmail } from '@aliquot/core/credentials';
+import { useRef } from 'react';
 import { string } from 'yup';
 import { api } from '../../api/client';
 import { EmailField, PasswordField } from '../../components/auth/CredentialFields';
-import { FormScreen, Intro } from '../../components/auth/FormScreen';
+import { FormScreen } from '../../components/forms/FormScreen';
+import { Intro } from '../../components/forms/Intro';
 import { Button, Rule } from '../../components/kit';
 import { useCapabilities } from '../../hooks/useCustomer';
 import { useForm } from '../../hooks/useForm';
@@ -11,6 +13,7 @@ import { ruledBy } from '../../utils/forms';
 
 export function SignInScreen({ navigation }) {
   const { mail, sms } = useCapabilities();
+  const password = useRef(null);
   const form = useForm({
     initialValues: { email: '', password: '' },
     rules: { email: ruledBy(checkEmail), password: string().required('Enter your password') },
@@ -18,9 +21,9 @@ export function SignInScreen({ navigation }) {
   });
   return (
     <FormScreen form={form} title="Sign in" action="Sign in" isDisposable>
-      <Intro title="Welcome back" />
-      <EmailField form={form} />
-      <PasswordField form={form} />
+      <Intro scene="lock" title="Welcome back" />
+      <EmailField form={form} {...leadsTo(password)} />
+      <PasswordField form={form} ref={password} />
       {mail && (
         <Button
           kind="link"

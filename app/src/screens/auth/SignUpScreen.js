@@ -1,7 +1,10 @@
 import { checkDisplayName, checkEmail, checkPassword } from '@aliquot/core/credentials';
+import { useRef } from 'react';
 import { api } from '../../api/client';
-import { EmailField, PasswordField } from '../../components/auth/CredentialFields';
-import { Button, Column, FormError, FormField, Screen, Text } from '../../components/kit';
+import { EmailField, NameField, PasswordField, leadsTo } from '../../components/auth/CredentialFields';
+import { FormScreen } from '../../components/forms/FormScreen';
+import { Intro } from '../../components/forms/Intro';
+import { Button } from '../../components/kit';
 import { useForm } from '../../hooks/useForm';
 import { beginSession } from '../../store/session';
 import { ruledBy } from '../../utils/forms';
@@ -12,31 +15,27 @@ const RULES = {
   password: ruledBy(checkPassword),
 };
 
-export function SignUpScreen() {
+export function SignUpScreen({ navigation }) {
+  const email = useRef(null);
+  const password = useRef(null);
   const form = useForm({
     initialValues: { displayName: '', email: '', password: '' },
     rules: RULES,
     onSubmit: async (details) => beginSession(await api.post('/auth/register', details)),
   });
   return (
-    <Screen
-      title="Create account"
-      footer={<Button label="Sign up" busy={form.isSubmitting} onPress={form.submitForm} />}
-    >
-      <Column>
-        <Text variant="title">Start with practice money</Text>
-        <Text color="grey">You need no ID and no deposit to try Aliquot.</Text>
-      </Column>
-      <FormField
-        form={form}
-        name="displayName"
-        label="Your name"
-        hint="Shown on your posts in the community"
-        autoComplete="name"
+    <FormScreen form={form} title="Create account" action="Sign up" isDisposable>
+      <Intro scene="sprout" title="Start with practice money">
+        You need no ID and no deposit to try Aliquot.
+      </Intro>
+      <NameField form={form} {...leadsTo(email)} />
+      <EmailField form={form} ref={email} {...leadsTo(password)} />
+      <PasswordField form={form} ref={password} isNew />
+      <Button
+        kind="link"
+        label="I already have an account"
+        onPress={() => navigation.replace('SignIn')}
       />
-      <EmailField form={form} />
-      <PasswordField form={form} isNew />
-      <FormError form={form} />
-    </Screen>
+    </FormScreen>
   );
 }

@@ -1,13 +1,13 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { StyleSheet } from 'react-native';
-import { WelcomeArt } from '../../components/auth/WelcomeArt';
+import { StyleSheet, View } from 'react-native';
+import { WelcomeArt } from '../../components/art/WelcomeArt';
 import { Button, Column, Disclosure, Icon, Row, Screen, Text } from '../../components/kit';
 import { colors, space } from '../../theme';
 
 const PROMISES = [
   ['pie-chart-outline', 'Own part of a share from USD 1'],
-  ['globe-outline', 'US, Singapore and Hong Kong markets'],
-  ['receipt-outline', 'The fee you confirm is the fee you pay'],
+  ['globe-outline', 'US, Singapore and Hong Kong'],
+  ['receipt-outline', 'Every fee shown before you buy'],
 ];
 
 export function WelcomeScreen({ navigation }) {
@@ -25,7 +25,7 @@ export function WelcomeScreen({ navigation }) {
         locations={[0, 0.75, 1]}
         style={styles.stage}
       >
-        <WelcomeArt />
+        <View style={styles.art}><WelcomeArt /></View>
       </LinearGradient>
       <Column>
         <Text variant="display" role="heading" align="center">
@@ -50,7 +50,8 @@ export function WelcomeScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  stage: { flexGrow: 1, justifyContent: 'center', margin: -space.gutter, padding: space.gutter },
-  promises: { alignSelf: 'center', maxWidth: '100%', paddingVertical: space.gap },
+  stage: { flexGrow: 1, minHeight: 150, margin: -space.gutter },
+  art: { position: 'absolute', inset: space.gutter },
+  promises: { alignSelf: 'center', maxWidth: '100%' },
   promise: { flexShrink: 1 },
 });

@@ -1,69 +1,22 @@
 import { formatNumber } from '@aliquot/core/format';
 import { LONGEST_POST, MOST_POST_IMAGES, lengthOf, postProblem } from '@aliquot/core/posts';
-import { useState } from 'react';
-import { DraftImages } from '../../components/community/DraftImages';
+import { Attachments } from '../../components/community/Attachments';
 import {
   Button,
   FormError,
   FormField,
   Notice,
-  Row,
   Screen,
   Text,
-  showFailure,
   showToast,
 } from '../../components/kit';
-import { InstrumentPicker } from '../../components/markets/InstrumentPicker';
 import { refreshCommunity } from '../../hooks/community/people';
 import { useForm } from '../../hooks/useForm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { usePostOnce } from '../../hooks/usePostOnce';
-import { UPLOAD, formWithPhotos, pickPhotos } from '../../services/photos';
+import { UPLOAD, formWithPhotos } from '../../services/photos';
 import { useIsOffline } from '../../store/connection';
 import { ruledBy } from '../../utils/forms';
-
-function Attachments({ form }) {
-  const [isTagging, setTagging] = useState(false);
-  const { body, photos } = form.values;
-  const setPhotos = (chosen) => form.setFieldValue('photos', chosen);
-  const room = MOST_POST_IMAGES - photos.length;
-
-  function addPhotos() {
-    const request = { source: 'gallery', purpose: 'to add pictures to your post', most: room };
-    pickPhotos(request).then((picked) => setPhotos([...photos, ...picked]), showFailure);
-  }
-
-  function addTag({ symbol }) {
-    setTagging(false);
-    form.setFieldValue('body', `${body}${/\S$/.test(body) ? ' ' : ''}$${symbol} `);
-  }
-
-  return (
-    <>
-      <Row>
-        <Button
-          small
-          grow
-          kind="quiet"
-          icon="images-outline"
-          label="Pictures"
-          disabled={room === 0}
-          onPress={addPhotos}
-        />
-        <Button
-          small
-          grow
-          kind="quiet"
-          icon="pricetag-outline"
-          label="Ticker"
-          onPress={() => setTagging(true)}
-        />
-      </Row>
-      {photos.length > 0 && <DraftImages images={photos} onChange={setPhotos} />}
-      {isTagging && <InstrumentPicker onPick={addTag} onClose={() => setTagging(false)} />}
-    </>
-  );
-}
 
 export function ComposeScreen({ navigation, route }) {
   const symbol = route.params?.symbol;
@@ -110,6 +63,7 @@ export function ComposeScreen({ navigation, route }) {
         hint={`${formatNumber(lengthOf(form.values.body))} of ${formatNumber(LONGEST_POST)}`}
         selection={form.dirty ? undefined : { start: opening.length, end: opening.length }}
         multiline
+        rows={6}
         autoFocus
       />
       <Attachments form={form} />

@@ -44,7 +44,6 @@ export function PostScreen({ navigation, route }) {
       query={comments}
       refreshControl={refreshControl}
       empty={NO_COMMENTS}
-      automaticallyAdjustKeyboardInsets
       header={
         <Column gap={10}>
           <OpinionNote />

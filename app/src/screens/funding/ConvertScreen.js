@@ -2,9 +2,10 @@ import { convert, shownRate } from '@aliquot/core/conversion';
 import { MISSING, formatMoney } from '@aliquot/core/format';
 import { CURRENCIES } from '@aliquot/core/instruments';
 import { useRef } from 'react';
-import { FormScreen } from '../../components/auth/FormScreen';
+import { FormScreen } from '../../components/forms/FormScreen';
 import { AMOUNT_RULE, AmountField, CurrencyChoice } from '../../components/funding/AmountField';
-import { useSendTransfer } from '../../components/funding/transfers';
+import { useSendTransfer } from '../../hooks/funding/transfers';
+import { formatRate } from '../../components/funding/wording';
 import { FigureRow, Loaded, Panel, Rule, Screen, showToast } from '../../components/kit';
 import { refresh, useApi } from '../../hooks/useApi';
 import { useAccount } from '../../hooks/useCustomer';
@@ -85,8 +86,8 @@ function ConversionForm({ rates, wanted, navigation }) {
       <CurrencyChoice label="To" value={toCurrency} onChange={(to) => choose(currency, to)} />
       <Panel>
         <FigureRow label="You pay" value={formatMoney(paid, currency)} />
-        <FigureRow label="Rate" value={rate ? `1 ${currency} = ${rate} ${toCurrency}` : MISSING} />
-        <FigureRow label="Fee" value="None" />
+        <FigureRow label="Rate" value={rate ? formatRate(rate, currency, toCurrency) : MISSING} />
+        <FigureRow label="Our fee" value="None" />
         <Rule />
         <FigureRow strong label="You get" value={formatMoney(received, toCurrency)} />
       </Panel>

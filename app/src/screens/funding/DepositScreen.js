@@ -1,8 +1,8 @@
-import { FormScreen } from '../../components/auth/FormScreen';
+import { FormScreen } from '../../components/forms/FormScreen';
 import { AMOUNT_RULE, AmountField, CurrencyChoice } from '../../components/funding/AmountField';
 import { FundingGate } from '../../components/funding/FundingGate';
-import { RadioRows } from '../../components/funding/RadioRows';
-import { useStartTransfer } from '../../components/funding/transfers';
+import { RadioRows } from '../../components/forms/RadioRows';
+import { useStartTransfer } from '../../hooks/funding/transfers';
 import { Text } from '../../components/kit';
 import { useCapabilities } from '../../hooks/useCustomer';
 import { useForm } from '../../hooks/useForm';

@@ -1,12 +1,12 @@
 import { checkAccountNumber, checkBankName, checkSwiftCode } from '@aliquot/core/credentials';
 import { api } from '../../api/client';
-import { FormScreen } from '../../components/auth/FormScreen';
+import { FormScreen } from '../../components/forms/FormScreen';
 import { PROOF_RULES, PROOF_VALUES, ProofField, withProof } from '../../components/auth/ProofField';
 import { FundingGate } from '../../components/funding/FundingGate';
 import { FormField, Notice } from '../../components/kit';
 import { useForm } from '../../hooks/useForm';
 import { ruledBy } from '../../utils/forms';
-import { useFinish } from '../me/useFinish';
+import { useFinish } from '../../hooks/useFinish';
 
 const TITLE = 'Add bank account';
 const AS_TYPED = { autoCapitalize: 'characters', autoCorrect: false, autoComplete: 'off' };

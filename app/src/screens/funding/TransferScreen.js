@@ -1,27 +1,13 @@
-import { formatMoney } from '@aliquot/core/format';
-import { StyleSheet } from 'react-native';
 import { api } from '../../api/client';
-import { STATUSES, nameOf, useTransfer } from '../../components/funding/transfers';
-import { Button, Column, Loaded, Panel, Row, Screen, Tag, Text } from '../../components/kit';
+import { TransferDetails } from '../../components/funding/TransferDetails';
+import { nameOf } from '../../components/funding/wording';
+import { Button, Loaded, Screen } from '../../components/kit';
 import { WebPage } from '../../components/me/WebPage';
+import { useTransfer } from '../../hooks/funding/transfers';
 import { useAction } from '../../hooks/useAction';
 import { refreshAccounts } from '../../hooks/useApi';
 import { confirm } from '../../store/dialog';
-import { formatMoment } from '../../utils/time';
 
-const NEWS = {
-  deposit: {
-    pending:
-      'Send this amount from your bank, with the reference below. We will tell you when it arrives.',
-    completed: 'It is in your account, ready to invest.',
-  },
-  withdrawal: {
-    pending:
-      'The money is set aside while we check your request. We will tell you when it is sent.',
-    completed: 'We have sent it to your bank.',
-  },
-  fx: { completed: 'Converted with no fee.' },
-};
 const CANCELLING = {
   title: 'Cancel this deposit?',
   message: 'Cancel it only if you have not sent the money.',
@@ -29,46 +15,6 @@ const CANCELLING = {
   cancelLabel: 'Keep it',
   isDestructive: true,
 };
-
-const factsOf = ({ reference, payTo, destination, rate, toAmount, toCurrency, createdAt }) =>
-  Object.entries({
-    Reference: reference,
-    'Pay to': payTo?.beneficiary,
-    Bank: payTo?.bankName,
-    Account: payTo?.accountNumber,
-    'SWIFT code': payTo?.swiftCode,
-    To: destination,
-    Rate: rate,
-    'You got': toAmount && formatMoney(toAmount, toCurrency),
-    Started: formatMoment(createdAt),
-  }).filter(([, value]) => value);
-
-function Details({ transfer }) {
-  const { kind, status, amount, currency, failReason } = transfer;
-  return (
-    <>
-      <Column gap={8} style={styles.summary} aria-live="polite">
-        <Text variant="display" align="center">
-          {formatMoney(amount, currency)}
-        </Text>
-        <Tag {...STATUSES[status]} />
-        <Text color="grey" align="center">
-          {failReason ?? NEWS[kind][status]}
-        </Text>
-      </Column>
-      <Panel>
-        {factsOf(transfer).map(([label, value]) => (
-          <Row key={label} gap={12}>
-            <Text color="grey">{label}</Text>
-            <Text variant="strong" align="right" selectable grow>
-              {value}
-            </Text>
-          </Row>
-        ))}
-      </Panel>
-    </>
-  );
-}
 
 export function TransferScreen({ navigation, route }) {
   const query = useTransfer(route.params.transferId);
@@ -105,9 +51,7 @@ export function TransferScreen({ navigation, route }) {
       onRefresh={query.refetch}
       footer={footer}
     >
-      <Loaded query={query}>{() => <Details transfer={transfer} />}</Loaded>
+      <Loaded query={query}>{() => <TransferDetails transfer={transfer} />}</Loaded>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ summary: { alignItems: 'center', paddingVertical: 8 } });

@@ -1,11 +1,11 @@
 import { formatDate } from '@aliquot/core/dates';
 import { formatMoney } from '@aliquot/core/format';
-import { FormScreen } from '../../components/auth/FormScreen';
+import { FormScreen } from '../../components/forms/FormScreen';
 import { PROOF_RULES, PROOF_VALUES, ProofField, withProof } from '../../components/auth/ProofField';
 import { AMOUNT_RULE, AmountField, CurrencyChoice } from '../../components/funding/AmountField';
 import { FundingGate } from '../../components/funding/FundingGate';
-import { RadioRows } from '../../components/funding/RadioRows';
-import { useStartTransfer } from '../../components/funding/transfers';
+import { RadioRows } from '../../components/forms/RadioRows';
+import { useStartTransfer } from '../../hooks/funding/transfers';
 import { Empty, Loaded, Notice, Screen } from '../../components/kit';
 import { useApi } from '../../hooks/useApi';
 import { useAccount } from '../../hooks/useCustomer';

@@ -1,11 +1,12 @@
 import { checkPassword } from '@aliquot/core/credentials';
 import { api } from '../../api/client';
 import { PasswordField } from '../../components/auth/CredentialFields';
-import { FormScreen, Intro } from '../../components/auth/FormScreen';
+import { FormScreen } from '../../components/forms/FormScreen';
+import { Intro } from '../../components/forms/Intro';
 import { PROOF_RULES, PROOF_VALUES, ProofField, withProof } from '../../components/auth/ProofField';
 import { useForm } from '../../hooks/useForm';
 import { ruledBy } from '../../utils/forms';
-import { useFinish } from './useFinish';
+import { useFinish } from '../../hooks/useFinish';
 
 export function ChangePasswordScreen() {
   const finish = useFinish();
@@ -17,7 +18,7 @@ export function ChangePasswordScreen() {
   });
   return (
     <FormScreen form={form} title="Password" action="Save password">
-      <Intro title="Choose a new password">
+      <Intro scene="lock" title="Choose a new password">
         Your other phones and browsers will be signed out.
       </Intro>
       <ProofField form={form} label="Current password" />

@@ -1,5 +1,6 @@
 import { api } from '../../api/client';
-import { FormScreen, Intro } from '../../components/auth/FormScreen';
+import { FormScreen } from '../../components/forms/FormScreen';
+import { Intro } from '../../components/forms/Intro';
 import { PROOF_RULES, PROOF_VALUES, ProofField, withProof } from '../../components/auth/ProofField';
 import { Icon, Panel, Row, Text } from '../../components/kit';
 import { useForm } from '../../hooks/useForm';
@@ -34,7 +35,7 @@ async function close(values) {
 export function CloseAccountScreen() {
   const form = useForm({ initialValues: PROOF_VALUES, rules: PROOF_RULES, onSubmit: close });
   return (
-    <FormScreen form={form} title="Close account" action="Close account" isDisposable>
+    <FormScreen form={form} title="Close account" action="Close account" actionKind="danger" isDisposable>
       <Intro title="Before you go" />
       <Panel>
         {CONSEQUENCES.map(([icon, consequence]) => (

@@ -1,11 +1,11 @@
 import { checkDisplayName } from '@aliquot/core/credentials';
 import { api } from '../../api/client';
-import { FormScreen } from '../../components/auth/FormScreen';
-import { FormField } from '../../components/kit';
+import { NameField } from '../../components/auth/CredentialFields';
+import { FormScreen } from '../../components/forms/FormScreen';
 import { useUser } from '../../hooks/useCustomer';
 import { useForm } from '../../hooks/useForm';
 import { ruledBy } from '../../utils/forms';
-import { useFinish } from './useFinish';
+import { useFinish } from '../../hooks/useFinish';
 
 export function DisplayNameScreen() {
   const finish = useFinish();
@@ -16,13 +16,7 @@ export function DisplayNameScreen() {
   });
   return (
     <FormScreen form={form} title="Profile" action="Save">
-      <FormField
-        form={form}
-        name="displayName"
-        label="Your name"
-        hint="Shown on your posts in the community"
-        autoComplete="name"
-      />
+      <NameField form={form} autoFocus onSubmitEditing={form.submitForm} />
     </FormScreen>
   );
 }

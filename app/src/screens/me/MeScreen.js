@@ -1,48 +1,20 @@
-import { StyleSheet } from 'react-native';
 import { expo } from '../../../app.json';
 import { ModeChoice } from '../../components/ModeChoice';
 import {
-  Avatar,
   Button,
   Column,
   Disclosure,
-  IconButton,
   MenuRow,
-  Row,
-  Rule,
   Scroll,
   Section,
   Text,
 } from '../../components/kit';
-import { KYC_STATES } from '../../components/kyc/states';
 import { DemoResetRow } from '../../components/me/DemoResetRow';
+import { IdentityCard } from '../../components/me/IdentityCard';
 import { MenuGroup } from '../../components/me/MenuGroup';
-import { useSignOut } from '../../components/me/useSignOut';
+import { useSignOut } from '../../hooks/useSignOut';
 import { refresh } from '../../hooks/useApi';
-import { useAccounts, useCapabilities, useUser } from '../../hooks/useCustomer';
-import { colors } from '../../theme';
-
-function IdentityCard({ user, opens }) {
-  const { icon, title } = KYC_STATES[user.kycState];
-  return (
-    <Column style={styles.identity}>
-      <Row gap={12} style={styles.person}>
-        <Avatar name={user.displayName} size={56} />
-        <Column grow>
-          <Text variant="title" role="heading" numberOfLines={2}>
-            {user.displayName}
-          </Text>
-          <Text variant="caption" numberOfLines={1}>
-            {user.email}
-          </Text>
-        </Column>
-        <IconButton icon="create-outline" label="Change your name" onPress={opens('DisplayName')} />
-      </Row>
-      <Rule />
-      <MenuRow icon={icon} label={title} onPress={opens('AccountOpening')} />
-    </Column>
-  );
-}
+import { chooseAccount, useAccounts, useCapabilities, useUser } from '../../hooks/useCustomer';
 
 function SecurityGroup({ user, opens }) {
   const { mail, sms } = useCapabilities();
@@ -76,18 +48,26 @@ export function MeScreen({ navigation }) {
   const signOut = useSignOut();
   const opens = (name, params) => () => navigation.navigate(name, params);
 
+  function openFunding() {
+    chooseAccount('live');
+    navigation.navigate('Trade', { section: 'funding' });
+  }
+
   return (
     <Scroll onRefresh={() => refresh('/me', '/accounts')}>
       <IdentityCard user={user} opens={opens} />
       <Section title="Mode">
         <ModeChoice />
       </Section>
+      {user.kycState === 'approved' && (
+        <MenuGroup title="Money">
+          <MenuRow icon="wallet-outline" label="Deposit, withdraw and convert" onPress={openFunding} />
+          <MenuRow icon="business-outline" label="Bank accounts" onPress={opens('BankAccounts')} />
+        </MenuGroup>
+      )}
       <MenuGroup title="Investing">
         <MenuRow icon="receipt-outline" label="Fee schedule" onPress={opens('FeeSchedule')} />
         <MenuRow icon="warning-outline" label="Risk disclosures" onPress={opens('Disclosures')} />
-        {user.kycState === 'approved' && (
-          <MenuRow icon="business-outline" label="Bank accounts" onPress={opens('BankAccounts')} />
-        )}
         {demo && <DemoResetRow accountId={demo.id} />}
       </MenuGroup>
       <MenuGroup title="Alerts and community">
@@ -122,7 +102,3 @@ export function MeScreen({ navigation }) {
   );
 }
 
-const styles = StyleSheet.create({
-  identity: { paddingHorizontal: 14, borderRadius: 18, backgroundColor: colors.mist },
-  person: { paddingVertical: 14 },
-});

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { api } from '../../api/client';
 import { CodeStep } from '../../components/auth/CodeStep';
-import { FormScreen, Intro } from '../../components/auth/FormScreen';
+import { FormScreen } from '../../components/forms/FormScreen';
+import { Intro } from '../../components/forms/Intro';
 import { PHONE_RULES, PHONE_VALUES, PhoneFields } from '../../components/auth/PhoneFields';
 import { PROOF_RULES, PROOF_VALUES, ProofField, withProof } from '../../components/auth/ProofField';
 import { Button } from '../../components/kit';
@@ -9,7 +10,7 @@ import { useAction } from '../../hooks/useAction';
 import { useUser } from '../../hooks/useCustomer';
 import { useForm } from '../../hooks/useForm';
 import { confirm } from '../../store/dialog';
-import { useFinish } from './useFinish';
+import { useFinish } from '../../hooks/useFinish';
 
 const TITLE = 'Phone number';
 const REMOVAL = {
@@ -36,7 +37,7 @@ export function PhoneNumberScreen() {
   });
 
   return sentTo ? (
-    <CodeStep
+    <CodeStep scene="phone"
       title={TITLE}
       message={`We have texted it to ${sentTo}.`}
       action="Link number"

@@ -1,6 +1,8 @@
+import { StyleSheet } from 'react-native';
 import { ModeChoice } from '../../components/ModeChoice';
-import { Button, Column, Disclosure, Row, Screen, Text } from '../../components/kit';
-import { useSignOut } from '../../components/me/useSignOut';
+import { Intro } from '../../components/forms/Intro';
+import { Button, Disclosure, Row, Screen, Text } from '../../components/kit';
+import { useSignOut } from '../../hooks/useSignOut';
 import { useOpenDemo, useUser } from '../../hooks/useCustomer';
 
 export function OnboardingScreen({ navigation }) {
@@ -10,7 +12,7 @@ export function OnboardingScreen({ navigation }) {
   const footer = (
     <>
       <Text variant="caption" align="center">
-        The demo comes with USD 100,000 of practice money.
+        Practise with USD 100,000 of virtual money.
       </Text>
       <Button label="Try demo" busy={openDemo.isPending} onPress={() => openDemo.mutate()} />
       <Button
@@ -23,8 +25,7 @@ export function OnboardingScreen({ navigation }) {
   );
   return (
     <Screen footer={footer}>
-      <Column gap={4}>
-        <Row>
+        <Row style={styles.greeting}>
           <Text color="grey" numberOfLines={1} grow>
             Hello, {displayName}
           </Text>
@@ -35,12 +36,10 @@ export function OnboardingScreen({ navigation }) {
             onPress={() => signOut.mutate()}
           />
         </Row>
-        <Text variant="title" role="heading">
-          How do you like to invest?
-        </Text>
-        <Text color="grey">You can change this at any time in Me.</Text>
-      </Column>
+<Intro scene="sprout" title="How do you like to invest?">You can change this later in Me.</Intro>
       <ModeChoice />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ greeting: { marginVertical: -12 } });

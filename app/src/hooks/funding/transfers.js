@@ -1,21 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { queryClient } from '../../api/query-client';
-import { keyOf, refreshAccounts, useApi } from '../../hooks/useApi';
-import { useAccount } from '../../hooks/useCustomer';
-import { usePostOnce } from '../../hooks/usePostOnce';
+import { keyOf, refreshAccounts, useApi } from '../useApi';
+import { useAccount } from '../useCustomer';
+import { usePostOnce } from '../usePostOnce';
 import { readNumber } from '../../utils/forms';
-
-export const STATUSES = {
-  pending: { label: 'Pending', tone: 'warning' },
-  completed: { label: 'Completed', tone: 'good' },
-  failed: { label: 'Not completed', tone: 'quiet' },
-};
-
-export function nameOf({ kind, method, currency, toCurrency }) {
-  if (kind === 'fx') return `${currency} to ${toCurrency}`;
-  if (kind === 'withdrawal') return 'Withdrawal';
-  return method === 'card' ? 'Card deposit' : 'Bank deposit';
-}
 
 /** It is read with the account's id, so that the account's events refresh it. */
 export const useTransfer = (id) => useApi(`/transfers/${id}`, { accountId: useAccount().id });

@@ -4,9 +4,9 @@ import { colors } from '../../theme';
 const BARS = [46, 70, 58, 98, 128];
 
 /** A whole with one exact part lifted out of it, before a rising chart. */
-export function WelcomeArt({ height = 220 }) {
+export function WelcomeArt() {
   return (
-    <Svg aria-hidden width="100%" height={height} viewBox="0 0 320 220">
+    <Svg aria-hidden width="100%" height="100%" viewBox="0 0 320 220">
       <Circle cx={160} cy={112} r={104} fill={colors.white} opacity={0.6} />
       {BARS.map((size, index) => (
         <Rect

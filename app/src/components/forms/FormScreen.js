@@ -1,22 +1,6 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useIsOffline } from '../../store/connection';
-import { confirm } from '../../store/dialog';
-import { Button, Column, FormError, Screen, Text } from '../kit';
-
-const DISCARD = {
-  title: 'Discard what you entered?',
-  message: 'It has not been sent.',
-  confirmLabel: 'Discard',
-  cancelLabel: 'Keep editing',
-  isDestructive: true,
-};
-
-export const Intro = ({ title, children }) => (
-  <Column gap={2}>
-    <Text variant="title">{title}</Text>
-    {Boolean(children) && <Text color="grey">{children}</Text>}
-  </Column>
-);
+import { Button, FormError, Screen } from '../kit';
 
 /**
  * A screen that is one formik `form`, with its `action` pinned at the foot. Leaving asks before
@@ -25,25 +9,23 @@ export const Intro = ({ title, children }) => (
 export function FormScreen({
   form,
   action,
+  actionKind,
   onAction = form.submitForm,
   onBack,
   isDisposable,
   movesMoney,
   ...screen
 }) {
-  const navigation = useNavigation();
   const isOffline = useIsOffline();
   const isGuarded = Boolean(onBack) || (form.dirty && !isDisposable);
-  usePreventRemove(isGuarded && !form.isSubmitting, async ({ data }) => {
-    if (onBack) onBack();
-    else if (await confirm(DISCARD)) navigation.dispatch(data.action);
-  });
+  useLeaveGuard(isGuarded && !form.isSubmitting, 'Discard what you entered?', onBack);
 
   const footer = (
     <>
       <FormError form={form} />
       <Button
         label={action}
+kind={actionKind}
         busy={form.isSubmitting}
         disabled={movesMoney && isOffline}
         onPress={onAction}
