@@ -119,7 +119,10 @@ test('an applicant verifies their address while they wait', async ({ phone, harn
   await expect(phone.button('Verify now')).toBeHidden();
 });
 
-test("a bank deposit's reference can be copied, and the deposit cancelled", async ({ phone, harness }) => {
+test("a bank deposit's reference can be copied, and the deposit cancelled", async ({
+  phone,
+  harness,
+}) => {
   const trader = await liveTrader(harness);
   await phone.page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
   await phone.open('me', trader);

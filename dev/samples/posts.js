@@ -67,7 +67,9 @@ async function seedPost({ community, clock, db }, users, post) {
   for (const [index, [name, words]] of comments.entries()) {
     const where = { id: (await responses.comment({ user: users[name] }, id, words)).id };
     const createdAt = toInstant(atMs + (index + 1) * BETWEEN_COMMENTS_MS);
-    await db.write((transaction) => db.models.Comment.update({ createdAt }, { where, transaction }));
+    await db.write((transaction) =>
+      db.models.Comment.update({ createdAt }, { where, transaction }),
+    );
   }
 }
 

@@ -1,3 +1,4 @@
+import { checkCountry } from '@aliquot/core/countries';
 import { checkBirthDate } from '@aliquot/core/credentials';
 import { dateIn } from '../market/calendar/market-time.js';
 import { toInstant } from '../platform/clock.js';
@@ -15,16 +16,11 @@ function refuseRepeat({ kycState }) {
   if (ALREADY[kycState]) throw conflict('already_applied', ALREADY[kycState]);
 }
 
-async function refuseIneligible({ dob, country }, today) {
-  const message = checkBirthDate(dob, today);
-  if (message) throw againstRule({ code: 'invalid', field: 'dob', message });
-  const { isSupportedCountry } = await import('libphonenumber-js');
-  if (isSupportedCountry(country)) return;
-  throw againstRule({
-    code: 'invalid',
-    field: 'country',
-    message: `${country} is not a country's code`,
-  });
+function refuseIneligible({ dob, country }, today) {
+  const faults = { dob: checkBirthDate(dob, today), country: checkCountry(country) };
+  for (const [field, message] of Object.entries(faults)) {
+    if (message) throw againstRule({ code: 'invalid', field, message });
+  }
 }
 
 /** The customer's side of the identity check. */
@@ -36,7 +32,7 @@ export function createApplications({ db, auth, accounts, files, clock }, cipher)
     /** Stores an application and opens its locked live account. Gives the user. */
     async submit(user, { taxId, idImage, ...details }) {
       refuseRepeat(user);
-      await refuseIneligible(details, dateIn('SG', clock.now()));
+      refuseIneligible(details, dateIn('SG', clock.now()));
       const image = await files.encodeImage(idImage, ID_PHOTO);
 
       return db.write(async (transaction) => {

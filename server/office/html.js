@@ -8,7 +8,8 @@ const STYLE = readFileSync(new URL('style.css', VIEWS), 'utf8');
 const HEADERS = {
   'Content-Security-Policy': [
     "default-src 'none'",
-    `style-src 'sha256-${hash('sha256', STYLE, 'base64')}'`,
+    `style-src 'self' 'sha256-${hash('sha256', STYLE, 'base64')}'`,
+    "font-src 'self'",
     "img-src 'self' data:",
     "form-action 'self'",
     "frame-ancestors 'self'",

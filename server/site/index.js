@@ -8,6 +8,7 @@ import { describeApi } from '../platform/http/openapi.js';
 
 const { version } = createRequire(import.meta.url)('../../package.json');
 const WEB_APP = fileURLToPath(new URL('../../app/dist', import.meta.url));
+const FONTS = fileURLToPath(new URL('.', import.meta.resolve('@fontsource/poppins')));
 
 const webAppHeaders = ({ CARD_PAGE_URL }) =>
   helmet({
@@ -55,6 +56,7 @@ export function create({ routes, capabilities, origin, settings }) {
       },
     ],
     mounts: [
+      ['/fonts', express.static(FONTS, { maxAge: '7d' })],
       [
         '/app',
         webAppHeaders(settings),

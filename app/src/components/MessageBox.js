@@ -15,7 +15,14 @@ export const MessageBox = ({ label, sendLabel, onSend, canSend, isSending, ...in
     {isSending ? (
       <ActivityIndicator aria-label="Sending" color={colors.indigo} style={styles.sending} />
     ) : (
-      <IconButton icon="arrow-up" label={sendLabel} filled={canSend} color="inactive" disabled={!canSend} onPress={onSend} />
+      <IconButton
+        icon="arrow-up"
+        label={sendLabel}
+        filled={canSend}
+        color="inactive"
+        disabled={!canSend}
+        onPress={onSend}
+      />
     )}
   </Row>
 );

@@ -1,10 +1,9 @@
+import { countryOf } from '@aliquot/core/countries';
 import { formatDate } from '@aliquot/core/dates';
 import { answersInWords } from '../../kyc/questions.js';
 import { Page } from '../../platform/http/paging.js';
 import { formatUtc } from '../html.js';
 import { approve, reject } from './choices.js';
-
-const countryName = (code) => new Intl.DisplayNames('en', { type: 'region' }).of(code);
 
 const STATES = { pending: 'Waiting', approved: 'Approved', rejected: 'Rejected' };
 
@@ -12,7 +11,7 @@ const summaryOf = ({ id, legalName, country, submittedAt }) => ({
   id,
   title: legalName,
   facts: [
-    ['Country', countryName(country)],
+    ['Country', countryOf(country).name],
     ['Submitted', formatUtc(submittedAt)],
   ],
 });

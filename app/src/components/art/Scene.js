@@ -45,7 +45,10 @@ const SUBJECTS = {
     <>
       <Rect x={82} y={22} width={64} height={108} rx={13} fill={indigo} />
       <Path {...PEN} d="M106 33h16m-18 86h20" stroke={mauve} />
-      <Path d="M128 50h46a14 14 0 0 1 14 14v6a14 14 0 0 1-14 14h-60V64a14 14 0 0 1 14-14z" fill={orange} />
+      <Path
+        d="M128 50h46a14 14 0 0 1 14 14v6a14 14 0 0 1-14 14h-60V64a14 14 0 0 1 14-14z"
+        fill={orange}
+      />
       {[135, 151, 167].map((x) => (
         <Circle key={x} cx={x} cy={67} r={4.5} fill={indigo} />
       ))}
@@ -53,7 +56,10 @@ const SUBJECTS = {
   ),
   sprout: (
     <>
-      <Path d="M120 88c-24 2-38-10-39-30 23-2 38 9 39 30zm0 0c24 2 38-10 39-30-23-2-38 9-39 30z" fill={mauve} />
+      <Path
+        d="M120 88c-24 2-38-10-39-30 23-2 38 9 39 30zm0 0c24 2 38-10 39-30-23-2-38 9-39 30z"
+        fill={mauve}
+      />
       <Path {...PEN} d="M120 98V50" stroke={indigo} />
       <Circle cx={120} cy={34} r={20} fill={orange} />
       <Path d="M120 34V23a11 11 0 1 0 11 11z" fill={white} />

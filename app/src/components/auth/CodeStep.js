@@ -18,7 +18,9 @@ export function CodeStep({ title, scene, message, action, resend, onSubmit, chan
   });
   return (
     <FormScreen {...{ form, title, action }} isDisposable>
-      <Intro scene={scene} title="Enter your code">{message}</Intro>
+      <Intro scene={scene} title="Enter your code">
+        {message}
+      </Intro>
       <CodeField form={form} resend={resend} onComplete={more ? undefined : form.submitForm} />
       {more?.render(form)}
       <Button kind="link" {...change} />

@@ -1,15 +1,17 @@
 import { useState } from 'react';
 import { FormField, IconButton } from '../kit';
 
-/** Props that make a field's return key move on to the input that `ref` holds. */
-export const leadsTo = (ref) => ({
-  enterKeyHint: 'next',
-  submitBehavior: 'submit',
-  onSubmitEditing: () => ref.current.focus(),
-});
+/** A field whose return key moves on to the input in `nextRef`, if there is one. */
+function ChainedField({ nextRef, ...field }) {
+  return nextRef ? (
+    <FormField enterKeyHint="next" submitBehavior="submit" onSubmitEditing={() => nextRef.current.focus()} {...field} />
+  ) : (
+    <FormField {...field} />
+  );
+}
 
 export const NameField = (props) => (
-  <FormField
+  <ChainedField
     name="displayName"
     label="Your name"
     hint="Shown on your posts in the community"
@@ -20,7 +22,7 @@ export const NameField = (props) => (
 );
 
 export const EmailField = (props) => (
-  <FormField
+  <ChainedField
     name="email"
     label="E-mail"
     inputMode="email"

@@ -44,7 +44,7 @@ export const PostCard = memo(function PostCard({ post, isWhole, onComment, onGon
         <Column>
           {/* A shortcut for fingers. Screen readers and keyboards have the Comment button. */}
           <Pressable accessible={false} tabIndex={-1} onPress={isWhole ? undefined : open}>
-          <TaggedText text={text} cashtags={post.cashtags} />
+            <TaggedText text={text} cashtags={post.cashtags} />
           </Pressable>
           {text !== post.body && (
             <Button kind="link" label="Read more" onPress={open} style={styles.more} />

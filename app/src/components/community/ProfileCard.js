@@ -58,7 +58,10 @@ function OthersActions({ profile }) {
 
 export function ProfileCard({ profile, isOwn }) {
   const counts = {
- Posts: profile.postCount, Followers: profile.followerCount, Following: profile.followingCount };
+    Posts: profile.postCount,
+    Followers: profile.followerCount,
+    Following: profile.followingCount,
+  };
   return (
     <Card raised>
       <Column gap={14}>
@@ -72,8 +75,12 @@ export function ProfileCard({ profile, isOwn }) {
         <Row>
           {Object.entries(counts).map(([label, count]) => (
             <Column key={label} accessible grow>
-              <Text variant="title" align="center">{formatCompact(count)}</Text>
-              <Text variant="fine" align="center">{label}</Text>
+              <Text variant="title" align="center">
+                {formatCompact(count)}
+              </Text>
+              <Text variant="fine" align="center">
+                {label}
+              </Text>
             </Column>
           ))}
         </Row>

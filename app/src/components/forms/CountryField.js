@@ -1,35 +1,7 @@
+import { countriesLike, countryOf } from '@aliquot/core/countries';
 import { useState } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
 import { Column, Field, FieldFrame, Icon, MenuRow, Sheet, Text, Touch } from '../kit';
-import { COUNTRIES } from './countries';
-
-const FIRST = ['SG', 'HK', 'US'];
-const OTHER_NAMES = {
-  GB: 'UK Britain England',
-  US: 'USA America',
-  AE: 'UAE',
-  TR: 'Turkey',
-  MO: 'Macau',
-};
-
-export const countryOf = (code) => COUNTRIES.find((country) => country.code === code);
-
-const plain = (text) =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-
-function countriesLike(typed) {
-  const ordered = [
-    ...FIRST.map(countryOf),
-    ...COUNTRIES.filter(({ code }) => !FIRST.includes(code)),
-  ];
-  const wanted = ` ${plain(typed.trim())}`;
-  return ordered.filter(({ code, name, callingCode }) =>
-    plain(` ${name} ${code} +${callingCode} ${OTHER_NAMES[code] ?? ''}`).includes(wanted),
-  );
-}
 
 function CountrySheet({ title, nameOf, chosen, onPick, onClose }) {
   const [typed, setTyped] = useState('');
@@ -58,8 +30,9 @@ function CountrySheet({ title, nameOf, chosen, onPick, onClose }) {
 /** Picks the `country` of a formik `form`. */
 export function CountryField({ form, label, withCallingCode }) {
   const [isOpen, setOpen] = useState(false);
-  const country = countryOf(form.values.country);
-  const nameOf = ({ name, callingCode }) => (withCallingCode ? `${name} (+${callingCode})` : name);
+  const country = form.values.country ? countryOf(form.values.country) : null;
+  const nameOf = ({ name, callingCode }) =>
+    withCallingCode && callingCode ? `${name} (+${callingCode})` : name;
   const shown = country ? nameOf(country) : 'Choose';
 
   function open() {

@@ -25,7 +25,7 @@ export function FormScreen({
       <FormError form={form} />
       <Button
         label={action}
-kind={actionKind}
+        kind={actionKind}
         busy={form.isSubmitting}
         disabled={movesMoney && isOffline}
         onPress={onAction}

@@ -6,7 +6,9 @@ export const Intro = ({ scene, title, children }) => (
   <>
     {scene && <Scene name={scene} />}
     <Column gap={2}>
-      <Text variant="title" role="heading" aria-level={2}>{title}</Text>
+      <Text variant="title" role="heading" aria-level={2}>
+        {title}
+      </Text>
       {Boolean(children) && <Text color="grey">{children}</Text>}
     </Column>
   </>

@@ -3,7 +3,14 @@ import { colors } from '../../theme';
 import { Column, Icon, MenuRow, Text } from '../kit';
 
 /** Chooses one of `options`, which are `[{value, label, icon?, detail?}]`. */
-export const RadioRows = ({ label, labelVariant = 'label', error, options, value: chosen, onChange }) => (
+export const RadioRows = ({
+  label,
+  labelVariant = 'label',
+  error,
+  options,
+  value: chosen,
+  onChange,
+}) => (
   <Column gap={6} role="radiogroup" aria-label={label}>
     <Text variant={labelVariant}>{label}</Text>
     {Boolean(error) && (
@@ -18,7 +25,9 @@ export const RadioRows = ({ label, labelVariant = 'label', error, options, value
           role="radio"
           aria-checked={value === chosen}
           color={value === chosen ? 'indigo' : 'ink'}
-          after={<Icon name={value === chosen ? 'checkmark-circle' : 'ellipse-outline'} size={24} />}
+          after={
+            <Icon name={value === chosen ? 'checkmark-circle' : 'ellipse-outline'} size={24} />
+          }
           onPress={() => onChange(value)}
         />
       </Column>

@@ -22,9 +22,15 @@ export function BankInstructions({ reference, beneficiary, bankName, accountNumb
         <Row key={label} style={styles.part}>
           <Column grow>
             <Text variant="caption">{label}</Text>
-            <Text variant="strong" selectable>{value}</Text>
+            <Text variant="strong" selectable>
+              {value}
+            </Text>
           </Column>
-          <IconButton icon="copy-outline" label={`Copy ${label}`} onPress={() => copy(label, value)} />
+          <IconButton
+            icon="copy-outline"
+            label={`Copy ${label}`}
+            onPress={() => copy(label, value)}
+          />
         </Row>
       ))}
     </MenuGroup>

@@ -31,7 +31,7 @@ function Actions() {
     <Row>
       {Object.entries(SCREENS).map(([kind, screen]) => (
         <Touch key={screen} onPress={() => navigation.navigate(screen)} style={styles.action}>
-<KindIcon kind={kind} size={44} filled />
+          <KindIcon kind={kind} size={44} filled />
           <Text variant="label">{screen}</Text>
         </Touch>
       ))}
@@ -49,7 +49,7 @@ const Summary = ({ balances }) => (
       <Rule />
       <Actions />
     </Card>
-<Section title="History" />
+    <Section title="History" />
   </Column>
 );
 

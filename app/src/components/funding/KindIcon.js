@@ -12,6 +12,11 @@ export const KindIcon = ({ kind, size, filled }) => (
 );
 
 const styles = StyleSheet.create({
-  disc: { alignItems: 'center', justifyContent: 'center', borderRadius: 32, backgroundColor: colors.lavender },
+  disc: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 32,
+    backgroundColor: colors.lavender,
+  },
   filled: { backgroundColor: colors.indigo },
 });

@@ -19,7 +19,16 @@ const NEWS = {
   fx: { completed: 'It is in your account, ready to invest.' },
 };
 
-const factsOf = ({ reference, payTo, destination, rate, currency, toAmount, toCurrency, createdAt }) =>
+const factsOf = ({
+  reference,
+  payTo,
+  destination,
+  rate,
+  currency,
+  toAmount,
+  toCurrency,
+  createdAt,
+}) =>
   Object.entries({
     Reference: !payTo && reference,
     To: destination,

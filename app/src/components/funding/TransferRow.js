@@ -13,7 +13,7 @@ export function TransferRow({ transfer }) {
   return (
     <Card onPress={() => navigation.navigate('Transfer', { transferId: id })}>
       <Row gap={10}>
-<KindIcon kind={kind} size={36} />
+        <KindIcon kind={kind} size={36} />
         <Column grow gap={2}>
           <Row spread wrap gap={0}>
             <Text variant="strong">{nameOf(transfer)}</Text>
@@ -30,4 +30,3 @@ export function TransferRow({ transfer }) {
     </Card>
   );
 }
-

@@ -1,7 +1,8 @@
+import { checkCountry } from '@aliquot/core/countries';
 import { checkBirthDate, checkLegalName, checkTaxId } from '@aliquot/core/credentials';
 import { format } from 'date-fns/format';
 import { useState } from 'react';
-import { mixed, string } from 'yup';
+import { mixed } from 'yup';
 import { api } from '../../api/client';
 import { serverNow } from '../../api/server-clock';
 import { refresh } from '../../hooks/useApi';
@@ -19,7 +20,7 @@ const BLANK = { legalName: '', dob: '', country: '', taxId: '', idImage: null, r
 const rulesFor = (questions) => ({
   legalName: ruledBy(checkLegalName),
   dob: ruledBy((dob) => checkBirthDate(dob, format(serverNow(), 'yyyy-MM-dd'))),
-  country: string().required('Choose your country'),
+  country: ruledBy(checkCountry),
   taxId: ruledBy(checkTaxId),
   idImage: mixed().required('Add a photo of your ID'),
   riskAnswers: mixed().test('answered', 'Answer every question', (answers) =>

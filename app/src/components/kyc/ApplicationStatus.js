@@ -32,7 +32,9 @@ export function ApplicationStatus({ title, onApplyAgain }) {
       onRefresh={() => refresh('/me')}
       footer={<Button {...nextSteps[kycState]} />}
     >
-      <Intro scene={kycState} title={state.title}>{state.message}</Intro>
+      <Intro scene={kycState} title={state.title}>
+        {state.message}
+      </Intro>
       {kycState === 'rejected' ? <Notice tone="bad">{kycRejectReason}</Notice> : <Milestones />}
     </Screen>
   );

@@ -35,4 +35,3 @@ export function DetailsStep({ form }) {
     </>
   );
 }
-

@@ -24,7 +24,9 @@ export function Milestones() {
   const { mail } = useCapabilities();
   const toVerify = {
     icon: 'mail-outline',
-    after: <Button kind="link" label="Verify now" onPress={() => navigation.navigate('EmailAddress')} />,
+    after: (
+      <Button kind="link" label="Verify now" onPress={() => navigation.navigate('EmailAddress')} />
+    ),
   };
   return (
     <MenuGroup>

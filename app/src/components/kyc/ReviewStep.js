@@ -1,12 +1,14 @@
+import { countryOf } from '@aliquot/core/countries';
 import { formatDate } from '@aliquot/core/dates';
-import { countryOf } from '../forms/CountryField';
 import { Button, Column, FigureRow, Notice, Panel, Section, Text } from '../kit';
 import { IdPhoto } from './PhotoStep';
 
 export function ReviewStep({ form: { values }, questions, onEdit }) {
   const editable = (title, field) => ({
     title,
-    action: <Button kind="link" label="Edit" aria-label={`Edit ${title}`} onPress={() => onEdit(field)} />,
+    action: (
+      <Button kind="link" label="Edit" aria-label={`Edit ${title}`} onPress={() => onEdit(field)} />
+    ),
   });
   return (
     <>
@@ -29,7 +31,9 @@ export function ReviewStep({ form: { values }, questions, onEdit }) {
           {questions.map(({ id, text, options }) => (
             <Column key={id} accessible>
               <Text variant="caption">{text}</Text>
-              <Text variant="strong">{options.find((option) => option.id === values.riskAnswers[id]).text}</Text>
+              <Text variant="strong">
+                {options.find((option) => option.id === values.riskAnswers[id]).text}
+              </Text>
             </Column>
           ))}
         </Panel>

@@ -35,7 +35,8 @@ export function EmailAddressForm({ title, finish }) {
 
   if (sentTo) {
     return (
-      <CodeStep scene="mail"
+      <CodeStep
+        scene="mail"
         title={title}
         message={`We have mailed it to ${sentTo}.`}
         action="Verify"
@@ -59,7 +60,9 @@ export function EmailAddressForm({ title, finish }) {
         </>
       ) : (
         <>
-          <Intro scene="mail" title="Verify your e-mail address">Before real money moves, we make sure that we can reach you at {email}.</Intro>
+          <Intro scene="mail" title="Verify your e-mail address">
+            Before real money moves, we make sure that we can reach you at {email}.
+          </Intro>
           <Button kind="link" {...change} />
         </>
       )}

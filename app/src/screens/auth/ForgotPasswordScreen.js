@@ -26,7 +26,8 @@ export function ForgotPasswordScreen() {
   });
 
   return isSent ? (
-    <CodeStep scene="mail"
+    <CodeStep
+      scene="mail"
       title="Reset password"
       message={`If ${form.values.email.trim()} has an account, we have mailed it a code.`}
       action="Save and sign in"

@@ -18,7 +18,8 @@ export function PhoneSignInScreen() {
   });
 
   return isSent ? (
-    <CodeStep scene="phone"
+    <CodeStep
+      scene="phone"
       title="Sign in"
       message={`If ${form.values.phone.trim()} is linked to an account, we have texted it a code.`}
       action="Sign in"
@@ -30,7 +31,9 @@ export function PhoneSignInScreen() {
     />
   ) : (
     <FormScreen form={form} title="Sign in" action="Send code" isDisposable>
-      <Intro scene="phone" title="Sign in by phone">Use the number linked to your account.</Intro>
+      <Intro scene="phone" title="Sign in by phone">
+        Use the number linked to your account.
+      </Intro>
       <PhoneFields form={form} />
     </FormScreen>
   );

@@ -22,7 +22,7 @@ export function SignInScreen({ navigation }) {
   return (
     <FormScreen form={form} title="Sign in" action="Sign in" isDisposable>
       <Intro scene="lock" title="Welcome back" />
-      <EmailField form={form} {...leadsTo(password)} />
+      <EmailField form={form} nextRef={password} />
       <PasswordField form={form} ref={password} />
       {mail && (
         <Button

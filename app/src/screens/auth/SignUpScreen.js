@@ -1,7 +1,11 @@
 import { checkDisplayName, checkEmail, checkPassword } from '@aliquot/core/credentials';
 import { useRef } from 'react';
 import { api } from '../../api/client';
-import { EmailField, NameField, PasswordField, leadsTo } from '../../components/auth/CredentialFields';
+import {
+  EmailField,
+  NameField,
+  PasswordField,
+} from '../../components/auth/CredentialFields';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { Intro } from '../../components/forms/Intro';
 import { Button } from '../../components/kit';
@@ -28,8 +32,8 @@ export function SignUpScreen({ navigation }) {
       <Intro scene="sprout" title="Start with practice money">
         You need no ID and no deposit to try Aliquot.
       </Intro>
-      <NameField form={form} {...leadsTo(email)} />
-      <EmailField form={form} ref={email} {...leadsTo(password)} />
+      <NameField form={form} nextRef={email} />
+      <EmailField form={form} ref={email} nextRef={password} />
       <PasswordField form={form} ref={password} isNew />
       <Button
         kind="link"

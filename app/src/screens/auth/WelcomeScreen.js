@@ -25,7 +25,9 @@ export function WelcomeScreen({ navigation }) {
         locations={[0, 0.75, 1]}
         style={styles.stage}
       >
-        <View style={styles.art}><WelcomeArt /></View>
+        <View style={styles.art}>
+          <WelcomeArt />
+        </View>
       </LinearGradient>
       <Column>
         <Text variant="display" role="heading" align="center">

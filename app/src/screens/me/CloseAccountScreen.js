@@ -35,7 +35,13 @@ async function close(values) {
 export function CloseAccountScreen() {
   const form = useForm({ initialValues: PROOF_VALUES, rules: PROOF_RULES, onSubmit: close });
   return (
-    <FormScreen form={form} title="Close account" action="Close account" actionKind="danger" isDisposable>
+    <FormScreen
+      form={form}
+      title="Close account"
+      action="Close account"
+      actionKind="danger"
+      isDisposable
+    >
       <Intro title="Before you go" />
       <Panel>
         {CONSEQUENCES.map(([icon, consequence]) => (

@@ -1,14 +1,6 @@
 import { expo } from '../../../app.json';
 import { ModeChoice } from '../../components/ModeChoice';
-import {
-  Button,
-  Column,
-  Disclosure,
-  MenuRow,
-  Scroll,
-  Section,
-  Text,
-} from '../../components/kit';
+import { Button, Column, Disclosure, MenuRow, Scroll, Section, Text } from '../../components/kit';
 import { DemoResetRow } from '../../components/me/DemoResetRow';
 import { IdentityCard } from '../../components/me/IdentityCard';
 import { MenuGroup } from '../../components/me/MenuGroup';
@@ -61,7 +53,11 @@ export function MeScreen({ navigation }) {
       </Section>
       {user.kycState === 'approved' && (
         <MenuGroup title="Money">
-          <MenuRow icon="wallet-outline" label="Deposit, withdraw and convert" onPress={openFunding} />
+          <MenuRow
+            icon="wallet-outline"
+            label="Deposit, withdraw and convert"
+            onPress={openFunding}
+          />
           <MenuRow icon="business-outline" label="Bank accounts" onPress={opens('BankAccounts')} />
         </MenuGroup>
       )}
@@ -101,4 +97,3 @@ export function MeScreen({ navigation }) {
     </Scroll>
   );
 }
-

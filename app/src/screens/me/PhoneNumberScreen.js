@@ -37,7 +37,8 @@ export function PhoneNumberScreen() {
   });
 
   return sentTo ? (
-    <CodeStep scene="phone"
+    <CodeStep
+      scene="phone"
       title={TITLE}
       message={`We have texted it to ${sentTo}.`}
       action="Link number"

@@ -25,18 +25,20 @@ export function OnboardingScreen({ navigation }) {
   );
   return (
     <Screen footer={footer}>
-        <Row style={styles.greeting}>
-          <Text color="grey" numberOfLines={1} grow>
-            Hello, {displayName}
-          </Text>
-          <Button
-            kind="link"
-            label="Sign out"
-            busy={signOut.isPending}
-            onPress={() => signOut.mutate()}
-          />
-        </Row>
-<Intro scene="sprout" title="How do you like to invest?">You can change this later in Me.</Intro>
+      <Row style={styles.greeting}>
+        <Text color="grey" numberOfLines={1} grow>
+          Hello, {displayName}
+        </Text>
+        <Button
+          kind="link"
+          label="Sign out"
+          busy={signOut.isPending}
+          onPress={() => signOut.mutate()}
+        />
+      </Row>
+      <Intro scene="sprout" title="How do you like to invest?">
+        You can change this later in Me.
+      </Intro>
       <ModeChoice />
     </Screen>
   );
