@@ -8,7 +8,8 @@ import PhoneFormData from 'react-native/Libraries/Network/FormData';
 import { App } from '../src/App';
 import { api, http } from '../src/api/client';
 import { beginSession } from '../src/store/session';
-import { newLogin } from './support/app';
+import { newLogin, press } from './support/app';
+import { pickDate } from './support/phone';
 
 jest.mock('expo-image-picker', () => ({
   requestCameraPermissionsAsync: jest.fn(),
@@ -22,9 +23,6 @@ const PHOTO = {
   uri: pathToFileURL(require.resolve('../assets/icon.png')).href,
   mimeType: 'image/png',
 };
-
-const press = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
 
 /** Does what a phone's network layer does with a form: it reads each `uri` while sending. */
 function sendFormsAsAPhoneDoes() {
@@ -54,8 +52,7 @@ async function reachThePhotoStep() {
   fireEvent.changeText(await screen.findByLabelText('Legal name'), 'Tan Mei Ling');
   fireEvent.changeText(screen.getByLabelText('Tax ID'), 'S1234567D');
   await press('Date of birth');
-  const wheels = screen.UNSAFE_root.findAll(({ props }) => props.maximumDate)[0];
-  fireEvent(wheels, 'valueChange', {}, new Date(1990, 4, 17));
+  pickDate(new Date(1990, 4, 17));
   await press('Country of residence: Choose');
   fireEvent.changeText(await screen.findByLabelText('Search countries'), 'sing');
   await press('Singapore');

@@ -4,7 +4,12 @@ import { FormField, IconButton } from '../kit';
 /** A field whose return key moves on to the input in `nextRef`, if there is one. */
 function ChainedField({ nextRef, ...field }) {
   return nextRef ? (
-    <FormField enterKeyHint="next" submitBehavior="submit" onSubmitEditing={() => nextRef.current.focus()} {...field} />
+    <FormField
+      enterKeyHint="next"
+      submitBehavior="submit"
+      onSubmitEditing={() => nextRef.current.focus()}
+      {...field}
+    />
   ) : (
     <FormField {...field} />
   );

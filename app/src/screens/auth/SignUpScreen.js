@@ -1,11 +1,7 @@
 import { checkDisplayName, checkEmail, checkPassword } from '@aliquot/core/credentials';
 import { useRef } from 'react';
 import { api } from '../../api/client';
-import {
-  EmailField,
-  NameField,
-  PasswordField,
-} from '../../components/auth/CredentialFields';
+import { EmailField, NameField, PasswordField } from '../../components/auth/CredentialFields';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { Intro } from '../../components/forms/Intro';
 import { Button } from '../../components/kit';
