@@ -1,3 +1,4 @@
+import { DAY_MS } from '@aliquot/core/dates';
 import { APPLE, usStock } from '../server/test/support/listings.js';
 import { expect, test } from './support/fixtures.js';
 
@@ -27,7 +28,7 @@ test('acceptance 6, auto-invest run: a weekly USD 10 plan fills and moves on sev
   await phone.sees('Apple Inc.');
   await expect(phone.text('Apple Hospitality')).toBeHidden();
   await phone.tap(/Apple Inc/);
-  await phone.type('Amount (USD)', '$10');
+  await phone.tap('USD 10');
   for (const shown of [
     'USD 10.10',
     'Fri 8 Jan 2027',
@@ -39,6 +40,8 @@ test('acceptance 6, auto-invest run: a weekly USD 10 plan fills and moves on sev
   await phone.isAccessible();
   await phone.tap('Start plan');
   await phone.sees('Fri 8 Jan, 09:30 New York');
+  const nextRunMs = async () => Date.parse((await trader.list('autoinvest'))[0].nextRunAt);
+  const firstRunMs = await nextRunMs();
 
   await harness.travelTo(FRIDAY_OPEN);
   await harness.quote('AAPL', '200');
@@ -46,6 +49,7 @@ test('acceptance 6, auto-invest run: a weekly USD 10 plan fills and moves on sev
   await phone.tap(/^History 8 Jan: 0.05 shares at 200.00/);
   await phone.sees('USD 10.00 and a fee of USD 0.10');
   expect(await trader.list('orders')).toMatchObject([{ source: 'auto_invest', status: 'filled' }]);
+  expect(await nextRunMs()).toBe(firstRunMs + 7 * DAY_MS);
 });
 
 test('the editor names what is wrong, and asks before losing it', async ({ phone, harness }) => {
@@ -84,7 +88,7 @@ test('a plan is paused, resumed, edited and deleted', async ({ phone, harness })
 test('a skipped run alerts, and the alert opens the plans', async ({ phone, harness }) => {
   const trader = await harness.trader();
   await startPlan(trader, '100000');
-  await Promise.all([phone.page.waitForResponse(/\/devices$/), phone.open('me', trader)]);
+  await phone.openForAlerts('me', trader);
   await harness.travelTo(FRIDAY_OPEN);
   await phone.sees('Auto-invest skipped AAPL');
   await phone.tap('View');

@@ -1,9 +1,6 @@
 import { APPLE, usStock } from '../server/test/support/listings.js';
 import { expect, test } from './support/fixtures.js';
 
-const openRegistered = (phone, path, trader) =>
-  Promise.all([phone.page.waitForResponse(/\/devices$/), phone.open(path, trader)]);
-
 const alertOf = (phone) => phone.page.getByRole('alert');
 
 test('acceptance 8, final day reminder: at 09:00 an alert names the instrument', async ({
@@ -14,7 +11,7 @@ test('acceptance 8, final day reminder: at 09:00 an alert names the instrument',
   const trader = await harness.trader();
   const order = await trader.buy('OLD', '10', { limitPrice: '15', tif: 'gtc' });
   await harness.travelTo('2027-01-08T08:59:59-05:00');
-  await openRegistered(phone, 'trade', trader);
+  await phone.openForAlerts('trade', trader);
   await expect(phone.button('Inbox')).toBeVisible();
 
   await harness.skip(1);
@@ -31,7 +28,7 @@ test('an order that the customer is watching raises no alert and no badge', asyn
 }) => {
   await harness.list(APPLE, '200');
   const trader = await harness.trader({ mode: 'lite' });
-  await openRegistered(phone, 'ticket/AAPL?side=buy', trader);
+  await phone.openForAlerts('ticket/AAPL?side=buy', trader);
   await phone.type('Amount (USD)', '5');
   await phone.tap('Review order');
   await phone.tap('Confirm');
@@ -43,7 +40,7 @@ test('an order that the customer is watching raises no alert and no badge', asyn
 test('a topic that is turned off goes only to the inbox', async ({ phone, harness }) => {
   await harness.list(APPLE, '200');
   const trader = await harness.trader();
-  await openRegistered(phone, 'inbox', trader);
+  await phone.openForAlerts('inbox', trader);
   await phone.sees('Nothing here yet');
   await phone.tap('Notification settings');
   await phone.role('switch', /^Orders/).click();
@@ -66,7 +63,7 @@ test('what came while the app was closed is shown on return, and only once', asy
 }) => {
   await harness.list(APPLE, '200');
   const trader = await harness.trader();
-  await openRegistered(phone, 'trade', trader);
+  await phone.openForAlerts('trade', trader);
   await phone.page.goto('about:blank');
   for (let count = 0; count < 4; count += 1) await trader.buy('AAPL', '1');
   await phone.open('trade');

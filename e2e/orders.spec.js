@@ -25,8 +25,6 @@ const MARKETS = [
   },
 ];
 
-const seesStatus = (phone, status) => expect(phone.role('heading', status)).toBeVisible();
-
 async function send(phone) {
   await phone.tap('Review order');
   await phone.tap('Confirm');
@@ -59,7 +57,7 @@ for (const { name, instrument, currency, at } of MARKETS) {
       await phone.open(`ticket/${instrument.symbol}`, trader);
       await phone.type('Limit price', '48');
       await send(phone);
-      await seesStatus(phone, 'Open');
+      await phone.seesHeading('Open');
       await phone.sees('The ask is 50.00; your limit is 48.00.');
 
       await phone.tap('Amend');
@@ -73,7 +71,7 @@ for (const { name, instrument, currency, at } of MARKETS) {
 
       await phone.tap('Cancel');
       await phone.tap('Cancel order');
-      await seesStatus(phone, 'Cancelled');
+      await phone.seesHeading('Cancelled');
       const qty = String(instrument.lotSize * 2);
       expect(await trader.list('orders')).toMatchObject([{ status: 'cancelled', qty }]);
       expect(await trader.cash(currency)).toEqual(cashBefore);
@@ -112,12 +110,41 @@ test('the status follows partial fills, and times them on both clocks', async ({
   await phone.open(`order/${order.id}`, trader);
   await phone.sees('Thu 7 Jan, 11:00 New York Fri 8 Jan, 00:00 your time');
   await harness.quote('AAPL', { bid: '189', ask: '190', askSize: '4' });
-  await seesStatus(phone, 'Partly filled');
+  await phone.seesHeading('Partly filled');
   await phone.sees('4 of 10 filled so far');
 
   await harness.quote('AAPL', '189');
-  await seesStatus(phone, 'Filled');
+  await phone.seesHeading('Filled');
   for (const text of ['4 at 190.00', '6 at 189.00', 'USD 1,895.00']) await phone.sees(text);
+});
+
+test('"Order again" asks for what a cancelled order left unfilled', async ({ phone, harness }) => {
+  const { trader, order } = await restingOrder(harness);
+  await harness.quote('AAPL', { bid: '189', ask: '190', askSize: '4' });
+  await trader.delete(`/orders/${order.id}`);
+  await phone.open(`order/${order.id}`, trader);
+  await phone.tap('Order again');
+  await expect(phone.field('Quantity')).toHaveValue('6');
+  await expect(phone.field('Limit price')).toHaveValue('190.00');
+});
+
+test('a stop-limit sale waits for its stop, then for its limit', async ({ phone, harness }) => {
+  await harness.list(APPLE, '200');
+  const trader = await harness.trader();
+  await trader.buy('AAPL', '10');
+  await phone.open('ticket/AAPL?side=sell', trader);
+  await phone.choose('Stop-limit');
+  await phone.type('Stop price', '195');
+  await phone.type('Limit price', '194');
+  await phone.tap('Half');
+  await phone.choose('Until cancelled');
+  await send(phone);
+  await phone.sees('your stop triggers at 195.00');
+
+  await harness.quote('AAPL', '190');
+  await phone.sees('The bid is 190.00; your limit is 194.00.');
+  await harness.quote('AAPL', '194');
+  await phone.sees('You sold 5 shares of AAPL at 194.00.');
 });
 
 test('a reconnect finds the order that filled while the socket was down', async ({
@@ -133,7 +160,7 @@ test('a reconnect finds the order that filled while the socket was down', async 
     else socket.close();
   });
   await phone.open(`order/${order.id}`, trader);
-  await seesStatus(phone, 'Open');
+  await phone.seesHeading('Open');
   await harness.quote('AAPL', '195');
   await phone.sees('The ask is 195.00');
 
@@ -141,9 +168,9 @@ test('a reconnect finds the order that filled while the socket was down', async 
   await link.socket.close();
   await phone.sees('You are offline');
   await harness.quote('AAPL', '190');
-  await seesStatus(phone, 'Open');
+  await phone.seesHeading('Open');
   link.isUp = true;
-  await seesStatus(phone, 'Filled');
+  await phone.seesHeading('Filled');
 });
 
 test('an order that fills while it is being amended says so', async ({ phone, harness }) => {
@@ -153,7 +180,7 @@ test('an order that fills while it is being amended says so', async ({ phone, ha
   await harness.quote('AAPL', '190');
   await phone.sees('This order is now filled');
   await phone.tap('View order');
-  await seesStatus(phone, 'Filled');
+  await phone.seesHeading('Filled');
 });
 
 test('a card swipes right to amend and left to cancel', async ({ phone, harness }) => {

@@ -32,6 +32,9 @@ test('positions and the total follow the price, sort, and open their stock', asy
   await phone.sees('USD 100,097.00');
   await phone.sees('+100.00 (+0.10%) on the day');
 
+  await phone.tap('Show chart');
+  await expect(phone.role('img', /^Account value over time/)).toBeVisible();
+
   const cards = phone.button(/Average cost/);
   await expect(cards).toHaveText([/^MSFT/, /^AAPL/, /^KO/]);
   await phone.choose('A–Z');

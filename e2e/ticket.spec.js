@@ -9,8 +9,6 @@ async function reviewAmount(phone, amount) {
   await expect(phone.button('Confirm')).toBeEnabled();
 }
 
-const seesStatus = (phone, status) => expect(phone.role('heading', status)).toBeVisible();
-
 async function cannotGoAhead(phone) {
   await expect(phone.button('Review order')).toBeDisabled();
   await expect(phone.button('Confirm')).toBeDisabled();
@@ -38,8 +36,9 @@ test('acceptance 2, fractional buy: USD 1 buys 0.005 shares in two taps', async 
   await phone.isAccessible();
   await phone.tap('Confirm');
 
-  await seesStatus(phone, 'Filled');
+  await phone.seesHeading('Filled');
   await phone.sees('You bought 0.005 shares of AAPL at 200.00.');
+  expect(await trader.list('orders')).toMatchObject([{ status: 'filled', filledQty: '0.005' }]);
   expect(await trader.cash()).toEqual({ available: '99998.99', held: '0.00' });
 });
 
@@ -85,7 +84,7 @@ test('acceptance 5, insufficient funds: a buy costing 60 with USD 50 is rejected
   await phone.sees('Order rejected: Insufficient funds');
   const [order] = await trader.list('orders');
   await phone.open(`order/${order.id}`);
-  await seesStatus(phone, 'Rejected');
+  await phone.seesHeading('Rejected');
   await phone.sees('Insufficient funds');
   await expect(phone.button('Ask the assistant')).toBeVisible();
 });
@@ -115,7 +114,7 @@ test('acceptance 7, iceberg in Lite: only Pro has it, and it must hide something
   await phone.choose('24-hour');
   await phone.tap('Review order');
   await phone.tap('Confirm');
-  await seesStatus(phone, 'Partly filled');
+  await phone.seesHeading('Partly filled');
 });
 
 test('acceptance 10, offline: the price shows its time and Confirm is disabled', async ({
@@ -152,6 +151,39 @@ test('"Sell all" leaves no dust, though the price moves', async ({ phone, harnes
 
   await phone.sees('You sold 0.123457 shares of AAPL at 203.17.');
   expect(await trader.position('AAPL')).toBeUndefined();
+});
+
+test('a sale with nothing free says why, and leads on', async ({ phone, harness }) => {
+  const trader = await harness.trader({ mode: 'lite' });
+  await phone.open('ticket/AAPL?side=sell', trader);
+  await phone.sees('You own no AAPL yet');
+  await cannotGoAhead(phone);
+  await phone.tap('Buy instead');
+  await phone.tap('USD 50');
+  await phone.sees('Buys about 0.25 shares');
+
+  await trader.buy('AAPL', '3');
+  await trader.sell('AAPL', '3', { limitPrice: '250' });
+  await phone.sees('You have 3 shares');
+  await phone.choose('Sell');
+  await phone.sees('All your AAPL shares are reserved');
+  await phone.tap(/^Sell 3 shares of AAPL/);
+  await phone.tap('Cancel');
+  await phone.tap('Cancel order');
+  await phone.seesHeading('Cancelled');
+  await phone.tap('Done');
+  await phone.sees('3 shares free to sell');
+});
+
+test('after the close, the session that is open is a tap away', async ({ phone, harness }) => {
+  await harness.travelTo('2027-01-07T22:00:00-05:00');
+  await harness.quote('AAPL', '200');
+  await phone.open('ticket/AAPL?orderType=iceberg&qty=30&displayQty=10', await harness.trader());
+  await phone.sees('Fri 8 Jan, 09:30 New York');
+  await phone.tap('Use 24-hour trading, open now');
+  await phone.tap('Review order');
+  await phone.tap('Confirm');
+  await phone.sees('You bought 10 shares of AAPL at 200.00.');
 });
 
 test('Pro prices from the depth, steps by tick and sizes net of fees', async ({
@@ -235,7 +267,7 @@ test('a double tap places one order, and its reply alone shows "Filled"', async 
   await page.route(/\/(orders|instruments)\/|\/fills/, () => {});
   await phone.button('Confirm').evaluate((button) => [button.click(), button.click()]);
 
-  await seesStatus(phone, 'Filled');
+  await phone.seesHeading('Filled');
   expect(await trader.list('orders')).toHaveLength(1);
 });
 
@@ -255,7 +287,7 @@ test('a retry after a lost reply places one order, however late', async ({
 
   await harness.skip(120);
   await phone.tap('Retry');
-  await seesStatus(phone, 'Filled');
+  await phone.seesHeading('Filled');
   expect(await trader.list('orders')).toHaveLength(1);
 });
 

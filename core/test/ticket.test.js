@@ -12,9 +12,11 @@ import {
   choicesFor,
   draftOf,
   newDraft,
+  remainderOf,
   ticketOf,
 } from '../src/ticket/draft.js';
 import { estimateOf, problemsOf } from '../src/ticket/estimate.js';
+import { hoursOf } from '../src/ticket/hours.js';
 import { isPriced, portionOf } from '../src/ticket/portions.js';
 import { conversionFor } from '../src/ticket/shortfall.js';
 import { startingPrice, stepField } from '../src/ticket/steps.js';
@@ -277,4 +279,40 @@ test('an order is spelt out with what it opens and sets aside', () => {
   assert.match(describeCover(write, PUT), /sets aside USD 40,000.00 of your cash/);
   assert.match(describeCover(write, CALL), /sets aside 200 of your AAPL shares/);
   assert.equal(describeCover({ ...write, effect: 'close' }, CALL), null);
+});
+
+test('ordering again keeps the terms, and asks only for what was left unfilled', () => {
+  const context = contextOf(US, '200');
+  const terms = { orderType: 'iceberg', qty: '100', displayQty: '10', session: 'overnight', tif: 'gtc' };
+  const iceberg = ticketFor(terms, context);
+  const again = (order) => ticketFor(remainderOf(order), context);
+  assert.deepEqual(again({ ...iceberg, filledQty: '30' }), { ...iceberg, ...terms, qty: '70' });
+
+  const byAmount = ticketFor({ notionalUsd: '50' }, context);
+  assert.deepEqual(again({ ...byAmount, filledValue: '19.995' }), { ...byAmount, notionalUsd: '30' });
+});
+
+test('a link cannot ask for hours or a duration that the order lacks', () => {
+  const { session, tif } = ticketFor({ session: 'overnight', tif: 'never' }, contextOf(HK, '80'));
+  assert.deepEqual([session, tif], ['regular', 'day']);
+});
+
+test('Lite buys by amount again after "Sell all"', () => {
+  const context = contextOf(US, '200', { mode: 'lite', ...holding('0.5') });
+  const selling = newDraft({ side: 'sell', qty: '0.5' }, context);
+  assert.equal(changesFor(selling, { side: 'buy' }, context).sizeField, 'notionalUsd');
+});
+
+test('a closed session points to an open one only if the order could use it', () => {
+  const expiresAt = { day: '2027-01-08T16:00:00-05:00' };
+  const closed = { opensAt: '2027-01-08T09:30:00-05:00', expiresAt };
+  const hours = { regular: closed, extended: closed, overnight: { opensAt: null, expiresAt } };
+  const context = contextOf(US, '200', { hours });
+  const openSession = (wanted, order) =>
+    hoursOf(newDraft({ side: 'buy', ...wanted }, context), context, order).openSession;
+
+  assert.equal(openSession({ orderType: 'limit' }), 'overnight');
+  assert.equal(openSession({ orderType: 'market' }), null);
+  assert.equal(openSession({ orderType: 'limit', notionalUsd: '5' }), null);
+  assert.equal(openSession({ orderType: 'limit' }, { tif: 'day' }), null);
 });

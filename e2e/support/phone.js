@@ -21,6 +21,10 @@ export class Phone {
     await this.page.goto(`${this.server.url}/app/${path}`);
   }
 
+  /** Opens it, and waits until alerts can reach it. */
+  openForAlerts = (path, customer) =>
+    Promise.all([this.page.waitForResponse(/\/devices$/), this.open(path, customer)]);
+
   role = (role, name) => this.page.getByRole(role, { name, exact: true });
   button = (name) => this.role('button', name);
   text = (text) => this.page.getByText(text).filter(SHOWN).first();
@@ -32,6 +36,7 @@ export class Phone {
   goToTab = (name) => this.role('tab', name).click();
   type = (label, value) => this.field(label).fill(value);
   sees = (text) => expect(this.text(text)).toBeVisible();
+  seesHeading = (name) => expect(this.role('heading', name)).toBeVisible();
 
   /** Fails on anything serious that axe finds on the screen as it is now. */
   async isAccessible() {

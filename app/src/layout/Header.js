@@ -31,7 +31,7 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingVertical: 6,
+    paddingVertical: 4,
     paddingLeft: 14,
     paddingRight: 9,
     backgroundColor: colors.lavender,

@@ -29,8 +29,9 @@ function TabBar({ state, navigation, insets }) {
               variant="fine"
               weight={500}
               color={color}
-              numberOfLines={1}
+              align="center"
               maxFontSizeMultiplier={1}
+              style={styles.label}
             >
               {name}
             </Text>
@@ -61,7 +62,7 @@ const styles = StyleSheet.create({
     borderColor: colors.line,
     backgroundColor: colors.white,
   },
-  tab: { flexGrow: 1, alignItems: 'center', gap: 1, paddingTop: 6, paddingBottom: 4 },
+  tab: { flex: 1, alignItems: 'center', gap: 1, paddingTop: 6, paddingBottom: 4 },
   capsule: {
     width: 54,
     height: 32,
@@ -70,5 +71,7 @@ const styles = StyleSheet.create({
     borderRadius: 16,
     overflow: 'hidden',
   },
+  // The longest name is a little wider than a fifth of a small phone.
+  label: { width: 72 },
   chosen: { backgroundColor: colors.lavender },
 });

@@ -6,6 +6,8 @@ export const colors = {
   mist: '#F5F5F5',
   stone: '#F0EDED',
   line: '#E5E7EB',
+  /** Translucent, so that it shows on stone as it does on white. */
+  rule: 'rgba(33, 15, 71, 0.1)',
   ink: '#333333',
   grey: '#646464',
   /** For inactive controls only: it is too pale for text that must be read. */
@@ -56,6 +58,7 @@ export const shadows = {
 /** A text colour with a ground that it reads well on, by meaning. */
 export const tones = {
   neutral: { text: 'indigo', ground: colors.lavender },
+  strong: { text: 'white', ground: colors.indigo },
   quiet: { text: 'grey', ground: colors.mist },
   good: { text: 'green', ground: colors.greenWash },
   warning: { text: 'amber', ground: colors.amberWash },

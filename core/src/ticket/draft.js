@@ -1,6 +1,6 @@
 // A draft is a ticket as the form holds it. It keeps what was typed in fields that its type does not
 // use, and `sizeField` says whether `qty` or `notionalUsd` gives its size.
-import { dec } from '../decimal.js';
+import { dec, roundDown } from '../decimal.js';
 import { isFractionable, isGrey, isOption } from '../instruments.js';
 import {
   FIELDS_OF_TYPE,
@@ -9,7 +9,8 @@ import {
   orderTypesFor,
   sessionsFor,
 } from '../orders/choices.js';
-import { effectOf } from '../orders/holdings.js';
+import { unfilledAmount } from '../orders/costs.js';
+import { effectOf, unfilledQty } from '../orders/holdings.js';
 import { startingPrice } from './steps.js';
 
 export const NUMBER_FIELDS = ['qty', 'notionalUsd', 'limitPrice', 'stopPrice', 'displayQty'];
@@ -40,6 +41,11 @@ export function choicesFor({ orderType, sizeField }, { instrument, mode }) {
 export function changesFor(draft, chosen, context) {
   const changes = { ...chosen };
   const next = () => ({ ...draft, ...changes });
+  // "Sell all" goes by shares, which must not take Lite's amount away from the next purchase.
+  const isPlainBuy =
+    chosen.side === 'buy' && context.mode === 'lite' && draft.orderType === 'market';
+  if (isPlainBuy && draft.side === 'sell' && isFractionable(context.instrument))
+    changes.sizeField = 'notionalUsd';
   const amountTypes = orderTypesFor(context.instrument, { sizing: 'amount' });
   if (next().sizeField !== 'qty' && !amountTypes.includes(next().orderType)) {
     Object.assign(changes, chosen.orderType ? { sizeField: 'qty' } : { orderType: 'limit' });
@@ -75,10 +81,10 @@ export function newDraft(wanted, context) {
     qty: wanted.qty ?? (byAmount ? null : startingQty(side, context)),
     notionalUsd: wanted.notionalUsd ?? null,
     limitPrice: wanted.limitPrice ?? null,
-    stopPrice: null,
-    displayQty: null,
-    session: 'regular',
-    tif: 'day',
+    stopPrice: wanted.stopPrice ?? null,
+    displayQty: wanted.displayQty ?? null,
+    session: wanted.session,
+    tif: wanted.tif,
   };
   const orderType = isOffered ? wanted.orderType : usualType;
   return { ...draft, ...changesFor(draft, { orderType }, context) };
@@ -90,6 +96,14 @@ export function draftOf(order) {
   const numbers = Object.fromEntries(NUMBER_FIELDS.map((name) => [name, order[name]]));
   const sizeField = order.notionalUsd === null ? 'qty' : 'notionalUsd';
   return { side, orderType, session, tif, sizeField, ...numbers };
+}
+
+/** What a new ticket wants in order to ask again for all that an ended order left unfilled. */
+export function remainderOf(order) {
+  const { sizeField, ...terms } = draftOf(order);
+  const size = sizeField === 'qty' ? unfilledQty(order) : roundDown(unfilledAmount(order), 2);
+  const wanted = { ...terms, qty: null, [sizeField]: String(size) };
+  return Object.fromEntries(Object.entries(wanted).filter(([, value]) => value !== null));
 }
 
 /** What a draft would order. An amendment also carries what its `order` has done so far. */

@@ -1,8 +1,8 @@
 // Orders and tickets in a customer's words.
 import { formatCount, formatMoney, formatPrice, formatQty } from '../format.js';
-import { SHARES_PER_CONTRACT, isOption, titleOf, unitOf } from '../instruments.js';
+import { SHARES_PER_CONTRACT, currencyOf, isOption, titleOf, unitOf } from '../instruments.js';
 import { dec } from '../decimal.js';
-import { cashCollateral, isWriting } from '../orders/holdings.js';
+import { cashCollateral, effectOf, isWriting } from '../orders/holdings.js';
 import { SIDE_LABELS } from '../orders/labels.js';
 
 const TYPE_MEANINGS = {
@@ -51,6 +51,24 @@ export function describePrice({ side, limitPrice, stopPrice, displayQty }) {
   ]
     .filter(Boolean)
     .join(', ');
+}
+
+/** What an order on this side draws on: the holding, the shares that cover a call, or cash. */
+export function describeFree(side, { instrument, holding, availableCash }) {
+  if (effectOf(instrument, side, holding) === 'close') {
+    const verb = side === 'sell' ? 'sell' : 'buy back';
+    return `${formatCount(holding.free, unitOf(instrument))} free to ${verb}`;
+  }
+  if (side === 'sell' && instrument.right === 'call') {
+    return `${formatQty(holding.freeUnderlying)} ${instrument.underlying} shares free as cover`;
+  }
+  return `${formatMoney(availableCash, currencyOf(instrument))} available`;
+}
+
+/** "40 shares", "2 contracts written". */
+export function describeHolding(qty, instrument) {
+  const count = formatCount(dec(qty).abs(), unitOf(instrument));
+  return dec(qty).lt(0) ? `${count} written` : count;
 }
 
 /** What writing an option sets aside, or buying one back frees. Null for any other order. */

@@ -1,21 +1,15 @@
 import { formatDayMonth } from '@aliquot/core/dates';
 import { formatMoney } from '@aliquot/core/format';
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
 import { useSetPlanStatus } from '../../hooks/autoinvest/usePlanActions';
 import { Button, Card, Column, Icon, MenuRow, Row, Rule, Tag, Text } from '../kit';
-import { MarketTime } from '../orders/MarketTime';
+import { MomentRow } from '../orders/MarketTime';
 import { RESULT_TAGS, describeRhythm, describeRun } from './wording';
 
 function NextRun({ status, nextRunAt }) {
   if (status === 'paused')
     return <Text variant="caption">Nothing is bought until you resume.</Text>;
-  return (
-    <Row style={styles.top}>
-      <Text variant="caption">Next run</Text>
-      <MarketTime at={nextRunAt} market="US" color="ink" align="right" grow />
-    </Row>
-  );
+  return <MomentRow label="Next run" at={nextRunAt} market="US" color="ink" />;
 }
 
 export function PlanCard({ plan }) {
@@ -26,25 +20,23 @@ export function PlanCard({ plan }) {
   const result = RESULT_TAGS[lastRun?.result];
   return (
     <Card role="group" aria-label={`${symbol} plan`}>
-      <Row style={styles.top}>
-        <Column grow>
-          <Row gap={6} wrap>
+      <Column>
+        <Row spread wrap gap={0}>
+          <Row gap={6}>
             <Text variant="heading">{symbol}</Text>
             {isActive ? <Tag label="Active" tone="good" /> : <Tag label="Paused" tone="quiet" />}
           </Row>
-          <Text variant="caption" numberOfLines={1}>
-            {plan.name}
-          </Text>
-        </Column>
-        <Column>
-          <Text variant="heading" weight={600} color="ink" align="right">
+          <Text variant="heading" weight={600} color="ink">
             {formatMoney(plan.amountUsd, 'USD')}
           </Text>
-          <Text variant="caption" align="right">
-            {describeRhythm(plan)}
+        </Row>
+        <Row>
+          <Text variant="caption" numberOfLines={1} grow>
+            {plan.name}
           </Text>
-        </Column>
-      </Row>
+          <Text variant="caption">{describeRhythm(plan)}</Text>
+        </Row>
+      </Column>
       <Rule />
       <NextRun {...plan} />
       {lastRun && (
@@ -80,5 +72,3 @@ export function PlanCard({ plan }) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ top: { alignItems: 'flex-start' } });

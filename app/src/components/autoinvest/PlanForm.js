@@ -2,7 +2,7 @@ import { addDays } from '@aliquot/core/dates';
 import { FREQUENCY_LABELS, FURTHEST_START_DAYS } from '@aliquot/core/plans';
 import { useDeletePlan } from '../../hooks/autoinvest/usePlanActions';
 import { amountProblem, usePlanForm } from '../../hooks/autoinvest/usePlanForm';
-import { useApi } from '../../hooks/useApi';
+import { useTicketContext } from '../../hooks/ticket/useTicketContext';
 import { chooseAccount, useAccount, useAccounts } from '../../hooks/useCustomer';
 import { useIsOffline } from '../../store/connection';
 import { readNumber } from '../../utils/forms';
@@ -14,28 +14,20 @@ import {
   FigureRow,
   FormError,
   FormField,
+  IconButton,
+  Keys,
   Notice,
   Screen,
   Segments,
-  Text,
   optionsFrom,
 } from '../kit';
+import { NUMBER_INPUT } from '../ticket/NumberField';
+import { QUICK_AMOUNTS } from '../ticket/QuickSizes';
 import { InstrumentField } from './InstrumentField';
 import { NextRuns, RunCost } from './PlanPreview';
 
 const FREQUENCIES = optionsFrom(FREQUENCY_LABELS);
 const ACCOUNT_LABELS = { live: 'Live account', demo: 'Demo account' };
-
-function Choice(segments) {
-  return (
-    <Column gap={4}>
-      <Text aria-hidden variant="label">
-        {segments.label}
-      </Text>
-      <Segments {...segments} />
-    </Column>
-  );
-}
 
 /** It switches the whole app, so that the Demo banner tells the truth about the plan. */
 function AccountChoice() {
@@ -43,13 +35,16 @@ function AccountChoice() {
   if (useAccounts().length === 1)
     return <FigureRow label="Pay from" value={ACCOUNT_LABELS[kind]} />;
   const options = optionsFrom(ACCOUNT_LABELS);
-  return <Choice label="Pay from" options={options} value={kind} onChange={chooseAccount} />;
+  return (
+    <Segments titled label="Pay from" options={options} value={kind} onChange={chooseAccount} />
+  );
 }
 
 function Timing({ form, earliest }) {
   return (
     <>
-      <Choice
+      <Segments
+        titled
         label="How often"
         options={FREQUENCIES}
         value={form.values.frequency}
@@ -73,14 +68,18 @@ export function PlanForm({ title, plan, symbol, earliest }) {
   const accountId = plan?.accountId ?? account.id;
   const { form, finish } = usePlanForm({ plan, accountId, symbol, earliest });
   const { amountUsd, symbol: chosen, ...dates } = form.values;
-  const { data: context } = useApi(
-    '/orders/context',
-    { accountId, symbol: chosen },
-    { enabled: chosen !== '', gcTime: 0, meta: { isTransient: true } },
-  );
+  const context = useTicketContext({ accountId, symbol: chosen }).data;
   const deletion = useDeletePlan(finish);
   const isOffline = useIsOffline();
 
+  const remove = (
+    <IconButton
+      icon="trash-outline"
+      color="red"
+      label="Delete plan"
+      onPress={() => deletion.mutate(plan)}
+    />
+  );
   const footer = (
     <>
       <FormError form={form} />
@@ -94,17 +93,27 @@ export function PlanForm({ title, plan, symbol, earliest }) {
     </>
   );
   return (
-    <Screen title={title} subtitle={plan && `${plan.symbol} · ${plan.name}`} footer={footer}>
+    <Screen
+      title={title}
+      subtitle={plan && `${plan.symbol} · ${plan.name}`}
+      right={plan && remove}
+      footer={footer}
+    >
       {context?.lock && <Notice tone="warning">{context.lock.message}</Notice>}
       {!plan && <InstrumentField form={form} name={context?.instrument.name} />}
-      <FormField
-        form={form}
-        name="amountUsd"
-        label="Amount (USD)"
-        inputMode="decimal"
-        maxLength={20}
-        hint="From USD 1. The fee comes on top."
-      />
+      <Column gap={8}>
+        <FormField
+          form={form}
+          name="amountUsd"
+          label="Amount (USD)"
+          placeholder="From USD 1"
+          {...NUMBER_INPUT}
+        />
+        <Keys
+          options={QUICK_AMOUNTS}
+          onPress={(amount) => form.setFieldValue('amountUsd', amount)}
+        />
+      </Column>
       <Timing form={form} earliest={earliest} />
       {!plan && <AccountChoice />}
       {context && !amountProblem(amountUsd) && (
@@ -113,7 +122,6 @@ export function PlanForm({ title, plan, symbol, earliest }) {
       {dates.startDate !== '' && !form.errors.startDate && (
         <NextRuns {...dates} planId={plan?.id} />
       )}
-      {plan && <Button kind="danger" label="Delete plan" onPress={() => deletion.mutate(plan)} />}
     </Screen>
   );
 }

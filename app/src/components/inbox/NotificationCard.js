@@ -1,28 +1,24 @@
 import { topicOf } from '@aliquot/core/notification-topics';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { labelled } from '../../services/notifications/targets';
 import { colors } from '../../theme';
 import { formatAgo } from '../../utils/time';
-import { Card, Column, Icon, Row, Tag, Text } from '../kit';
+import { Card, Column, IconDisc, Row, Tag, Text } from '../kit';
 import { TOPIC_LOOKS } from './topics';
+
+const withMoneyUnbroken = (text) => text.replace(/\b([A-Z]{3}) (?=\d)/g, '$1\u00A0');
 
 export function NotificationCard({ notification, onPress }) {
   const { kind, title, body, readAt, createdAt } = labelled(notification);
   return (
     <Card onPress={onPress} style={[styles.card, readAt && styles.read]}>
-      <View style={[styles.disc, { backgroundColor: readAt ? colors.lavender : colors.indigo }]}>
-        <Icon
-          name={TOPIC_LOOKS[topicOf(kind)].icon}
-          size={18}
-          color={readAt ? 'indigo' : 'white'}
-        />
-      </View>
+      <IconDisc name={TOPIC_LOOKS[topicOf(kind)].icon} tone={readAt ? 'neutral' : 'strong'} />
       <Column grow gap={2}>
         <Text variant="strong" color={readAt ? 'ink' : 'indigo'}>
           {title}
         </Text>
         <Text variant="caption" color="ink">
-          {body}
+          {withMoneyUnbroken(body)}
         </Text>
         <Row spread>
           <Text variant="fine">{formatAgo(createdAt)}</Text>
@@ -36,5 +32,4 @@ export function NotificationCard({ notification, onPress }) {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'flex-start', gap: 12 },
   read: { borderColor: colors.mist, backgroundColor: colors.mist },
-  disc: { width: 36, height: 36, alignItems: 'center', justifyContent: 'center', borderRadius: 18 },
 });

@@ -44,6 +44,7 @@ export function Button({
       <Text
         variant={small || kind === 'link' ? 'strong' : 'heading'}
         color={ink}
+        weight={disabled ? 500 : 600}
         align="center"
         style={styles.label}
       >
@@ -95,7 +96,7 @@ const styles = StyleSheet.create({
   },
   small: { minHeight: space.target, paddingHorizontal: 16 },
   link: { minHeight: space.target, paddingHorizontal: 4 },
-  grow: { flex: 1 },
+  grow: { flex: 1, paddingHorizontal: 8 },
   label: { flexShrink: 1 },
   centred: { alignItems: 'center', justifyContent: 'center' },
   circle: { width: 34, height: 34, borderRadius: 17, backgroundColor: colors.indigo },

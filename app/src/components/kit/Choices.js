@@ -65,8 +65,32 @@ function Scrolling({ inset, ...props }) {
   );
 }
 
-/** Two to four options that share the width. */
-export const Segments = (props) => <Options look={SEGMENTS} {...props} />;
+/** Two to four options that share the width. `titled` shows the label above them. */
+export function Segments({ titled, ...props }) {
+  const options = <Options look={SEGMENTS} {...props} />;
+  if (!titled) return options;
+  return (
+    <View style={styles.titled}>
+      <Text aria-hidden variant="label">
+        {props.label}
+      </Text>
+      {options}
+    </View>
+  );
+}
+
+/** A lesser choice on one line, opposite its label. */
+export function ChoiceRow(props) {
+  return (
+    <View style={styles.line}>
+      <Text aria-hidden variant="label">
+        {props.label}
+      </Text>
+      <Options look={{ ...CHIPS, group: styles.wrapping }} {...props} />
+    </View>
+  );
+}
+
 /** The sections of a screen. */
 export const Pills = (props) => <Scrolling look={PILLS} {...props} />;
 /** Filters beneath pills. */
@@ -74,6 +98,14 @@ export const Chips = (props) => <Scrolling look={CHIPS} {...props} />;
 
 const styles = StyleSheet.create({
   group: { flexDirection: 'row' },
+  titled: { gap: 4 },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  wrapping: { flexShrink: 1, flexWrap: 'wrap' },
   scroller: { flexGrow: 0, flexShrink: 0 },
   inset: { paddingHorizontal: space.gutter },
   track: {
@@ -83,19 +115,19 @@ const styles = StyleSheet.create({
     borderColor: colors.line,
     backgroundColor: colors.white,
   },
-  share: { flexGrow: 1, flexShrink: 1, flexBasis: 0 },
+  share: { flexGrow: 1, flexShrink: 1, flexBasis: 0, paddingVertical: 3 },
   segment: { minHeight: 38, justifyContent: 'center', paddingHorizontal: 4, borderRadius: 10 },
-  spaced: { gap: 8 },
+  spaced: { gap: 6 },
   pill: {
     paddingVertical: 7,
-    paddingHorizontal: 16,
+    paddingHorizontal: 11,
     borderRadius: 40,
     borderWidth: 1,
     borderColor: colors.line,
     backgroundColor: colors.white,
     ...shadows.row,
   },
-  chip: { paddingVertical: 6, paddingHorizontal: 12, borderRadius: 18 },
+  chip: { paddingVertical: 6, paddingHorizontal: 10, borderRadius: 18 },
 });
 
 const SEGMENTS = {

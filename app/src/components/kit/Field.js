@@ -13,7 +13,13 @@ export function FieldFrame({ label, error, hint, isFocused, style, children }) {
       <View style={[styles.outline, isFocused && styles.focused, error && styles.invalid]}>
         {children}
       </View>
-      <Text aria-hidden variant="label" numberOfLines={1} style={styles.notch}>
+      <Text
+        aria-hidden
+        variant="label"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+        style={styles.notch}
+      >
         {label}
       </Text>
       {error ? (
@@ -39,14 +45,14 @@ export function Field({ label, error, hint, before, after, style, onBlur, ...inp
       <TextInput
         aria-label={label}
         aria-invalid={Boolean(error)}
-        placeholderTextColor={colors.inactive}
+        placeholderTextColor={colors.grey}
         maxFontSizeMultiplier={1.6}
         onFocus={() => setFocused(true)}
         onBlur={() => {
           setFocused(false);
           onBlur?.();
         }}
-        style={[styles.input, input.multiline && styles.multiline]}
+        style={[styles.input, !input.value && styles.blank, input.multiline && styles.multiline]}
         {...input}
       />
       {after}
@@ -106,6 +112,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.white,
   },
   input: { ...inputStyle },
+  // A placeholder is dark enough to read, so its weight tells it from a value.
+  blank: { fontFamily: fonts[400] },
   multiline: {
     minHeight: 120,
     paddingVertical: 12,

@@ -1,5 +1,6 @@
-import { StyleSheet } from 'react-native';
-import { Column, Row } from './Layout';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Row } from './Layout';
 import { Text } from './Text';
 
 /** A label opposite its value. `strong` marks a total. */
@@ -25,23 +26,37 @@ export function FigureRow({ label, value, color, strong }) {
   );
 }
 
+const Figure = memo(function Figure({ label, value, color, isLast, minWidth }) {
+  const align = isLast ? 'right' : undefined;
+  return (
+    <View accessible style={isLast ? styles.last : { minWidth }}>
+      <Text variant="fine" align={align}>
+        {label}
+      </Text>
+      <Text variant="strong" color={color} align={align}>
+        {value}
+      </Text>
+    </View>
+  );
+});
+
+// A little more than an even share, since the first figure tends to be the longest.
+const COLUMNS_PERCENT = 110;
+
 /** `figures` are `[{label, value, color?}]`, set side by side with each label over its value. */
 export function FigureColumns({ figures }) {
+  // Columns start at set places, so that they line up from card to card and hold still as they tick.
+  const minWidth = `${COLUMNS_PERCENT / figures.length}%`;
   return (
-    <Row spread wrap style={styles.top}>
-      {figures.map(({ label, value, color }, index) => {
-        const align = index > 0 && index === figures.length - 1 ? 'right' : undefined;
-        return (
-          <Column key={label} accessible>
-            <Text variant="fine" align={align}>
-              {label}
-            </Text>
-            <Text variant="strong" color={color} align={align}>
-              {value}
-            </Text>
-          </Column>
-        );
-      })}
+    <Row top wrap>
+      {figures.map((figure, index) => (
+        <Figure
+          key={figure.label}
+          {...figure}
+          isLast={index > 0 && index === figures.length - 1}
+          minWidth={index < figures.length - 2 ? minWidth : undefined}
+        />
+      ))}
     </Row>
   );
 }
@@ -49,5 +64,5 @@ export function FigureColumns({ figures }) {
 const styles = StyleSheet.create({
   shrink: { flexShrink: 1 },
   value: { flexShrink: 0, maxWidth: '68%' },
-  top: { alignItems: 'flex-start' },
+  last: { flexGrow: 1 },
 });

@@ -3,9 +3,14 @@ import { colors, shadows, space } from '../../theme';
 import { Text } from './Text';
 import { Touch } from './Touch';
 
-/** Children side by side. `spread` pushes them apart. */
-export function Row({ gap = 8, spread, wrap, grow, style, ...props }) {
-  const options = [spread && styles.spread, wrap && styles.wrap, grow && styles.grow];
+/** Children side by side. `spread` pushes them apart, and `top` lines up their first lines. */
+export function Row({ gap = 8, spread, top, wrap, grow, style, ...props }) {
+  const options = [
+    spread && styles.spread,
+    top && styles.top,
+    wrap && styles.wrap,
+    grow && styles.grow,
+  ];
   return <View style={[styles.row, { gap }, options, style]} {...props} />;
 }
 
@@ -31,8 +36,8 @@ export const Rule = () => <View style={styles.rule} />;
 export function Section({ title, action, children }) {
   return (
     <Column gap={10}>
-      <Row spread>
-        <Text variant="heading" role="heading" aria-level={2} grow>
+      <Row spread wrap gap={0}>
+        <Text variant="heading" role="heading" aria-level={2} style={styles.shrink}>
           {title}
         </Text>
         {action}
@@ -45,8 +50,10 @@ export function Section({ title, action, children }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   spread: { justifyContent: 'space-between' },
+  top: { alignItems: 'flex-start' },
   wrap: { flexWrap: 'wrap' },
   grow: { flex: 1, minWidth: 0 },
+  shrink: { flexShrink: 1 },
   card: {
     gap: 8,
     padding: 14,
@@ -56,7 +63,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.white,
     ...shadows.row,
   },
-  raised: { padding: 16, borderRadius: 16, borderWidth: 0, ...shadows.card },
+  raised: { padding: 16, borderRadius: 16, ...shadows.card },
   panel: { gap: 10, padding: space.gutter, borderRadius: 15, backgroundColor: colors.stone },
-  rule: { height: 1, backgroundColor: colors.line },
+  rule: { height: 1, backgroundColor: colors.rule },
 });

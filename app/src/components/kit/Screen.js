@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -36,7 +36,7 @@ function AboveKeyboard({ children }) {
   );
 }
 
-function TitleBar({ title, subtitle, backIcon = 'arrow-back', right }) {
+const TitleBar = memo(function TitleBar({ title, subtitle, backIcon = 'arrow-back', right }) {
   const navigation = useNavigation();
   return (
     <View style={styles.bar}>
@@ -58,7 +58,7 @@ function TitleBar({ title, subtitle, backIcon = 'arrow-back', right }) {
       <View style={styles.right}>{right}</View>
     </View>
   );
-}
+});
 
 /**
  * A screen of the stack: title bar, content and a pinned `footer` that rides on the keyboard. Give

@@ -1,8 +1,10 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors } from '../../theme';
 import { Button } from './Button';
-import { Icon } from './Icon';
+import { IconDisc } from './Icon';
 import { Text } from './Text';
+
+const NOT_FOUND = 404;
 
 export function Loading({ label = 'Loading' }) {
   return (
@@ -16,10 +18,8 @@ export function Loading({ label = 'Loading' }) {
 export function Empty({ icon = 'file-tray-outline', title, message, action }) {
   return (
     <View style={styles.state}>
-      <View style={styles.disc}>
-        <Icon name={icon} size={32} />
-      </View>
-      <Text variant="heading" align="center">
+      <IconDisc name={icon} size={68} />
+      <Text variant="heading" align="center" style={styles.title}>
         {title}
       </Text>
       {Boolean(message) && (
@@ -33,6 +33,8 @@ export function Empty({ icon = 'file-tray-outline', title, message, action }) {
 }
 
 export function Failure({ error, onRetry }) {
+  // Asking again would not find it.
+  if (error.status === NOT_FOUND) return <Empty icon="search-outline" title={error.message} />;
   const isOffline = error.code === 'offline';
   return (
     <Empty
@@ -52,6 +54,6 @@ export function Loaded({ query, children }) {
 
 const styles = StyleSheet.create({
   state: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 6, padding: 28 },
-  disc: { marginBottom: 8, padding: 18, borderRadius: 40, backgroundColor: colors.lavender },
-  action: { marginTop: 10 },
+  title: { marginTop: 8 },
+  action: { minWidth: 120, marginTop: 10 },
 });

@@ -1,8 +1,17 @@
+import { memo } from 'react';
 import { Text as NativeText, StyleSheet } from 'react-native';
 import { colors, fonts, type } from '../../theme';
 
 /** `variant` and `color` are names from the theme; `weight` is 400 to 700. */
-export function Text({ variant = 'body', color, weight, align, grow, style, ...props }) {
+export const Text = memo(function Text({
+  variant = 'body',
+  color,
+  weight,
+  align,
+  grow,
+  style,
+  ...props
+}) {
   return (
     <NativeText
       maxFontSizeMultiplier={1.6}
@@ -17,7 +26,7 @@ export function Text({ variant = 'body', color, weight, align, grow, style, ...p
       {...props}
     />
   );
-}
+});
 
 const stylesOf = (values, property) =>
   StyleSheet.create(

@@ -1,10 +1,11 @@
 export { Avatar } from './Avatar';
 export { Button, FloatingButton, IconButton } from './Button';
-export { Chips, Pills, Segments, optionsFrom } from './Choices';
+export { Chips, ChoiceRow, Pills, Segments, optionsFrom } from './Choices';
 export { DateField } from './DateField';
 export { Field, FieldFrame, FormError, FormField } from './Field';
 export { FigureColumns, FigureRow } from './Figures';
-export { Icon } from './Icon';
+export { Icon, IconDisc } from './Icon';
+export { Keys } from './Keys';
 export { Card, Column, Panel, Row, Rule, Section } from './Layout';
 export { List } from './List';
 export { MenuRow, SwitchRow } from './MenuRow';

@@ -1,7 +1,7 @@
 import { formatWallTime } from '@aliquot/core/dates';
 import { MARKET_CITIES } from '@aliquot/core/instruments';
 import { formatISO } from 'date-fns/formatISO';
-import { Text } from '../kit';
+import { Row, Text } from '../kit';
 
 /** An instant on the market's clock, if it carries the market's offset, and on the phone's if that differs. */
 export function MarketTime({ at, market, ...text }) {
@@ -15,5 +15,15 @@ export function MarketTime({ at, market, ...text }) {
     <Text variant="caption" {...text}>
       {lines.filter(Boolean).join('\n')}
     </Text>
+  );
+}
+
+/** A `MarketTime` opposite its label. */
+export function MomentRow({ label, ...time }) {
+  return (
+    <Row top accessible>
+      <Text variant="label">{label}</Text>
+      <MarketTime grow align="right" {...time} />
+    </Row>
   );
 }

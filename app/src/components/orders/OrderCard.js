@@ -58,13 +58,13 @@ function Summary({ order, ...touch }) {
           <Text variant="strong" weight={700} grow>
             {order.title}
           </Text>
-          <View style={[styles.dot, { backgroundColor: colors[look.text] }]} />
-          <Text variant="label" weight={600} color={look.text}>
+          <View style={[styles.dot, { backgroundColor: colors[look.color] }]} />
+          <Text variant="label" weight={600} color={look.color}>
             {look.label}
           </Text>
         </Row>
-        <Row style={styles.top}>
-          <Text variant="caption" grow>
+        <Row spread wrap gap={0}>
+          <Text variant="caption" style={styles.terms}>
             <Text variant="label" weight={700} color={SIDE_COLORS[order.side]}>
               {SIDE_LABELS[order.side]}
             </Text>
@@ -76,7 +76,7 @@ function Summary({ order, ...touch }) {
       <FigureColumns figures={figuresOf(order)} />
       {isWorking(order) && <WaitingReason order={order} variant="caption" />}
       {order.rejectReason && (
-        <Text variant="caption" color={look.text}>
+        <Text variant="caption" color={look.color}>
           {order.rejectReason}
         </Text>
       )}
@@ -120,7 +120,7 @@ export const OrderCard = memo(function OrderCard({ order }) {
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 0 },
   summary: { gap: 8, padding: 14 },
-  top: { alignItems: 'flex-start' },
+  terms: { flexShrink: 1, paddingRight: 8 },
   dot: { width: 8, height: 8, borderRadius: 4 },
   buttons: { paddingHorizontal: 14, paddingBottom: 14 },
 });

@@ -35,6 +35,8 @@ export function OrderFills({ order }) {
     orderId: order.id,
     limit: PAGE_SIZE,
   });
+  // The outcome above already says what was traded, and a spinner would cast doubt on it.
+  if (query.isPending) return null;
   return (
     <Section title="Fills">
       <Loaded query={query}>

@@ -2,8 +2,8 @@ import { ZERO } from '@aliquot/core/decimal';
 import { formatCount, formatPrice } from '@aliquot/core/format';
 import { unitOf } from '@aliquot/core/instruments';
 import { isWorking } from '@aliquot/core/orders/states';
-import { StyleSheet, View } from 'react-native';
-import { Column, Icon, Text } from '../kit';
+import { StyleSheet } from 'react-native';
+import { Column, IconDisc, Text } from '../kit';
 import { WaitingReason } from './WaitingReason';
 import { lookOf } from './status-looks';
 
@@ -16,14 +16,12 @@ function describeFills(order, instrument) {
 
 /** Where an order stands, in a word and then in a sentence. */
 export function OrderOutcome({ order, instrument }) {
-  const { label, icon, text, ground } = lookOf(order);
+  const { label, icon, tone, color } = lookOf(order);
   const fills = describeFills(order, instrument);
   return (
     <Column gap={4} style={styles.outcome}>
-      <View style={[styles.disc, { backgroundColor: ground }]}>
-        <Icon name={icon} size={36} color={text} />
-      </View>
-      <Text variant="title" role="heading" aria-level={2} aria-live="polite" color={text}>
+      <IconDisc name={icon} size={70} tone={tone} />
+      <Text variant="title" role="heading" aria-level={2} aria-live="polite" color={color}>
         {label}
       </Text>
       {order.rejectReason && (
@@ -39,12 +37,4 @@ export function OrderOutcome({ order, instrument }) {
 
 const styles = StyleSheet.create({
   outcome: { alignItems: 'center', paddingTop: 4 },
-  disc: {
-    width: 70,
-    height: 70,
-    alignItems: 'center',
-    justifyContent: 'center',
-    marginBottom: 4,
-    borderRadius: 35,
-  },
 });

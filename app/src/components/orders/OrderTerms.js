@@ -3,9 +3,9 @@ import { describeOrder, describePrice } from '@aliquot/core/ticket/wording';
 import { useAccounts } from '../../hooks/useCustomer';
 import { Column, Row, Tag, Text } from '../kit';
 
-/** What an order, or a ticket with its `effect`, asks for. It goes inside a card. */
-export function OrderTerms({ order, instrument, accountId }) {
-  const isDemo = useAccounts().some(({ id, kind }) => id === accountId && kind === 'demo');
+/** What an order, or a ticket with its `accountId` and `effect`, asks for. It goes inside a card. */
+export function OrderTerms({ order, instrument }) {
+  const isDemo = useAccounts().some(({ id, kind }) => id === order.accountId && kind === 'demo');
   const { orderType, tif, session } = order;
   // A market order has no choice of duration or hours to report.
   const terms =

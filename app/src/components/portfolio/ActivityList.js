@@ -1,13 +1,10 @@
-import { formatMoney } from '@aliquot/core/format';
-import { StyleSheet } from 'react-native';
 import { api } from '../../api/client';
 import { useAction } from '../../hooks/useAction';
 import { usePages } from '../../hooks/useApi';
 import { useAccount } from '../../hooks/useCustomer';
 import { exportCsv } from '../../services/export-file';
-import { colors } from '../../theme';
-import { formatMoment } from '../../utils/time';
-import { Button, Column, List, Row, Text } from '../kit';
+import { Button, List, Row, Text } from '../kit';
+import { ActivityEntry } from './ActivityEntry';
 
 // Years of activity make a file of many megabytes.
 const EXPORT_TIMEOUT_MS = 120_000;
@@ -20,22 +17,7 @@ const EMPTY = {
   message: 'Every deposit, trade, fee and dividend will be listed here.',
 };
 
-function renderEntry({ description, amount, currency, balanceAfter, at }) {
-  return (
-    <Column accessible gap={2} style={styles.entry}>
-      <Row gap={12} style={styles.top}>
-        <Text grow>{description}</Text>
-        <Text variant="strong" color={amount.startsWith('-') ? 'ink' : 'green'}>
-          {formatMoney(amount, currency, { signed: true })}
-        </Text>
-      </Row>
-      <Row spread wrap>
-        <Text variant="fine">{formatMoment(at)}</Text>
-        <Text variant="fine">Balance {formatMoney(balanceAfter, currency)}</Text>
-      </Row>
-    </Column>
-  );
-}
+const renderEntry = (entry) => <ActivityEntry entry={entry} />;
 
 export function ActivityList() {
   const { id: accountId, kind } = useAccount();
@@ -61,8 +43,3 @@ export function ActivityList() {
   );
   return <List query={query} header={header || null} renderRow={renderEntry} empty={EMPTY} />;
 }
-
-const styles = StyleSheet.create({
-  entry: { paddingBottom: 10, borderBottomWidth: 1, borderColor: colors.line },
-  top: { alignItems: 'flex-start' },
-});

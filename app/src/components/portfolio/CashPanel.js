@@ -16,13 +16,13 @@ function Balance({ currency, available, holds }) {
   const inForce = Object.entries(holds).filter(([, amount]) => !ZERO.eq(amount));
   return (
     <Column accessible gap={2}>
-      <Row>
-        <Text grow>{CURRENCY_NAMES[currency]}</Text>
+      <Row spread wrap gap={0}>
+        <Text>{CURRENCY_NAMES[currency]}</Text>
         <Text variant="strong">{formatMoney(available, currency)}</Text>
       </Row>
       {inForce.map(([holder, amount]) => (
-        <Row key={holder}>
-          <Text variant="caption" color="amber" grow>
+        <Row key={holder} spread wrap gap={0}>
+          <Text variant="caption" color="amber">
             {HOLD_LABELS[holder]}
           </Text>
           <Text variant="caption" color="amber">

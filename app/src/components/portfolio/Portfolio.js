@@ -47,8 +47,9 @@ function Holdings({ summary }) {
       header={header}
       renderRow={renderPosition}
       ListEmptyComponent={null}
-      initialNumToRender={6}
-      windowSize={5}
+      initialNumToRender={4}
+      maxToRenderPerBatch={3}
+      windowSize={3}
     />
   );
 }

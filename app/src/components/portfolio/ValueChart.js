@@ -2,7 +2,6 @@ import { DAY_MS } from '@aliquot/core/dates';
 import { formatMoney, formatNumber } from '@aliquot/core/format';
 import { format } from 'date-fns/format';
 import { memo, useState } from 'react';
-import { useApi } from '../../hooks/useApi';
 import { LineChart } from '../charts/LineChart';
 import { Chips, Column, Text } from '../kit';
 
@@ -25,8 +24,7 @@ function patternFor(days) {
 }
 
 /** The account's value at the end of each day, and now. It offers only ranges that it can fill. */
-export const ValueChart = memo(function ValueChart({ accountId, asOf, valueUsd }) {
-  const { data: history = [] } = useApi('/portfolio/history', { accountId });
+export const ValueChart = memo(function ValueChart({ history, asOf, valueUsd }) {
   const [range, setRange] = useState(ALL.value);
   const all = valueUsd === null ? history : [...history, { at: asOf, valueUsd }];
   if (all.length < 2) return null;

@@ -33,6 +33,7 @@ export function AmountField({ form }) {
         <Column grow style={styles.body}>
           <TextInput
             {...NUMBER_INPUT}
+            autoFocus={form.isUntouched && form.draft.side === 'buy' && !form.values.notionalUsd}
             aria-label={LABEL}
             aria-invalid={Boolean(problem)}
             placeholder={isFocused ? '' : '0'}

@@ -53,8 +53,8 @@ function Level({ book, level: [price, size] = [], fullness, isBest, onPick }) {
 }
 
 /** The best bid and ask, which open to five levels. A tap on one sets the order's price. */
-export function Depth({ form }) {
-  const quote = useQuote(form.context.instrument.symbol);
+export function Depth({ symbol, orderType, onChoose }) {
+  const quote = useQuote(symbol);
   const isOpen = usePreferences(({ showsDepth }) => Boolean(showsDepth));
   const books = [BID, ASK].map((book) => [book, levelsOf(quote, book)]);
   const deepest = Math.max(1, ...books.map(([, levels]) => levels.length));
@@ -64,14 +64,13 @@ export function Depth({ form }) {
   const rowCount = isOpen ? deepest : 1;
 
   function pick(price) {
-    const fields = FIELDS_OF_TYPE[form.draft.orderType];
-    if (fields.length === 0) form.choose({ orderType: 'limit', limitPrice: price });
-    else form.choose({ [fields.includes('limitPrice') ? 'limitPrice' : 'stopPrice']: price });
+    const fields = FIELDS_OF_TYPE[orderType];
+    if (fields.length === 0) onChoose({ orderType: 'limit', limitPrice: price });
+    else onChoose({ [fields.includes('limitPrice') ? 'limitPrice' : 'stopPrice']: price });
   }
-  const takesPrice = form.order?.orderType !== 'market';
 
   return (
-    <Row gap={0} style={styles.top}>
+    <Row gap={0} top>
       <Column grow gap={2}>
         {Array.from({ length: rowCount }, (_, index) => (
           <Row key={index} gap={2}>
@@ -82,7 +81,7 @@ export function Depth({ form }) {
                 level={levels[index]}
                 fullness={rowCount > 1 ? Number(levels[index]?.[1]) / largest || 0 : 1}
                 isBest={index === 0}
-                onPick={takesPrice ? pick : null}
+                onPick={onChoose && pick}
               />
             ))}
           </Row>
@@ -100,7 +99,6 @@ export function Depth({ form }) {
 }
 
 const styles = StyleSheet.create({
-  top: { alignItems: 'flex-start' },
   level: {
     flex: 1,
     paddingHorizontal: 8,

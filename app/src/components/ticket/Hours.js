@@ -1,24 +1,27 @@
-import { StyleSheet } from 'react-native';
-import { Column, Row, Text } from '../kit';
-import { MarketTime } from '../orders/MarketTime';
-
-function Moment({ label, ...time }) {
-  return (
-    <Row spread accessible style={styles.top}>
-      <Text variant="label">{label}</Text>
-      <MarketTime grow align="right" {...time} />
-    </Row>
-  );
-}
+import { SESSION_LABELS } from '@aliquot/core/orders/labels';
+import { memo } from 'react';
+import { Button, Column } from '../kit';
+import { MomentRow } from '../orders/MarketTime';
 
 /** When an order's market next opens, if it is closed, and when the order would expire. */
-export function Hours({ market, opensAt, expiresAt }) {
+export const Hours = memo(function Hours({ market, opensAt, expiresAt }) {
   return (
     <Column gap={8}>
-      {opensAt && <Moment label="Market opens" at={opensAt} market={market} />}
-      <Moment label="Order expires" at={expiresAt} market={market} />
+      {opensAt && <MomentRow label="Market opens" at={opensAt} market={market} />}
+      <MomentRow label="Order expires" at={expiresAt} market={market} />
     </Column>
   );
-}
+});
 
-const styles = StyleSheet.create({ top: { alignItems: 'flex-start' } });
+/** For an order that would wait for the open while another session is trading. */
+export function SessionOffer({ session, onChoose }) {
+  return (
+    <Button
+      small
+      kind="quiet"
+      icon="moon-outline"
+      label={`Use ${SESSION_LABELS[session].toLowerCase()}, open now`}
+      onPress={() => onChoose({ session })}
+    />
+  );
+}

@@ -24,8 +24,11 @@ export function LiteFields({ form }) {
           <Choice form={form} name="orderType" />
           <Text variant="caption">{explainType(draft)}</Text>
           <PriceFields form={form} />
-          <Choice form={form} name="tif" />
-          <Choice form={form} name="session" />
+          <Column>
+            {' '}
+            <Choice form={form} name="tif" />
+            <Choice form={form} name="session" />
+          </Column>
         </>
       ) : (
         <Button

@@ -1,8 +1,7 @@
 import { formatQty } from '@aliquot/core/format';
 import { SHARES_PER_CONTRACT, isOption } from '@aliquot/core/instruments';
 import { FIELDS_OF_TYPE, lotOf } from '@aliquot/core/orders/choices';
-import { stepField } from '@aliquot/core/ticket/steps';
-import { withQuote } from '../../hooks/ticket/useTicketContext';
+import { memo } from 'react';
 import { Column, Field, IconButton } from '../kit';
 import { Fixes } from './Problems';
 
@@ -23,13 +22,20 @@ function hintFor(name, instrument) {
   return lotOf(instrument) > 1 ? `In lots of ${formatQty(lotOf(instrument))} shares` : null;
 }
 
+const Steppers = memo(function Steppers({ name, noun, onStep }) {
+  return (
+    <>
+      <IconButton icon="remove" label={`Lower ${noun}`} onPress={() => onStep(name, -1)} />
+      <IconButton icon="add" label={`Raise ${noun}`} onPress={() => onStep(name, 1)} />
+    </>
+  );
+});
+
 /** A number of the ticket, with steppers that move it by a tick or a lot. */
 export function NumberField({ form, name, unit }) {
-  const { context, ticket } = form;
+  const { context } = form;
   const label = name === 'qty' && isOption(context.instrument) ? 'Contracts' : LABELS[name];
   const problem = form.problems.find(({ field }) => field === name);
-  const step = (direction) =>
-    form.choose({ [name]: stepField(ticket, name, direction, withQuote(context)) });
   return (
     <Column gap={6}>
       <Field
@@ -43,12 +49,7 @@ export function NumberField({ form, name, unit }) {
         after={
           <>
             {unit}
-            <IconButton
-              icon="remove"
-              label={`Lower ${label.toLowerCase()}`}
-              onPress={() => step(-1)}
-            />
-            <IconButton icon="add" label={`Raise ${label.toLowerCase()}`} onPress={() => step(1)} />
+            <Steppers name={name} noun={label.toLowerCase()} onStep={form.step} />
           </>
         }
       />

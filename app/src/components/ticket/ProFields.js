@@ -8,15 +8,16 @@ export function ProFields({ form }) {
   const { sizeField, orderType } = form.draft;
   const isNew = !form.order;
   return (
-    <Column gap={8}>
+    <Column gap={6}>
       {isNew && <Choice form={form} name="orderType" />}
       <PriceFields form={form} />
-
       <NumberField form={form} name={sizeField} unit={isNew && <UnitSwitch form={form} />} />
       {isNew && <QuickSizes form={form} />}
       {orderType === 'iceberg' && <NumberField form={form} name="displayQty" />}
-      <Choice form={form} name="tif" />
-      {isNew && <Choice form={form} name="session" />}
+      <Column>
+        <Choice form={form} name="tif" />
+        {isNew && <Choice form={form} name="session" />}
+      </Column>
     </Column>
   );
 }

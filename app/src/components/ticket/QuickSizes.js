@@ -1,41 +1,29 @@
-import { formatCount, formatMoney, formatQty } from '@aliquot/core/format';
-import { currencyOf, unitOf } from '@aliquot/core/instruments';
-import { effectOf } from '@aliquot/core/orders/holdings';
+import { ZERO } from '@aliquot/core/decimal';
+import { currencyOf } from '@aliquot/core/instruments';
 import { isPriced, portionOf } from '@aliquot/core/ticket/portions';
-import { StyleSheet } from 'react-native';
+import { describeFree, describeHolding } from '@aliquot/core/ticket/wording';
 import { withQuote } from '../../hooks/ticket/useTicketContext';
-import { colors } from '../../theme';
-import { Column, Row, Text, Touch, showToast } from '../kit';
+import { Column, Keys, Notice, Row, Text, showToast } from '../kit';
 
-const QUICK_USD = ['1', '10', '50', '100'];
+export const QUICK_AMOUNTS = ['1', '10', '50', '100'].map((value) => ({
+  value,
+  label: `USD ${value}`,
+}));
 
-/** What the order draws on: the holding, the shares that cover a call, or cash. */
-function describeFree(side, closes, { instrument, holding, availableCash }) {
-  if (closes) {
-    return `${formatCount(holding.free, unitOf(instrument))} free to ${side === 'sell' ? 'sell' : 'buy back'}`;
-  }
-  if (side === 'sell' && instrument.right === 'call') {
-    return `${formatQty(holding.freeUnderlying)} ${instrument.underlying} shares free as cover`;
-  }
-  return `${formatMoney(availableCash, currencyOf(instrument))} available`;
-}
-
-function Key({ label, spoken = label, onPress }) {
-  return (
-    <Touch aria-label={spoken} onPress={onPress} style={styles.key}>
-      <Text variant="strong" color="indigo" align="center">
-        {label}
-      </Text>
-    </Touch>
-  );
-}
+const partsUpTo = (label) => [
+  { value: '0.25', label: '1/4', spoken: 'A quarter' },
+  { value: '0.5', label: '1/2', spoken: 'Half' },
+  { value: '1', label },
+];
 
 /** Round amounts for Lite's buyer. For anyone else, parts of what is free, net of fees. */
 export function QuickSizes({ form }) {
   const { context, ticket } = form;
+  const { instrument, holding, availableCash } = context;
   const { side, sizeField } = form.draft;
-  const closes = effectOf(context.instrument, side, context.holding) === 'close';
-  const free = describeFree(side, closes, context);
+  const closes = form.effect === 'close';
+  const free = describeFree(side, context);
+  const currency = currencyOf(instrument);
 
   function take(part) {
     const now = withQuote(context);
@@ -46,35 +34,26 @@ export function QuickSizes({ form }) {
     else showToast(`That is too little to trade. You have ${free}`);
   }
 
-  const mayConvert = !closes && currencyOf(context.instrument) !== 'USD';
-  const offersAmounts = context.mode === 'lite' && side === 'buy' && sizeField !== 'qty';
+  if (!closes && currency !== 'USD' && ZERO.eq(availableCash)) {
+    return (
+      <Notice tone="quiet" icon="swap-horizontal">
+        You have no {currency} available. You can convert what this order needs at the next step.
+      </Notice>
+    );
+  }
   return (
     <Column gap={6}>
-      <Row>
-        {offersAmounts ? (
-          QUICK_USD.map((notionalUsd) => (
-            <Key
-              key={notionalUsd}
-              label={`$${notionalUsd}`}
-              onPress={() => form.choose({ notionalUsd })}
-            />
-          ))
-        ) : (
-          <>
-            <Key label="1/4" spoken="A quarter" onPress={() => take('0.25')} />
-            <Key label="1/2" spoken="Half" onPress={() => take('0.5')} />
-            <Key label={closes && side === 'sell' ? 'Sell all' : 'Max'} onPress={() => take('1')} />
-          </>
+      {context.mode === 'lite' && side === 'buy' && sizeField !== 'qty' ? (
+        <Keys options={QUICK_AMOUNTS} onPress={(notionalUsd) => form.choose({ notionalUsd })} />
+      ) : (
+        <Keys options={partsUpTo(closes && side === 'sell' ? 'Sell all' : 'Max')} onPress={take} />
+      )}
+      <Row spread wrap gap={0}>
+        <Text variant="caption">{free}</Text>
+        {!closes && !ZERO.eq(holding.qty) && (
+          <Text variant="caption">You have {describeHolding(holding.qty, instrument)}</Text>
         )}
       </Row>
-      <Text variant="caption" align="center">
-        {free}
-        {mayConvert && '. You can convert more at the next step'}
-      </Text>
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  key: { flex: 1, borderRadius: 12, backgroundColor: colors.mist },
-});

@@ -1,22 +1,28 @@
 import { formatDate } from '@aliquot/core/dates';
-import { isOption, titleOf } from '@aliquot/core/instruments';
+import { currencyOf, isOption, titleOf } from '@aliquot/core/instruments';
 import { StyleSheet } from 'react-native';
-import { useIsDelayed, useQuote } from '../../hooks/useQuote';
-import { useIsOffline } from '../../store/connection';
+import { useQuote } from '../../hooks/useQuote';
 import { formatMoment } from '../../utils/time';
 import { Card, Column, Row, Tag, Text } from '../kit';
 import { MarketTag } from '../quotes/InstrumentRow';
-import { PriceCell } from '../quotes/LivePrice';
+import { usePriceText } from '../quotes/LivePrice';
 
-function QuoteAge({ instrument }) {
+function Price({ instrument }) {
   const quote = useQuote(instrument.symbol);
-  const isDelayed = useIsDelayed(quote, instrument.market);
-  const isOld = useIsOffline() || isDelayed;
-  if (!quote || !isOld) return null;
+  const { price, percent, color, isDelayed, isOld } = usePriceText(quote, instrument.market);
   return (
-    <Text variant="fine" align="right">
-      As of {formatMoment(quote.asOf)}
-    </Text>
+    <Column style={styles.price}>
+      <Row gap={4} style={styles.baseline}>
+        <Text variant="fine">{currencyOf(instrument)}</Text>
+        <Text variant="heading" color={isOld ? 'grey' : 'indigo'}>
+          {price}
+        </Text>
+      </Row>
+      <Text variant="fine" weight={600} color={color}>
+        {isDelayed ? 'Delayed' : percent}
+      </Text>
+      {isOld && quote && <Text variant="fine">As of {formatMoment(quote.asOf)}</Text>}
+    </Column>
   );
 }
 
@@ -25,7 +31,7 @@ export function QuoteCard({ instrument, isClosed, children }) {
   const about = isOption(instrument) ? `Expires ${formatDate(instrument.expiry)}` : instrument.name;
   return (
     <Card style={styles.card}>
-      <Row>
+      <Row top>
         <Column grow>
           <Row gap={6} wrap>
             <Text variant="heading">{titleOf(instrument)}</Text>
@@ -36,10 +42,7 @@ export function QuoteCard({ instrument, isClosed, children }) {
             {about}
           </Text>
         </Column>
-        <Column>
-          <PriceCell instrument={instrument} />
-          <QuoteAge instrument={instrument} />
-        </Column>
+        <Price instrument={instrument} />
       </Row>
       {children}
     </Card>
@@ -48,4 +51,6 @@ export function QuoteCard({ instrument, isClosed, children }) {
 
 const styles = StyleSheet.create({
   card: { paddingVertical: 10, paddingHorizontal: 12, borderRadius: 16 },
+  price: { alignItems: 'flex-end' },
+  baseline: { alignItems: 'baseline' },
 });

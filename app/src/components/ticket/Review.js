@@ -1,13 +1,13 @@
 import { ZERO } from '@aliquot/core/decimal';
 import { formatMoney, formatPrice, formatQty } from '@aliquot/core/format';
 import { totalOf } from '@aliquot/core/ticket/estimate';
+import { memo } from 'react';
 import { FigureRow, Panel, Rule, Text } from '../kit';
 import { FeeLines } from '../orders/FeeLines';
 import { OrderTerms } from '../orders/OrderTerms';
-import { Cautions } from './Estimate';
+import { Cautions } from './Cautions';
 import { Hours } from './Hours';
 import { QuoteCard } from './QuoteCard';
-import { Shortfall } from './Shortfall';
 
 function Charges({ ticket, preview }) {
   const money = (amount) => formatMoney(amount, preview.currency);
@@ -36,19 +36,16 @@ function Charges({ ticket, preview }) {
   );
 }
 
-/** The order spelt out, with the server's figures for it. */
-export function Review({ review, instrument, accountId }) {
-  const { ticket, preview } = review;
-  const order = { ...ticket, effect: preview.effect };
+/** The order spelt out, then any `children`, then the server's figures for it. */
+export const Review = memo(function Review({ ticket, preview, instrument, accountId, children }) {
+  const order = { ...ticket, accountId, effect: preview.effect };
   return (
     <>
       <QuoteCard instrument={instrument}>
         <Rule />
-        <OrderTerms {...{ order, instrument, accountId }} />
+        <OrderTerms order={order} instrument={instrument} />
       </QuoteCard>
-      {ZERO.lt(preview.shortfall) && !review.isUnanswered && (
-        <Shortfall ticket={ticket} preview={preview} onFunded={review.renew} />
-      )}
+      {children}
       <Cautions order={order} instrument={instrument} warnings={preview.warnings} />
       <Charges ticket={ticket} preview={preview} />
       <Text variant="caption">
@@ -61,4 +58,4 @@ export function Review({ review, instrument, accountId }) {
       )}
     </>
   );
-}
+});

@@ -1,7 +1,7 @@
 import { useIsOffline } from '../../store/connection';
 import { Disclosure, Notice } from '../kit';
-import { TotalLine } from './Estimate';
-import { OFFLINE_REASON, StepRail } from './StepRail';
+import { FooterLine, TotalLine } from './FooterLine';
+import { StepRail } from './StepRail';
 
 const UNANSWERED = 'No answer came, so this may have gone through. A retry cannot place it twice.';
 const RENEWED = 'The figures were out of date. Check the new ones and confirm again.';
@@ -11,47 +11,45 @@ function verdictOn({ code }, isAmending) {
   return code === 'insufficient_funds' ? 'Order rejected' : 'Order not placed';
 }
 
-function Standing({ review, isAmending, isOffline }) {
-  const { ticket, preview, refusal } = review;
-  if (review.isUnanswered) return <Notice tone="warning">{UNANSWERED}</Notice>;
-  if (isOffline)
-    return (
-      <Notice tone="quiet" icon="cloud-offline">
-        {OFFLINE_REASON}
-      </Notice>
-    );
-  if (refusal)
-    return (
-      <Notice tone="bad">
-        {verdictOn(refusal, isAmending)}: {refusal.message}
-      </Notice>
-    );
-  if (review.isRenewed) return <Notice>{RENEWED}</Notice>;
-  return <TotalLine side={ticket.side} terms={preview} currency={preview.currency} />;
+/** What came of the last tap on Confirm. */
+function LastTry({ review: { refusal, isUnanswered, isRenewed }, isAmending }) {
+  if (isUnanswered) return <Notice tone="warning">{UNANSWERED}</Notice>;
+  if (isRenewed) return <Notice>{RENEWED}</Notice>;
+  return (
+    refusal && <Notice tone="bad">{`${verdictOn(refusal, isAmending)}: ${refusal.message}`}</Notice>
+  );
 }
 
 export function ReviewFooter({ review, isAmending }) {
   const isOffline = useIsOffline();
-  const { ticket, isSending, isUnanswered } = review;
+  const { ticket, preview, isShort, isSending, isUnanswered } = review;
+  const line = isShort ? (
+    <FooterLine color="amber">Not enough {preview.currency} for this order</FooterLine>
+  ) : (
+    <TotalLine side={ticket.side} terms={preview} currency={preview.currency} />
+  );
   return (
     <>
-      <Standing {...{ review, isAmending, isOffline }} />
+      <LastTry review={review} isAmending={isAmending} />
+      <Disclosure />
       <StepRail
+        line={line}
         first={{
           label: 'Edit',
           kind: 'link',
+          icon: 'create-outline',
           disabled: isSending || isUnanswered,
           onPress: review.close,
         }}
         second={{
           label: isUnanswered ? 'Retry' : 'Confirm',
-          kind: ticket.side,
+          // While cash is short, the way to fund the order is the main action.
+          kind: isShort ? 'quiet' : ticket.side,
           disabled: isOffline,
           busy: isSending,
           onPress: review.confirm,
         }}
       />
-      <Disclosure />
     </>
   );
 }

@@ -1,17 +1,31 @@
 import { StyleSheet } from 'react-native';
+import { useIsOffline } from '../../store/connection';
 import { colors } from '../../theme';
 import { Button, Icon, Row } from '../kit';
+import { FooterLine } from './FooterLine';
 
-export const OFFLINE_REASON = 'You are offline. Reconnect to confirm an order';
+const OFFLINE = 'You are offline. Reconnect to confirm an order';
 
-/** The ticket's two steps on one rail, with the next to take filled in. Each takes Button's props. */
-export function StepRail({ first, second }) {
+/**
+ * The ticket's two steps on one rail, with the next to take filled in. Each takes Button's props.
+ * `line` stands above them, until it gives way to say that the phone is offline.
+ */
+export function StepRail({ line, first, second }) {
   return (
-    <Row gap={2} style={styles.rail}>
-      <Button label="Review order" disabled style={styles.step} {...first} />
-      <Icon name="chevron-forward" size={16} color="inactive" />
-      <Button label="Confirm" disabled style={styles.step} {...second} />
-    </Row>
+    <>
+      {useIsOffline() ? <FooterLine>{OFFLINE}</FooterLine> : line}
+      <Row gap={6} style={styles.rail}>
+        <Button
+          label="Review"
+          aria-label={first?.label ?? 'Review order'}
+          disabled
+          style={styles.step}
+          {...first}
+        />
+        <Icon name="chevron-forward" size={18} color="inactive" />
+        <Button label="Confirm" disabled style={styles.step} {...second} />
+      </Row>
+    </>
   );
 }
 

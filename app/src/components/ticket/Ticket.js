@@ -1,14 +1,16 @@
-import { SIDE_LABELS, STATUS_LABELS } from '@aliquot/core/orders/labels';
+import { STATUS_LABELS } from '@aliquot/core/orders/labels';
 import { isWorking } from '@aliquot/core/orders/states';
 import { useBackGuard, useExit } from '../../hooks/ticket/useLeaving';
 import { useReview } from '../../hooks/ticket/useReview';
 import { useTicketForm } from '../../hooks/ticket/useTicketForm';
 import { refreshAccounts } from '../../hooks/useApi';
 import { Empty } from '../kit';
-import { FormFooter, TicketForm } from './TicketForm';
+import { FormFooter } from './FormFooter';
 import { Review } from './Review';
 import { ReviewFooter } from './ReviewFooter';
-import { TicketFrame } from './TicketFrame';
+import { Shortfall } from './Shortfall';
+import { TicketForm } from './TicketForm';
+import { TicketFrame, titleFor } from './TicketFrame';
 
 /** The one ticket: a form, then its review. With an `order` it amends that order. */
 export function Ticket({ accountId, context, wanted, order }) {
@@ -23,10 +25,11 @@ export function Ticket({ accountId, context, wanted, order }) {
   const form = useTicketForm({ context, wanted, order, onSubmit: review.open });
   const hasEnded = order && !isWorking(order) && !review.isSending;
   useBackGuard(!hasEnded && (form.hasTyped || review.isOpen), { exit, review });
+  const title = titleFor(instrument, { side: form.draft.side, orderId: order?.id });
 
   if (hasEnded) {
     return (
-      <TicketFrame action="Amend" instrument={instrument}>
+      <TicketFrame title={title}>
         <Empty
           icon="receipt-outline"
           title={`This order is now ${STATUS_LABELS[order.status].toLowerCase()}`}
@@ -37,25 +40,24 @@ export function Ticket({ accountId, context, wanted, order }) {
     );
   }
   if (review.isOpen) {
+    const { ticket, preview, isShort, isUnanswered } = review;
     return (
       <TicketFrame
         key="review"
-        action="Review"
-        instrument={instrument}
+        title={order ? 'Review changes' : 'Review order'}
         backIcon="arrow-back"
         footer={<ReviewFooter review={review} isAmending={Boolean(order)} />}
       >
-        <Review review={review} instrument={instrument} accountId={accountId} />
+        <Review {...{ ticket, preview, instrument, accountId }}>
+          {isShort && !isUnanswered && (
+            <Shortfall {...{ ticket, preview }} onFunded={review.renew} />
+          )}
+        </Review>
       </TicketFrame>
     );
   }
   return (
-    <TicketFrame
-      action={order ? 'Amend' : SIDE_LABELS[form.draft.side]}
-      instrument={instrument}
-      onRefresh={refreshAccounts}
-      footer={<FormFooter form={form} />}
-    >
+    <TicketFrame title={title} onRefresh={refreshAccounts} footer={<FormFooter form={form} />}>
       <TicketForm form={form} />
     </TicketFrame>
   );

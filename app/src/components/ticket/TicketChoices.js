@@ -1,31 +1,30 @@
 import { effectOf } from '@aliquot/core/orders/holdings';
 import { ORDER_TYPE_LABELS, TIF_LABELS } from '@aliquot/core/orders/labels';
 import { describeAction } from '@aliquot/core/ticket/wording';
+import { memo } from 'react';
 import { SIDE_COLORS } from '../../utils/colors';
-import { Button, Chips, Segments, optionsFrom } from '../kit';
+import { Button, Chips, ChoiceRow, Segments, optionsFrom } from '../kit';
 
 export const CHOICES = {
   orderType: { label: 'Order type', labels: ORDER_TYPE_LABELS, Look: Chips },
   sizeField: { label: 'Order by', labels: { notionalUsd: 'By amount', qty: 'By shares' } },
   session: {
-    label: 'Trading hours',
+    label: 'Hours',
     labels: { regular: 'Regular', extended: 'Extended', overnight: '24-hour' },
   },
   tif: { label: 'Time in force', labels: TIF_LABELS },
 };
 
+const Offered = memo(function Offered({ name, allowed, value, onChoose }) {
+  const { label, labels, Look = ChoiceRow } = CHOICES[name];
+  const onChange = (chosen) => onChoose({ [name]: chosen });
+  return <Look options={optionsFrom(labels, allowed)} {...{ label, value, onChange }} />;
+});
+
 /** One of `CHOICES`, with only what this order allows. Nothing, if that leaves no choice. */
-export function Choice({ form, name }) {
-  const { label, labels, Look = Segments } = CHOICES[name];
-  if (form.choices[name].length < 2) return null;
-  return (
-    <Look
-      label={label}
-      options={optionsFrom(labels, form.choices[name])}
-      value={form.draft[name]}
-      onChange={(value) => form.choose({ [name]: value })}
-    />
-  );
+export function Choice({ form: { choices, draft, choose }, name }) {
+  if (choices[name].length < 2) return null;
+  return <Offered name={name} allowed={choices[name]} value={draft[name]} onChoose={choose} />;
 }
 
 /** Sits inside the size's field, and swaps it between shares and an amount. */
@@ -43,8 +42,8 @@ export function UnitSwitch({ form }) {
   );
 }
 
-export function SideChoice({ form }) {
-  const { instrument, holding } = form.context;
+export const SideChoice = memo(function SideChoice({ side: chosen, context, onChoose }) {
+  const { instrument, holding } = context;
   const options = Object.entries(SIDE_COLORS).map(([side, color]) => ({
     value: side,
     label: describeAction({ side, effect: effectOf(instrument, side, holding) }, instrument),
@@ -54,8 +53,8 @@ export function SideChoice({ form }) {
     <Segments
       label="Side"
       options={options}
-      value={form.draft.side}
-      onChange={(side) => form.choose({ side })}
+      value={chosen}
+      onChange={(side) => onChoose({ side })}
     />
   );
-}
+});

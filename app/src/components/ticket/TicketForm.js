@@ -1,54 +1,44 @@
 import { isOption } from '@aliquot/core/instruments';
-import { effectOf } from '@aliquot/core/orders/holdings';
-import { useIsOffline } from '../../store/connection';
-import { Card, Notice, Text } from '../kit';
+import { hoursOf } from '@aliquot/core/ticket/hours';
+import { memo } from 'react';
+import { Card, Column } from '../kit';
 import { ContractInsight } from '../options/ContractInsight';
 import { OrderTerms } from '../orders/OrderTerms';
 import { Depth } from './Depth';
-import { Estimate, EstimatedTotal } from './Estimate';
-import { Hours } from './Hours';
+import { Estimate } from './Estimate';
+import { Hours, SessionOffer } from './Hours';
 import { LiteFields } from './LiteFields';
+import { NothingToSell } from './NothingToSell';
+import { OpenOrders } from './OpenOrders';
 import { ProFields } from './ProFields';
 import { OtherProblem } from './Problems';
 import { QuoteCard } from './QuoteCard';
-import { OFFLINE_REASON, StepRail } from './StepRail';
 import { SideChoice } from './TicketChoices';
 
-function hoursOf({ context, draft, order }) {
-  const hours = context.hours[draft.session];
-  // An order that stands until cancelled counts its days from when it was placed.
-  const expiresAt = order?.tif === draft.tif ? order.expiresAt : hours?.expiresAt[draft.tif];
-  // A market order in open hours is done at once, so its expiry would only puzzle.
-  const waits = hours?.opensAt || draft.orderType !== 'market';
-  return hours && waits ? { opensAt: hours.opensAt, expiresAt } : null;
-}
+const Market = memo(function Market({ context: { instrument, mode }, isClosed, ...depth }) {
+  return (
+    <QuoteCard instrument={instrument} isClosed={isClosed}>
+      {mode === 'pro' && <Depth symbol={instrument.symbol} {...depth} />}
+    </QuoteCard>
+  );
+});
 
-export function TicketForm({ form }) {
+function Terms({ form, hours }) {
   const { order, context, ticket } = form;
   const { instrument } = context;
-  const hours = hoursOf(form);
   const Fields = context.mode === 'pro' || order ? ProFields : LiteFields;
   return (
     <>
-      <QuoteCard instrument={instrument} isClosed={Boolean(hours?.opensAt)}>
-        {context.mode === 'pro' && <Depth form={form} />}
-      </QuoteCard>
-      {order ? (
-        <Card>
-          <OrderTerms order={order} instrument={instrument} accountId={order.accountId} />
-        </Card>
-      ) : (
-        <SideChoice form={form} />
-      )}
       <OtherProblem form={form} />
       <Fields form={form} />
+      {hours?.openSession && <SessionOffer session={hours.openSession} onChoose={form.choose} />}
       <Estimate form={form} />
       {hours && <Hours market={instrument.market} {...hours} />}
       {isOption(instrument) && (
         <ContractInsight
           instrument={instrument}
           side={ticket.side}
-          effect={effectOf(instrument, ticket.side, context.holding)}
+          effect={form.effect}
           qty={ticket.qty}
           price={ticket.limitPrice ?? ticket.stopPrice}
         />
@@ -57,21 +47,29 @@ export function TicketForm({ form }) {
   );
 }
 
-export function FormFooter({ form }) {
-  const reason = useIsOffline() ? OFFLINE_REASON : form.blocker;
+export function TicketForm({ form }) {
+  const { order, context, draft, choose } = form;
+  const { instrument } = context;
+  const hours = hoursOf(draft, context, order);
+  // An amendment cannot turn a market order into a limit order.
+  const takesPrice = order?.orderType !== 'market';
   return (
-    <>
-      {form.failure && !reason && <Notice tone="bad">{form.failure}</Notice>}
-      {reason ? (
-        <Text variant="caption" align="center" numberOfLines={2}>
-          {reason}
-        </Text>
-      ) : (
-        <EstimatedTotal form={form} />
-      )}
-      <StepRail
-        first={{ disabled: Boolean(reason), busy: form.isSubmitting, onPress: form.submit }}
+    <Column gap={10}>
+      <Market
+        context={context}
+        isClosed={Boolean(hours?.opensAt)}
+        orderType={draft.orderType}
+        onChoose={takesPrice ? choose : null}
       />
-    </>
+      {order ? (
+        <Card>
+          <OrderTerms order={order} instrument={instrument} />
+        </Card>
+      ) : (
+        <SideChoice side={draft.side} context={context} onChoose={choose} />
+      )}
+      {form.hasNothingToSell ? <NothingToSell form={form} /> : <Terms form={form} hours={hours} />}
+      <OpenOrders orders={context.workingOrders} instrument={instrument} />
+    </Column>
   );
 }

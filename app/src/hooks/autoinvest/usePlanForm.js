@@ -1,23 +1,14 @@
 import { checkPlanAmount, checkStartDate } from '@aliquot/core/plans';
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
 import { string } from 'yup';
 import { api } from '../../api/client';
 import { showToast } from '../../components/kit';
+import { openTrade } from '../../layout/navigation';
 import { offerAlerts } from '../../services/notifications/permission';
-import { confirm } from '../../store/dialog';
 import { readNumber, ruledBy, writeNumber } from '../../utils/forms';
 import { refresh } from '../useApi';
 import { useForm } from '../useForm';
+import { useLeaveGuard } from '../useLeaveGuard';
 import { usePostOnce } from '../usePostOnce';
-
-const DISCARD = {
-  title: 'Discard your changes?',
-  message: 'What you entered has not been saved.',
-  confirmLabel: 'Discard',
-  cancelLabel: 'Keep editing',
-  isDestructive: true,
-};
 
 export function amountProblem(typed) {
   const amount = readNumber(typed);
@@ -32,15 +23,7 @@ const rulesFrom = (earliest) => ({
 
 /** The form of a `plan`, or of a new one. `finish` leaves for the list without asking. */
 export function usePlanForm({ plan, accountId, symbol = '', earliest }) {
-  const navigation = useNavigation();
   const startPlan = usePostOnce('/autoinvest');
-  const isFinished = useRef(false);
-
-  function finish() {
-    isFinished.current = true;
-    navigation.navigate('Tabs', { screen: 'Trade', params: { section: 'plans' } }, { pop: true });
-  }
-
   const form = useForm({
     initialValues: {
       symbol: plan?.symbol ?? symbol,
@@ -59,10 +42,11 @@ export function usePlanForm({ plan, accountId, symbol = '', earliest }) {
       offerAlerts();
     },
   });
+  const leave = useLeaveGuard(form.dirty, plan ? 'Discard this change?' : 'Discard this plan?');
 
-  usePreventRemove(form.dirty, async ({ data: { action } }) => {
-    if (isFinished.current || (await confirm(DISCARD))) navigation.dispatch(action);
-  });
+  function finish() {
+    leave(() => openTrade('plans'));
+  }
 
   return { form, finish };
 }

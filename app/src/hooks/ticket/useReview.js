@@ -1,3 +1,4 @@
+import { ZERO } from '@aliquot/core/decimal';
 import { amendmentOf } from '@aliquot/core/ticket/draft';
 import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
@@ -73,6 +74,7 @@ export function useReview({ onSent, ...target }) {
   return {
     ...step,
     isOpen: step !== null,
+    isShort: step !== null && ZERO.lt(step.preview.shortfall),
     isSending,
     open,
     renew,

@@ -23,6 +23,7 @@ export function useTicketContext(params) {
       );
       return context;
     },
+    enabled: Boolean(params.symbol),
     gcTime: 0,
     refetchInterval: RECHECK_MS,
     meta: { isTransient: true },

@@ -1,40 +1,23 @@
-import { toCents } from '@aliquot/core/decimal';
+import { ZERO } from '@aliquot/core/decimal';
+import { isOption } from '@aliquot/core/instruments';
+import { effectOf } from '@aliquot/core/orders/holdings';
 import {
   NUMBER_FIELDS,
   amendmentOf,
-  changesFor,
   choicesFor,
   draftOf,
-  fieldsOf,
   mapNumbers,
   newDraft,
   ticketOf,
 } from '@aliquot/core/ticket/draft';
-import { useState } from 'react';
-import { string } from 'yup';
-import { readNumber, ruledBy, writeNumber } from '../../utils/forms';
+import { useCallback, useMemo, useState } from 'react';
+import { readNumber } from '../../utils/forms';
 import { useForm } from '../useForm';
+import { RULES, textOf, withChoice, withStep, withTexts } from './form-state';
 import { useProblems } from './useProblems';
 import { withQuote } from './useTicketContext';
 
-const A_NUMBER = ruledBy(
-  (typed) => typed.trim() && readNumber(typed) === null && 'Enter a number, in digits',
-);
-const RULES = Object.fromEntries(
-  NUMBER_FIELDS.map((name) => [
-    name,
-    A_NUMBER.when(['orderType', 'sizeField'], ([orderType, sizeField], rule) =>
-      fieldsOf({ orderType, sizeField }).includes(name) ? rule : string(),
-    ),
-  ]),
-);
-
-// A price keeps its cents, so that it holds its width while it is stepped.
-const textOf = (value, name) =>
-  writeNumber(
-    value && name.endsWith('Price') && toCents(value).eq(value) ? toCents(value).toFixed(2) : value,
-  );
-
+const NOTHING_TO_SELL = 'There is nothing to sell';
 const NO_AMOUNT = 'Enter an amount';
 const NO_CHANGE = 'Change something to amend this order';
 
@@ -48,40 +31,26 @@ function reasonToWait({ draft, ticket, order, problems }) {
 
 /**
  * The ticket as it is typed. `values` hold the text, `draft` what it reads as, and `ticket` what it
- * would order. `problems` are to be shown, and a `blocker` says why it cannot go ahead.
+ * would order. `problems` are to be shown, and a `blocker` says why it cannot go ahead. `choose`,
+ * `step` and `choices` outlast a keystroke, so that the parts which take only them are not redrawn.
  */
 export function useTicketForm({ context, wanted, order, onSubmit }) {
   const [initialValues] = useState(() =>
     mapNumbers(order ? draftOf(order) : newDraft(wanted, withQuote(context)), textOf),
   );
-  const formik = useForm({
+  const { values, touched, errors, status, isSubmitting, submitForm, setFormikState } = useForm({
     initialValues,
     rules: RULES,
     onSubmit: (typed) => onSubmit(ticketOf(mapNumbers(typed, readNumber), order)),
   });
-  const { values, touched, errors, status } = formik;
+  const { side, orderType, sizeField } = values;
+  const { instrument, holding } = context;
   const draft = mapNumbers(values, readNumber);
   const ticket = ticketOf(draft, order);
   const broken = useProblems(ticket, context);
   const refused = Object.entries(errors).map(([field, message]) => ({ field, message }));
-
-  function apply(texts, entered) {
-    const marks = Object.fromEntries(entered.map((name) => [name, true]));
-    formik.setStatus(undefined);
-    formik.setTouched({ ...touched, ...marks }, false);
-    formik.setValues({ ...values, ...texts });
-  }
-
-  function choose(chosen) {
-    // A limit that the customer has not set follows the side.
-    const reprices = chosen.side && !touched.limitPrice;
-    const changes = changesFor(
-      draft,
-      reprices ? { ...chosen, limitPrice: null } : chosen,
-      withQuote(context),
-    );
-    apply(mapNumbers(changes, textOf), Object.keys(chosen));
-  }
+  const hasNothingToSell =
+    !order && side === 'sell' && !isOption(instrument) && ZERO.gte(holding.free);
 
   return {
     context,
@@ -89,17 +58,32 @@ export function useTicketForm({ context, wanted, order, onSubmit }) {
     values,
     draft,
     ticket,
-    choices: choicesFor(draft, context),
+    effect: effectOf(instrument, side, holding),
+    choices: useMemo(
+      () => choicesFor({ orderType, sizeField }, context),
+      [orderType, sizeField, context],
+    ),
     // A field that is merely empty is not marked as wrong.
     problems: [...refused, ...broken.filter(({ code }) => code !== 'required')],
-    blocker: reasonToWait({ draft, ticket, order, problems: broken }),
+    hasNothingToSell,
+    blocker: hasNothingToSell
+      ? NOTHING_TO_SELL
+      : reasonToWait({ draft, ticket, order, problems: broken }),
     failure: status,
+    isUntouched: Object.keys(touched).length === 0,
     hasTyped: NUMBER_FIELDS.some(
       (name) => touched[name] && values[name] && values[name] !== initialValues[name],
     ),
-    isSubmitting: formik.isSubmitting,
-    type: (name, text) => apply({ [name]: text }, [name]),
-    choose,
-    submit: formik.submitForm,
+    isSubmitting,
+    type: (name, text) => setFormikState((state) => withTexts(state, { [name]: text })),
+    choose: useCallback(
+      (chosen) => setFormikState((state) => withChoice(state, chosen, context)),
+      [setFormikState, context],
+    ),
+    step: useCallback(
+      (name, direction) => setFormikState((state) => withStep(state, name, direction, context)),
+      [setFormikState, context],
+    ),
+    submit: submitForm,
   };
 }

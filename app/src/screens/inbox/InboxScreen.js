@@ -31,7 +31,7 @@ export function InboxScreen({ navigation }) {
   const header = (
     <>
       <PermissionPanel />
-      {unread > 0 && (
+      {unread > 0 && query.data && (
         <Row spread>
           <Text variant="caption">{unread} unread</Text>
           <Button kind="link" label="Mark all as read" onPress={() => markRead.mutate()} />

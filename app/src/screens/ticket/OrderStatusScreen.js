@@ -1,18 +1,21 @@
 import { ZERO } from '@aliquot/core/decimal';
-import { isOption } from '@aliquot/core/instruments';
 import { isWorking } from '@aliquot/core/orders/states';
+import { remainderOf } from '@aliquot/core/ticket/draft';
 import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue } from 'react';
-import { Button, Card, Loaded, Row, Screen } from '../../components/kit';
+import { Button, Card, Column, Icon, Loaded, Row, Screen } from '../../components/kit';
 import { OrderButtons } from '../../components/orders/OrderButtons';
 import { OrderCharges } from '../../components/orders/OrderCharges';
 import { OrderFills } from '../../components/orders/OrderFills';
 import { OrderOutcome } from '../../components/orders/OrderOutcome';
 import { OrderTerms } from '../../components/orders/OrderTerms';
 import { Timeline } from '../../components/orders/Timeline';
+import { openInstrument } from '../../components/quotes/InstrumentRow';
 import { useOrder } from '../../hooks/orders/useOrder';
 import { useOrderActions } from '../../hooks/orders/useOrderActions';
 import { refresh, useApi } from '../../hooks/useApi';
+import { useAccount } from '../../hooks/useCustomer';
+import { openTrade } from '../../layout/navigation';
 
 function AskAssistant({ order, instrument }) {
   const navigation = useNavigation();
@@ -36,13 +39,18 @@ function Details({ order, instrument }) {
   const isDue = useDeferredValue(true, false);
   if (!isDue) return null;
 
-  const { symbol, accountId, status } = order;
-  const page = isOption(instrument) ? 'OptionContract' : 'Stock';
   return (
     <>
-      {(isWorking(order) || status === 'rejected') && <AskAssistant {...{ order, instrument }} />}
-      <Card onPress={() => navigation.navigate(page, { symbol })}>
-        <OrderTerms {...{ order, instrument, accountId }} />
+      {(isWorking(order) || order.status === 'rejected') && (
+        <AskAssistant {...{ order, instrument }} />
+      )}
+      <Card onPress={() => openInstrument(navigation, instrument)}>
+        <Row>
+          <Column grow gap={8}>
+            <OrderTerms order={order} instrument={instrument} />
+          </Column>
+          <Icon name="chevron-forward" size={18} color="grey" />
+        </Row>
       </Card>
       <OrderCharges order={order} />
       <Timeline order={order} market={instrument.market} />
@@ -68,27 +76,35 @@ const WorkingFooter = ({ order }) => <OrderButtons actions={useOrderActions(orde
 
 function EndedFooter({ order }) {
   const navigation = useNavigation();
-  const [section, label] =
-    order.status === 'filled' ? ['portfolio', 'Portfolio'] : ['orders', 'Orders'];
-  const openTrade = () =>
-    navigation.navigate('Tabs', { screen: 'Trade', params: { section } }, { pop: true });
+  const isFilled = order.status === 'filled';
+  // A ticket trades in the chosen account, and a demo order must never come back as a live one.
+  const canRepeat = useAccount().id === order.accountId && !isFilled;
+  const repeat = () =>
+    navigation.replace('Ticket', { symbol: order.symbol, ...remainderOf(order) });
   return (
     <Row>
-      <Button grow kind="quiet" label={label} onPress={openTrade} />
+      {isFilled && (
+        <Button grow kind="quiet" label="Portfolio" onPress={() => openTrade('portfolio')} />
+      )}
+      {canRepeat && <Button grow kind="quiet" label="Order again" onPress={repeat} />}
       <Button grow label="Done" onPress={() => navigation.goBack()} />
     </Row>
   );
 }
 
-export function OrderStatusScreen({ route }) {
+export function OrderStatusScreen({ navigation, route }) {
   const { orderId } = route.params;
   const query = useOrder(orderId);
   const order = query.data;
-  const Footer = order?.stage === 'working' ? WorkingFooter : EndedFooter;
+  const isWaiting = order?.stage === 'working';
+  const Footer = isWaiting ? WorkingFooter : EndedFooter;
+  // Without it, Cancel could be taken for the way out.
+  const done = <Button kind="link" label="Done" onPress={() => navigation.goBack()} />;
   return (
     <Screen
       title="Order status"
       subtitle={order?.title}
+      right={isWaiting && done}
       onRefresh={() => refresh(`/orders/${orderId}`, '/fills')}
       footer={order && <Footer order={order} />}
     >

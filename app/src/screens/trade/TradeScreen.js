@@ -12,9 +12,9 @@ const SECTIONS = [
   { value: 'portfolio', label: 'Portfolio', Content: Portfolio },
   { value: 'orders', label: 'Orders', Content: OrderList },
   { value: 'feed', label: 'Trade feed', Content: TradeFeed },
-  { value: 'activity', label: 'Activity', Content: ActivityList },
   { value: 'plans', label: 'Auto-invest', Content: PlanList },
   { value: 'funding', label: 'Funding', Content: FundingSection },
+  { value: 'activity', label: 'Activity', Content: ActivityList },
 ];
 
 export function TradeScreen({ navigation, route }) {
@@ -32,4 +32,4 @@ export function TradeScreen({ navigation, route }) {
   );
 }
 
-const styles = StyleSheet.create({ pills: { paddingTop: 6 } });
+const styles = StyleSheet.create({ pills: { paddingTop: 6, paddingBottom: 2 } });
