@@ -18,7 +18,11 @@ async function send(phone, question) {
   await expect(phone.field('Your question')).toHaveValue('');
 }
 
-test('acceptance 9, background AI answer: after leaving the screen, a notification opens the answer', async ({ phone, harness, mei }) => {
+test('acceptance 9, background AI answer: after leaving the screen, a notification opens the answer', async ({
+  phone,
+  harness,
+  mei,
+}) => {
   await phone.open('trade', mei);
   await phone.tap('Assistant');
   await phone.sees('Capital at risk. Not investment advice.');
@@ -37,7 +41,11 @@ test('acceptance 9, background AI answer: after leaving the screen, a notificati
   await expect.poll(() => mei.get('/notifications/unread')).not.toHaveProperty('ai_answer');
 });
 
-test('answers carry cards and sources, and a follow-up keeps the subject', async ({ phone, harness, mei }) => {
+test('answers carry cards and sources, and a follow-up keeps the subject', async ({
+  phone,
+  harness,
+  mei,
+}) => {
   await phone.open('assistant', mei);
   await send(phone, 'apple price');
   await phone.sees(/Source: Latest quote · /);
@@ -50,7 +58,10 @@ test('answers carry cards and sources, and a follow-up keeps the subject', async
   await expect(phone.role('table', 'This year')).toContainText('NVDA');
 });
 
-test('an action opens a filled-in ticket or a screen, and places nothing', async ({ phone, mei }) => {
+test('an action opens a filled-in ticket or a screen, and places nothing', async ({
+  phone,
+  mei,
+}) => {
   const orders = await mei.list('orders');
   await phone.open('assistant', mei);
   await send(phone, 'buy 7 nvidia at 130');

@@ -283,13 +283,22 @@ test('an order is spelt out with what it opens and sets aside', () => {
 
 test('ordering again keeps the terms, and asks only for what was left unfilled', () => {
   const context = contextOf(US, '200');
-  const terms = { orderType: 'iceberg', qty: '100', displayQty: '10', session: 'overnight', tif: 'gtc' };
+  const terms = {
+    orderType: 'iceberg',
+    qty: '100',
+    displayQty: '10',
+    session: 'overnight',
+    tif: 'gtc',
+  };
   const iceberg = ticketFor(terms, context);
   const again = (order) => ticketFor(remainderOf(order), context);
   assert.deepEqual(again({ ...iceberg, filledQty: '30' }), { ...iceberg, ...terms, qty: '70' });
 
   const byAmount = ticketFor({ notionalUsd: '50' }, context);
-  assert.deepEqual(again({ ...byAmount, filledValue: '19.995' }), { ...byAmount, notionalUsd: '30' });
+  assert.deepEqual(again({ ...byAmount, filledValue: '19.995' }), {
+    ...byAmount,
+    notionalUsd: '30',
+  });
 });
 
 test('a link cannot ask for hours or a duration that the order lacks', () => {

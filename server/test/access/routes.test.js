@@ -53,17 +53,29 @@ test('every route answers those whom its rule names, and nobody else', async (t)
       const reply = JSON.stringify((await send(other, route, example)).body);
       const changed = (await changes()).filter((row) => !/^(posts|notifications) /.test(row));
       const ownerId = rightfulCaller(scene, route, example).user.id;
-      assert.deepEqual(secrets.filter((secret) => reply.includes(secret)), []);
-      assert.deepEqual(changed.filter((row) => [ownerId, ...secrets].some((id) => row.includes(id))), []);
-      if (route.path === '/auth/logout') other.token = (await visitor.post('/auth/login', other.login)).token;
+      assert.deepEqual(
+        secrets.filter((secret) => reply.includes(secret)),
+        [],
+      );
+      assert.deepEqual(
+        changed.filter((row) => [ownerId, ...secrets].some((id) => row.includes(id))),
+        [],
+      );
+      if (route.path === '/auth/logout')
+        other.token = (await visitor.post('/auth/login', other.login)).token;
     },
 
     async operator(route, example) {
       if (route.method === 'get') return;
       const caller = rightfulCaller(scene, route, example);
-      const [, strangersToken] = (await visitor.get('/office/sign-in')).match(/"csrf" value="(.+?)"/);
+      const [, strangersToken] = (await visitor.get('/office/sign-in')).match(
+        /"csrf" value="(.+?)"/,
+      );
       for (const csrf of [undefined, '', strangersToken]) {
-        const { status } = await send(caller, route, { ...example, body: { ...example.body, csrf } });
+        const { status } = await send(caller, route, {
+          ...example,
+          body: { ...example.body, csrf },
+        });
         assert.equal(status, 403, "to another site's form");
       }
       assert.deepEqual(await changes(), []);
@@ -78,12 +90,20 @@ test('every route answers those whom its rule names, and nobody else', async (t)
     assert.deepEqual(await changes(), []);
     await AS_ANOTHER[route.audience]?.(route, example);
 
-    const { status, error, headers } = await send(rightfulCaller(scene, route, example), route, example);
+    const { status, error, headers } = await send(
+      rightfulCaller(scene, route, example),
+      route,
+      example,
+    );
     assert.ok(status < 400, `${status} ${error?.message}`);
     if (route.audience === 'anyone') assert.equal(route.access, 'public');
-    else if (status < 300 && route.audience !== 'monitor') assert.equal(headers.get('cache-control'), 'no-store');
+    else if (status < 300 && route.audience !== 'monitor')
+      assert.equal(headers.get('cache-control'), 'no-store');
     if (status === 200 && route.produces === 'text/html') {
-      assert.match(headers.get('content-security-policy'), /^default-src 'none'(?!.*script-src).*frame-ancestors 'self'/);
+      assert.match(
+        headers.get('content-security-policy'),
+        /^default-src 'none'(?!.*script-src).*frame-ancestors 'self'/,
+      );
     }
   }
 
@@ -117,6 +137,8 @@ test("one's own account is no way to another's order, comment or preview", async
   assert.ok((await other.tryPlacing({ ...ticket, previewId })).error);
 
   const unread = await owner.get('/notifications/unread');
-  await other.post('/notifications/read', { ids: (await owner.get('/notifications')).map((row) => row.id) });
+  await other.post('/notifications/read', {
+    ids: (await owner.get('/notifications')).map((row) => row.id),
+  });
   assert.deepEqual(await owner.get('/notifications/unread'), unread);
 });

@@ -8,7 +8,12 @@ import { APPLE } from '../support/listings.js';
 
 export const PHOTO = await picture(16, 16).png().toBuffer();
 export const RESTING = { symbol: 'AAPL', qty: '1', limitPrice: '150', tif: 'gtc' };
-export const PLAN = { symbol: 'AAPL', amountUsd: '5', frequency: 'weekly', startDate: '2027-02-01' };
+export const PLAN = {
+  symbol: 'AAPL',
+  amountUsd: '5',
+  frequency: 'weekly',
+  startDate: '2027-02-01',
+};
 export const RISK_ANSWERS = JSON.stringify(
   Object.fromEntries(QUESTIONS.map(({ id, options }) => [id, options[0].id])),
 );
@@ -94,7 +99,14 @@ class Scene {
   async confirmation(description = 'Dividend from AAPL') {
     const { db } = this.harness.context;
     const holder = { ...this.account, userId: this.owner.user.id, createdAt: this.harness.now };
-    const row = { id: randomUUID(), ...holder, kind: 'test', symbol: 'AAPL', description, payload: {} };
+    const row = {
+      id: randomUUID(),
+      ...holder,
+      kind: 'test',
+      symbol: 'AAPL',
+      description,
+      payload: {},
+    };
     await db.write((transaction) => db.saveAll(db.models.Confirmation, [row], transaction));
     return row;
   }

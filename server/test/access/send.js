@@ -31,5 +31,10 @@ export function urlOf({ path }, { params, query }) {
 export function send(caller, route, request) {
   const encode = ENCODERS[route.accepts?.[0]] ?? ((fields) => fields);
   const payload = route.body && encode(request.body ?? {}, caller);
-  return caller.request(route.method.toUpperCase(), urlOf(route, request), payload, request.headers);
+  return caller.request(
+    route.method.toUpperCase(),
+    urlOf(route, request),
+    payload,
+    request.headers,
+  );
 }

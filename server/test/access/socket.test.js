@@ -53,7 +53,10 @@ test('a sign-out ends a socket whose token was being looked up', async (t) => {
   t.mock
     .method(sessions, 'find')
     .mock.mockImplementationOnce(() => customer.post('/auth/logout').then(() => session));
-  assert.equal(await closeCodeAfter(harness, { type: 'auth', token: customer.token }), NOT_SIGNED_IN);
+  assert.equal(
+    await closeCodeAfter(harness, { type: 'auth', token: customer.token }),
+    NOT_SIGNED_IN,
+  );
 });
 
 test('a sign-out that the bus lost ends its socket once the bus is back', async (t) => {

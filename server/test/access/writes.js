@@ -12,7 +12,9 @@ export async function watchWrites(harness) {
     .filter((table) => !UNWATCHED.includes(table));
   const known = new Map(tables.map((table) => [table, new Set()]));
   const written = new Set(tables);
-  sequelize.addHook('afterQuery', (_options, { sql }) => written.add(sql.match(WRITTEN_TABLE)?.[1]));
+  sequelize.addHook('afterQuery', (_options, { sql }) =>
+    written.add(sql.match(WRITTEN_TABLE)?.[1]),
+  );
 
   async function changesIn(table) {
     const rows = await sequelize.query(`SELECT * FROM ${table}`, { type: QueryTypes.SELECT });
@@ -25,7 +27,9 @@ export async function watchWrites(harness) {
   async function changes() {
     if (!tables.some((table) => written.has(table))) return [];
     await harness.settle();
-    return (await Promise.all(tables.filter((table) => written.delete(table)).map(changesIn))).flat();
+    return (
+      await Promise.all(tables.filter((table) => written.delete(table)).map(changesIn))
+    ).flat();
   }
   await changes();
   return changes;

@@ -166,7 +166,9 @@ test('a rejected order is explained with its own reason', async () => {
 test('it understands each suggestion, and each follow-up that those lead to', async () => {
   const pages = [{}, { symbol: 'AAPL' }, { symbol: '00700.HK' }, { symbol: 'AAPL270115C00210000' }];
   const query = (page) => new URLSearchParams({ accountId: mei.accountId, ...page });
-  const suggested = await Promise.all(pages.map((page) => mei.get(`/ai/suggestions?${query(page)}`)));
+  const suggested = await Promise.all(
+    pages.map((page) => mei.get(`/ai/suggestions?${query(page)}`)),
+  );
   assert.ok(suggested[0].includes('Why is my order still waiting?'));
   assert.ok(suggested[1].includes('How is my AAPL position doing?'));
 

@@ -22,14 +22,20 @@ test("a market's brief has its index, leaders, news and breadth", async (t) => {
   const mei = await setScene(await harnessFor(t));
   const [index, leaders, news, breadth] = await bulletsOf(mei, 'markets/US');
   assert.equal(index, 'The S&P 500 is down 1.00% at 6,930.00.');
-  assert.match(leaders, /AAPL\) leads the gainers, up 2\.04%.*NVDA\) leads the losers, down 6\.00%/);
+  assert.match(
+    leaders,
+    /AAPL\) leads the gainers, up 2\.04%.*NVDA\) leads the losers, down 6\.00%/,
+  );
   assert.match(news, /NVIDIA delays/);
   assert.equal(breadth, 'Of 2 US listings, 1 rose and 1 fell.');
 });
 
 test('a halt, a last trading day and near earnings are told', async (t) => {
   const harness = await harnessFor(t);
-  await harness.list(usStock('OLD', 'Old Mills', { halted: true, lastTradingDate: '2027-01-08' }), '20');
+  await harness.list(
+    usStock('OLD', 'Old Mills', { halted: true, lastTradingDate: '2027-01-08' }),
+    '20',
+  );
   await harness.feed('earnings', [{ symbol: 'OLD', reportDate: '2027-01-07', upcoming: true }]);
   const [, halt, ending, earnings] = await bulletsOf(await harness.trader(), 'instruments/OLD');
   assert.match(halt, /halted/);

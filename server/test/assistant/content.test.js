@@ -49,6 +49,7 @@ test('no jumble of words, figures and signs makes it fail', async () => {
     falls monthly at in usd hkd tick top day years ago ytd open holidays fees 0 -5 0.0000001 1e9
     99999999999999999999 $0 0% 500% 31/2 29/2/2028 1900 9999 "" <b> STOCK constructor 株 💥 ? , and`;
   const jumbles = fc.array(fc.constantFrom(...words.split(/\s+/)), { minLength: 1, maxLength: 8 });
-  const isAnswered = async (jumble) => assert.doesNotMatch((await answerTo(jumble.join(' '))).answer, BROKEN);
+  const isAnswered = async (jumble) =>
+    assert.doesNotMatch((await answerTo(jumble.join(' '))).answer, BROKEN);
   await fc.assert(fc.asyncProperty(jumbles, isAnswered), { seed: 5, numRuns: 400 });
 });

@@ -13,14 +13,24 @@ const skip = !(program && file) && 'needs TEST_LLAMA_SERVER and TEST_LLAMA_MODEL
 async function startLlama(t) {
   const [port, key] = [await unusedPort(), randomUUID()];
   const address = ['--host', '127.0.0.1', '--port', port, '--api-key', key];
-  const child = spawn(program, ['--jinja', '--metrics', '-m', file, '-c', 16_384, '-np', 1, '-t', 1, ...address], { stdio: 'ignore' });
+  const child = spawn(
+    program,
+    ['--jinja', '--metrics', '-m', file, '-c', 16_384, '-np', 1, '-t', 1, ...address],
+    { stdio: 'ignore' },
+  );
   t.after(() => child.kill('SIGKILL'));
   const url = `http://127.0.0.1:${port}`;
   const llama = new Caller({ url }, key);
   await until(() => llama.get('/health').catch(() => false), 120_000);
   return {
-    env: { AI_BASE_URL: `${url}/v1`, AI_MODEL: 'local', AI_API_KEY: key, AI_TIMEOUT_SECONDS: '150' },
-    tokensWritten: async () => Number((await llama.get('/metrics')).match(/^llamacpp:tokens_predicted_total (.+)/m)[1]),
+    env: {
+      AI_BASE_URL: `${url}/v1`,
+      AI_MODEL: 'local',
+      AI_API_KEY: key,
+      AI_TIMEOUT_SECONDS: '150',
+    },
+    tokensWritten: async () =>
+      Number((await llama.get('/metrics')).match(/^llamacpp:tokens_predicted_total (.+)/m)[1]),
   };
 }
 

@@ -36,7 +36,8 @@ test('a true draft is shown, and any other reply gives way to the built-in answe
     'a wrong figure': () => saying({ answer: TRUE_DRAFT.replace('200.00', '210.00') }),
     'cut-off JSON': () => completion('{"answer": "AAPL is up 2.0', 'length'),
     'another shape': () => saying({ text: TRUE_DRAFT }),
-    'an error': (_data, response) => response.status(500) && { error: { message: 'Out of memory' } },
+    'an error': (_data, response) =>
+      response.status(500) && { error: { message: 'Out of memory' } },
   };
   for (const [name, reply] of Object.entries(replies)) {
     model.reply = reply;
@@ -94,5 +95,6 @@ test('the check names what a draft adds to the facts', () => {
     'AAPL is at USD 200.00 today. See example.com': 'a link',
     'Quartz lantern velvet.': 'too little of the facts',
   };
-  for (const [draft, fault] of Object.entries(drafts)) assert.equal(faultOf(draft, facts), fault, draft);
+  for (const [draft, fault] of Object.entries(drafts))
+    assert.equal(faultOf(draft, facts), fault, draft);
 });

@@ -7,7 +7,11 @@ const PATIENCE_MS = 180_000;
 
 export const NVIDIA = usStock('NVDA', 'NVIDIA Corporation');
 export const TENCENT = lotStock('00700.HK', 'Tencent Holdings', 100);
-const INDEX = usStock('^SPX', 'S&P 500', { type: 'index', fractionable: false, autoInvestEligible: false });
+const INDEX = usStock('^SPX', 'S&P 500', {
+  type: 'index',
+  fractionable: false,
+  autoInvestEligible: false,
+});
 const CALLS = ['2027-01-15', '2027-05-21'].map((expiry) =>
   contract({ underlying: 'AAPL', expiry, right: 'call', strike: '210' }),
 );
@@ -24,7 +28,16 @@ export const finished = (customer, { id }) =>
 export const ask = async (customer, ...asked) => finished(customer, await send(customer, ...asked));
 
 export const publishStory = (harness, symbol, headline, publishedAt = harness.now) =>
-  harness.feed('news', [{ id: headline.slice(0, 40), symbols: [symbol], headline, summary: '', source: 'Wire', publishedAt }]);
+  harness.feed('news', [
+    {
+      id: headline.slice(0, 40),
+      symbols: [symbol],
+      headline,
+      summary: '',
+      source: 'Wire',
+      publishedAt,
+    },
+  ]);
 
 /** Runs `meddle` before each read of earnings, until the function that it gives is called. */
 export function meddleWithEarnings({ context: { research } }, meddle) {
@@ -52,16 +65,30 @@ async function feedMarket(harness) {
   await feedWeekdays(harness, 'AAPL', year, apple);
   await feedWeekdays(harness, 'NVDA', year, (date) => (date < '2027' ? '188' : '150'));
   await harness.feed('key-figures', [
-    { symbol: 'AAPL', sector: 'Technology', sharesOutstanding: '15000000000', eps: '8', dividendPerShare: '1' },
+    {
+      symbol: 'AAPL',
+      sector: 'Technology',
+      sharesOutstanding: '15000000000',
+      eps: '8',
+      dividendPerShare: '1',
+    },
     { symbol: 'NVDA', sector: 'Technology', sharesOutstanding: '24000000000', eps: '3' },
   ]);
   await harness.feed('earnings', [
     { symbol: 'AAPL', reportDate: '2027-01-28', upcoming: true },
     { symbol: 'AAPL', reportDate: '2026-10-29', movePct: '-3.7', upcoming: false },
   ]);
-  await harness.feed('filings', [{ id: 'f1', symbol: 'AAPL', form: '10-K', title: 'Annual report', filedOn: '2026-10-30' }]);
+  await harness.feed('filings', [
+    { id: 'f1', symbol: 'AAPL', form: '10-K', title: 'Annual report', filedOn: '2026-10-30' },
+  ]);
   await harness.feed('corporate-actions', [
-    { symbol: 'AAPL', kind: 'dividend', exDate: '2027-02-08', payDate: '2027-02-11', amount: '0.25' },
+    {
+      symbol: 'AAPL',
+      kind: 'dividend',
+      exDate: '2027-02-08',
+      payDate: '2027-02-11',
+      amount: '0.25',
+    },
   ]);
   await publishStory(harness, 'NVDA', 'NVIDIA delays its next chip');
   await harness.quote('^SPX', { last: '6930', prevClose: '7000' });

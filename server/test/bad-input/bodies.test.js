@@ -12,7 +12,10 @@ const FORM = 'application/x-www-form-urlencoded';
 const GZIP = { 'content-encoding': 'gzip' };
 
 const UNREADABLE = [
-  ...['{"a":', '{"a":1}x', "{'a':1}", 'null', '"text"', '[1]', '\0', ']]],,,'].map((json) => [JSON_TYPE, json]),
+  ...['{"a":', '{"a":1}x', "{'a':1}", 'null', '"text"', '[1]', '\0', ']]],,,'].map((json) => [
+    JSON_TYPE,
+    json,
+  ]),
   [JSON_TYPE, '['.repeat(30_000) + ']'.repeat(30_000)],
   [JSON_TYPE, `${'{"a":'.repeat(9000)}1${'}'.repeat(9000)}`],
   [JSON_TYPE, Buffer.from([0xff, 0xfe, 0x7b, 0x00])],
@@ -37,10 +40,14 @@ test('every route refuses a body or a path that cannot be read', async (t) => {
     const caller = rightfulCaller(scene, route, example);
     const request = (...rest) => attempt(() => caller.request(route.method.toUpperCase(), ...rest));
     for (const [type, payload, more] of route.body ? UNREADABLE : []) {
-      const { status } = await request(urlOf(route, example), payload, { 'content-type': type, ...more });
+      const { status } = await request(urlOf(route, example), payload, {
+        'content-type': type,
+        ...more,
+      });
       assert.ok(status >= 400, `${route.name} took ${type} ${payload.slice(0, 40)}`);
     }
-    if (example.params) assert.equal((await request(route.path.replace(/:\w+/g, '%E0%A4%A'))).status, 400);
+    if (example.params)
+      assert.equal((await request(route.path.replace(/:\w+/g, '%E0%A4%A'))).status, 400);
   }
 });
 
@@ -57,7 +64,9 @@ test('an upload that is cut short or has a byte changed is served or cleanly ref
     );
     const property = fc.asyncProperty(damaged, async (payload) => {
       const caller = rightfulCaller(scene, route, example);
-      const { error } = await attempt(() => caller.request('POST', route.path, payload, upload.headers));
+      const { error } = await attempt(() =>
+        caller.request('POST', route.path, payload, upload.headers),
+      );
       if (!error) example = await route.examples[0](scene);
     });
     await fc.assert(property, { seed: 9, numRuns: 100, unbiased: true, endOnFailure: true });

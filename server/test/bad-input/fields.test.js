@@ -20,7 +20,11 @@ const fieldsOf = (route) => [
   ...['query', 'body']
     .filter((part) => route[part])
     .flatMap((part) =>
-      propertiesOf(schemaOf(route[part], 'input')).map(([name, schema]) => ({ part, name, schema })),
+      propertiesOf(schemaOf(route[part], 'input')).map(([name, schema]) => ({
+        part,
+        name,
+        schema,
+      })),
     ),
 ];
 
@@ -66,7 +70,8 @@ test('whatever the feed accepts can be read, traded on and carried through a wee
   const routes = routesOf(scene);
   const uses = [];
   for (const route of routes) {
-    if (route.access !== 'customer' || (route.method !== 'get' && route.path !== '/orders')) continue;
+    if (route.access !== 'customer' || (route.method !== 'get' && route.path !== '/orders'))
+      continue;
     for (const exampleIn of route.examples) uses.push([route, await exampleIn(scene)]);
   }
 

@@ -19,18 +19,26 @@ test('markup in any field shows as text on every page of the back office', async
   await operator.submit(`/office/identity/${id}`, { decision: 'approved' });
   await verifyEmail(customer);
   customer.accountId = (await customer.get('/accounts'))[0].id;
-  customer.bank = await customer.post('/bank-accounts', { ...BANK, ...customer.login, bankName: MARKUP });
+  customer.bank = await customer.post('/bank-accounts', {
+    ...BANK,
+    ...customer.login,
+    bankName: MARKUP,
+  });
   const deposit = await tryTransfer(customer, { kind: 'deposit', amount: '900' });
   await operator.submit(`/office/transfers/${deposit.body.id}`, { decision: 'approved' });
   await tryWithdrawing(customer, '10');
   await customer.buy('AAPL', '1');
   await askForOptions(customer);
-  await scene.owner.post(`/posts/${(await scene.post(customer, MARKUP)).id}/reports`, { reason: MARKUP });
+  await scene.owner.post(`/posts/${(await scene.post(customer, MARKUP)).id}/reports`, {
+    reason: MARKUP,
+  });
   await scene.confirmation(MARKUP);
 
   const isPage = ({ method, path, produces }) =>
     method === 'get' && produces === 'text/html' && /^\/office\/(?!sign-in)/.test(path);
-  const pages = { 'sign-in': (await operator.submit('/office/sign-in', { email: MARKUP, password: 'x' })).body };
+  const pages = {
+    'sign-in': (await operator.submit('/office/sign-in', { email: MARKUP, password: 'x' })).body,
+  };
   for (const route of routesOf(scene).filter(isPage)) {
     const open = async (query) => (await send(operator, route, { params: { id }, query })).body;
     pages[route.path] = (await open()) + (await open({ q: MARKUP }));
@@ -54,6 +62,8 @@ test('an address adds no header and no second recipient to a mail', async (t) =>
   const email = "ana.o'neil+cc=eve@example.com";
   await register(email);
   await visitor.post('/auth/reset-code', { email });
-  assert.deepEqual((await visitor.get('/dev/messages')).map(({ to }) => to), [email]);
+  assert.deepEqual(
+    (await visitor.get('/dev/messages')).map(({ to }) => to),
+    [email],
+  );
 });
-

@@ -17,9 +17,13 @@ test('expired tokens and codes are swept, and idempotency keys after 90 days', a
       db.models[name].update({ expiresAt: '2020-01-01T00:00:00.000Z' }, { where: {}, transaction }),
     );
   }
-  await (await harness.trader()).tryPlacing({ symbol: 'AAPL', qty: '1' }, { 'idempotency-key': 'a' });
+  await (
+    await harness.trader()
+  ).tryPlacing({ symbol: 'AAPL', qty: '1' }, { 'idempotency-key': 'a' });
   const counts = () =>
-    Promise.all([...names, 'IdempotencyKey'].map((name) => harness.context.db.models[name].count()));
+    Promise.all(
+      [...names, 'IdempotencyKey'].map((name) => harness.context.db.models[name].count()),
+    );
 
   await harness.restart('2027-04-07T00:00:00Z');
   assert.deepEqual(await counts(), [1, 0, 0, 1]);
@@ -63,5 +67,10 @@ test('a rate forgets its idlest callers, and not one who keeps trying', async ()
 
 test("an IPv6 subscriber's addresses count as one", () => {
   const addresses = ['2001:db8::1', '2001:db8:0:0:a:b:c:d', '2001:db8:0:1::', '::ffff:192.0.2.1'];
-  assert.deepEqual(addresses.map(networkOf), ['2001:db8:0:0', '2001:db8:0:0', '2001:db8:0:1', '::ffff:192.0.2.1']);
+  assert.deepEqual(addresses.map(networkOf), [
+    '2001:db8:0:0',
+    '2001:db8:0:0',
+    '2001:db8:0:1',
+    '::ffff:192.0.2.1',
+  ]);
 });

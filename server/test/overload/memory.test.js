@@ -26,7 +26,8 @@ test('with a heap of 512 MB', async (t) => {
   });
   t.after(() => server.stop('SIGKILL'));
   const [feeder, customer] = [new Caller(server, FEED_TOKEN), await Trader.register(server)];
-  const feed = (json) => feeder.request('POST', '/feed/quotes', json, { 'content-type': JSON_TYPE });
+  const feed = (json) =>
+    feeder.request('POST', '/feed/quotes', json, { 'content-type': JSON_TYPE });
   await feeder.post('/feed/instruments', [APPLE]);
 
   await t.test('the largest batch is taken', async () => {
@@ -57,14 +58,18 @@ test('with a heap of 512 MB', async (t) => {
 
   await t.test('unfinished uploads hold only so much, and give it back when they go', async () => {
     const file = Buffer.alloc(19 * MB);
-    const head = headOf(customer, '/posts', { 'Content-Type': MULTIPART, 'Content-Length': 20 * MB });
+    const head = headOf(customer, '/posts', {
+      'Content-Type': MULTIPART,
+      'Content-Length': 20 * MB,
+    });
     const sockets = Array.from({ length: 13 }, () => openTo(customer));
     for (const socket of sockets) {
       socket.write(head + FILE_HEAD);
       await new Promise((resolve) => socket.write(file, resolve));
     }
     const form = multipartOf({ body: 'Hello', images: file });
-    const answers = (status) => async () => (await customer.request('POST', '/posts', form)).status === status;
+    const answers = (status) => async () =>
+      (await customer.request('POST', '/posts', form)).status === status;
     await until(answers(503));
     sockets.forEach((socket) => socket.destroy());
     await until(answers(422));

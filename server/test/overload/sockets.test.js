@@ -13,8 +13,14 @@ const closeCodeOf = async ({ socket }) => (await once(socket, 'close'))[0];
 
 test('a socket that reads nothing piles up no quotes, and then gets the latest', async (t) => {
   const harness = await harnessFor(t);
-  await harness.feed('instruments', SYMBOLS.map((symbol) => usStock(symbol, symbol)));
-  await harness.feed('quotes', SYMBOLS.map((symbol) => ({ symbol, last: '5', volume: 0, asOf: harness.now })));
+  await harness.feed(
+    'instruments',
+    SYMBOLS.map((symbol) => usStock(symbol, symbol)),
+  );
+  await harness.feed(
+    'quotes',
+    SYMBOLS.map((symbol) => ({ symbol, last: '5', volume: 0, asOf: harness.now })),
+  );
   const { socket, send, received, events } = await (await harness.register()).connect();
 
   socket.pause();

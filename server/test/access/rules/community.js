@@ -5,7 +5,9 @@ const onNeighbour = (scene) => ({ params: { id: scene.neighbour.user.id } });
 
 export const COMMUNITY_RULES = {
   'GET /posts': customers(
-    ...[{ feed: 'trending' }, { feed: 'following' }, { symbol: 'AAPL' }].map((query) => ({ query })),
+    ...[{ feed: 'trending' }, { feed: 'following' }, { symbol: 'AAPL' }].map((query) => ({
+      query,
+    })),
   ),
   'POST /posts': customers({ body: { body: 'Bought $AAPL', images: PHOTO } }),
   'GET /posts/:id': customers(on('post')),

@@ -32,7 +32,10 @@ export const MARKET_RULES = {
   'GET /options/chains/:symbol': customers(ofApple()),
   'GET /options/contracts/:symbol': customers({ params: { symbol: CALL } }),
   'GET /markets': customers(),
-  'GET /markets/:market/days': customers({ ...OF_US, query: { from: '2027-01-01', to: '2027-01-31' } }),
+  'GET /markets/:market/days': customers({
+    ...OF_US,
+    query: { from: '2027-01-01', to: '2027-01-31' },
+  }),
   'GET /markets/:market/overview': customers(OF_US),
   'GET /grey-market': customers(),
   'GET /screener': customers(),
@@ -56,7 +59,9 @@ export const MARKET_RULES = {
   'POST /feed/intraday': feed(candle({ at: '2027-01-07T10:00:00-05:00' })),
   'POST /feed/news': feed({ body: [ARTICLE] }),
   'POST /feed/earnings': feed(row({ reportDate: '2026-10-29', movePct: '2.5', upcoming: false })),
-  'POST /feed/filings': feed(row({ id: 'k', form: '10-K', title: 'Annual', filedOn: '2026-11-01' })),
+  'POST /feed/filings': feed(
+    row({ id: 'k', form: '10-K', title: 'Annual', filedOn: '2026-11-01' }),
+  ),
   'POST /feed/key-figures': feed(row({ eps: '6.5' })),
   'POST /feed/corporate-actions': feed(
     action({ kind: 'dividend', payDate: '2027-01-12', amount: '0.25' }),

@@ -19,7 +19,9 @@ export const OPERATIONS_RULES = {
     await as.open('/office/sign-in');
     return { as, body: as.login };
   }),
-  'POST /office/sign-out': operator(async ({ harness }) => ({ as: await Operator.signedIn(harness) })),
+  'POST /office/sign-out': operator(async ({ harness }) => ({
+    as: await Operator.signedIn(harness),
+  })),
   'GET /office': operator(),
   'GET /office/identity': operator(),
   'GET /office/identity/:id': operator(on('application')),
