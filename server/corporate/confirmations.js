@@ -37,6 +37,14 @@ export function createConfirmations({ db, books, trading }) {
       return false;
     },
 
+    /** Gives `isAsked(accountId, key)`, for what waits of one kind and date. */
+    async askedOn(kind, date) {
+      const where = { kind, confirmedAt: null };
+      const rows = await db.find(Confirmation, { attributes: ['id'], where });
+      const ids = new Set(rows.map(({ id }) => id));
+      return (accountId, key) => ids.has(datedId(date, accountId, kind, key));
+    },
+
     async pending(page) {
       const rows = await findPage(db, Confirmation, { confirmedAt: null }, page);
       return rows.map(({ payload, confirmedAt, ...shown }) => shown);

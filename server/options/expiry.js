@@ -49,12 +49,18 @@ export function scheduleExpiries(context, { settlement, fixPrices }) {
     const { contracts, holders } = await openOn(context, expiry);
     const underlyings = [...new Set(contracts.map(({ underlying }) => underlying))];
     const prices = await fixPrices(expiry, underlyings);
-    await books.runEach(holders, (book) => {
+    // Those that wait for the operator are not judged again: a split may have rescaled them since.
+    const isAsked = await settlement.askedOn(expiry);
+    await books.runEach(holders, (book, { accountId }) => {
       // Orders that ended at the close may still hold the cash or shares that an exercise needs.
       for (const order of [...book.orders.values()]) {
         if (order.expiresAt <= book.now) trading.desk.advance(book, order);
       }
-      settlement.settle(book, expiry, prices);
+      settlement.settle(
+        book,
+        expiry,
+        (symbol) => !isAsked(accountId, symbol) && prices.get(symbol),
+      );
     });
 
     const unpriced = underlyings.filter((symbol) => !prices.has(symbol));

@@ -103,26 +103,35 @@ export function createSettlement({ market, corporate: { confirmations } }) {
     });
   }
 
+  /** Gives the holdings that are left, which are in the money. */
+  function lapseWorthless(book, holdings) {
+    const left = holdings.filter(({ contract, price }) => isInTheMoney(contract, price));
+    for (const holding of holdings) {
+      if (!left.includes(holding)) end(book, holding, { kind: 'lapse' });
+    }
+    return left;
+  }
+
   confirmations.define(DELIVERY, (book, payload) =>
-    settleInTheMoney(book, holdingsOf(book, payload)),
+    settleInTheMoney(book, lapseWorthless(book, holdingsOf(book, payload))),
   );
 
   return {
     askOperator,
 
-    /** Settles an expiry's contracts on the underlyings that have `prices`. */
-    settle(book, expiry, prices) {
-      const inTheMoney = [];
-      for (const { contract, qty } of contractsIn(book, instruments, expiresOn(expiry))) {
-        const holding = { contract, qty, price: prices.get(contract.underlying) };
-        if (!holding.price) continue;
-        if (isInTheMoney(contract, holding.price)) inTheMoney.push(holding);
-        else end(book, holding, { kind: 'lapse' });
-      }
+    /** Gives a test of whether an account's contracts on an underlying wait for the operator. */
+    askedOn: (expiry) => confirmations.askedOn(DELIVERY, expiry),
+
+    /** Settles an expiry's contracts on the underlyings for which `priceOf` gives a price. */
+    settle(book, expiry, priceOf) {
+      const priced = contractsIn(book, instruments, expiresOn(expiry))
+        .map((holding) => ({ ...holding, price: priceOf(holding.contract.underlying) }))
+        .filter(({ price }) => price);
+      const inTheMoney = lapseWorthless(book, priced);
       if (!confirmations.needsOperator(book)) return settleInTheMoney(book, inTheMoney);
 
       for (const underlying of new Set(inTheMoney.map(({ contract }) => contract.underlying))) {
-        askOperator(book, { expiry, underlying, price: prices.get(underlying) });
+        askOperator(book, { expiry, underlying, price: priceOf(underlying) });
       }
     },
   };

@@ -6,11 +6,14 @@ import { callAt, holdingsOf, onExpiryDay, putAt } from './support.js';
 
 const DEEP_CALL = callAt('50');
 
-/** A live account whose 50 call has just expired in the money, beside a put that has not. */
-async function afterExpiry(t) {
+const splitOn = (harness, exDate) =>
+  harness.feed('corporate-actions', [{ symbol: 'AAPL', kind: 'split', exDate, from: 1, to: 2 }]);
+
+/** A live account whose contracts have just expired, with the shares at 200. */
+async function afterExpiry(t, listings = [DEEP_CALL, putAt('190')]) {
   const { harness, trader, report } = await onOutsideVenue(t);
   await enableOptions(harness, trader);
-  for (const listing of [DEEP_CALL, putAt('190')]) {
+  for (const listing of listings) {
     await harness.list(listing, '1');
     const order = await report('accepted', await trader.buy(listing.symbol, '1'));
     await report('executed', order, { qty: '1', price: '1' });
@@ -36,11 +39,19 @@ test('a lapse is booked at once, and an exercise once the operator confirms it',
 
 test('a split that comes before the confirmation delivers the new shares', async (t) => {
   const { harness, trader, confirmAll } = await afterExpiry(t);
-  await harness.feed('corporate-actions', [
-    { symbol: 'AAPL', kind: 'split', exDate: '2027-01-19', from: 1, to: 2 },
-  ]);
+  await splitOn(harness, '2027-01-19');
   await harness.travelTo('2027-01-19T10:00:00-05:00');
   assert.match(await confirmAll(), /^[^|]*2 contracts of AAPL 15 Jan 25 Call[^|]*100\.00$/);
   assert.deepEqual(await holdingsOf(trader), { AAPL: '200' });
   assert.equal((await trader.cash()).available, '4797.90');
+});
+
+test('a put that waits through a split stays in the money, and pays the same', async (t) => {
+  const { harness, trader, confirmAll } = await afterExpiry(t, [putAt('210')]);
+  await splitOn(harness, '2027-01-19');
+  await harness.travelTo('2027-01-19T10:00:00-05:00');
+  assert.deepEqual(await holdingsOf(trader), { [putAt('105').symbol]: '2' });
+  await confirmAll();
+  assert.deepEqual(await holdingsOf(trader), {});
+  assert.equal((await trader.cash()).available, '10898.95');
 });
