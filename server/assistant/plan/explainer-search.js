@@ -29,6 +29,7 @@ const total = (values) => values.reduce((sum, value) => sum + value, 0);
  */
 export function createExplainerSearch({ explainers, subjects, lexicon, vocabulary }) {
   const byId = new Map(explainers.map((explainer) => [explainer.id, explainer]));
+  const byTitle = new Map(explainers.map(({ id, question }) => [question, id]));
   const uses = new Map();
   for (const { stems } of explainers) {
     for (const stem of stems) uses.set(stem, (uses.get(stem) ?? 0) + 1);
@@ -95,7 +96,8 @@ export function createExplainerSearch({ explainers, subjects, lexicon, vocabular
    * `nearest`. It `isWhole` if they cover every telling word, and `isDefinition` if there is nothing
    * around the term but "what is".
    */
-  return (text, howToShare) => {
+  return (text, howToShare, typed) => {
+    if (byTitle.has(typed)) return { ids: [byTitle.get(typed)], isDefinition: true };
     const words = text.split(' ');
     const stems = subjectStemsOf(text, lexicon);
     const nearest = ranked(words, howToShare);

@@ -16,7 +16,7 @@ const MASK = /\b[A-Z]+\b/;
 const LINKING =
   /\b([A-Z]+|and|what|how|about|then|now|for|of|the|same|thing|question|but|instead|also|too|again|with|in|on|at|over|since|to|do|one|is|it|that|if|i|mean|meant|no|not|make|try|shares?|stocks?|market|lots?|only|as|well|there|daily|weekly|monthly|a|side|ok|okay)\b/g;
 
-const PARTICULAR = /STOCK|TODAY|DATE|FUTURE|\b(its|my|here|this)\b/;
+const PARTICULAR = /STOCK|TODAY|DATE|FUTURE|\b(its|my|here|this)\b|^is it \w+$/;
 const AMONG_THEM = /^(and )?which (one|is|has|did)|\bof (them|those|these)\b/;
 const OPEN_ENDED = ['declined', 'unsure'];
 

@@ -65,6 +65,7 @@ export function createReader({ lexicon, classifier, vocabulary }, mentionFinder,
         return (explainers ??= findExplainers(
           withTermsSpelt(text, mentions),
           howTo / (howTo + explain),
+          typed,
         ));
       },
     };
