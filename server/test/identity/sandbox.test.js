@@ -25,7 +25,7 @@ test('every login on the control page works, and a restart adds nothing', async 
   const page = await harness.visitor.get('/dev');
   const states = {};
   for (const [name, { email, password }] of Object.entries(LOGINS)) {
-    assert.ok(page.includes(`<td>${email}</td><td>${password}</td>`));
+    assert.ok(page.includes(`<samp>${email}</samp><br><samp>${password}</samp>`));
     states[name] = (
       await harness.visitor.request('POST', '/auth/login', { email, password })
     ).body.user?.kycState;
@@ -51,7 +51,7 @@ test('every login on the control page works, and a restart adds nothing', async 
   );
   assert.deepEqual(
     counts.map(({ length }) => length),
-    [5, 7, 3, 1, 6],
+    [5, 7, 4, 1, 6],
   );
 });
 

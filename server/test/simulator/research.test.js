@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { merged } from '@aliquot/core/candles';
+import { mergedBy } from '@aliquot/core/candles';
 import { percentChange, roundHalfUp } from '@aliquot/core/decimal';
 import { formatPrice } from '@aliquot/core/format';
 import { simulatedFor } from './support.js';
 
+const spanOf = (candles) => mergedBy(candles, () => 'all')[0];
 const returnsOf = (candles) =>
   candles.slice(1).map(({ close }, day) => Math.log(close / candles[day].close));
 const meanProduct = (a, b) => a.reduce((total, value, day) => total + value * b[day], 0) / a.length;
@@ -15,14 +16,14 @@ async function assertAgreement({ research, market }, symbol, closedDate) {
   assert.ok(daily[0].date < '2022-01-15');
   assert.deepEqual([daily.at(-1).date, daily.at(-1).close], [closedDate, quote.prevClose]);
 
-  const today = (await research.chart(symbol, '1D')).candles.reduce(merged);
+  const today = spanOf((await research.chart(symbol, '1D')).candles);
   for (const name of ['open', 'high', 'low', 'volume'])
     assert.equal(today[name], quote[name], name);
   assert.equal(today.close, quote.last);
 
   const week = (await research.chart(symbol, '5D')).candles;
   for (const { date, ...candle } of daily.slice(-4)) {
-    const { at, ...fromIntraday } = week.filter((each) => each.at.startsWith(date)).reduce(merged);
+    const { at, ...fromIntraday } = spanOf(week.filter((each) => each.at.startsWith(date)));
     assert.deepEqual(fromIntraday, candle, date);
   }
 
