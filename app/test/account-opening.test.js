@@ -1,10 +1,9 @@
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { getAdapter } from 'axios';
+import { getAdapter, toFormData } from 'axios';
 import * as ImagePicker from 'expo-image-picker';
 import { readFileSync } from 'node:fs';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 import { Linking } from 'react-native';
-import PhoneFormData from 'react-native/Libraries/Network/FormData';
 import { App } from '../src/App';
 import { api, http } from '../src/api/client';
 import { beginSession } from '../src/store/session';
@@ -18,7 +17,6 @@ jest.mock('expo-image-picker', () => ({
   launchImageLibraryAsync: jest.fn(),
 }));
 
-const NodeFormData = global.FormData;
 const PHOTO = {
   uri: pathToFileURL(require.resolve('../assets/icon.png')).href,
   mimeType: 'image/png',
@@ -28,21 +26,17 @@ const PHOTO = {
 function sendFormsAsAPhoneDoes() {
   const sentParts = [];
   const { adapter } = http.defaults;
-  global.FormData = PhoneFormData;
+  const contentOf = ({ string, uri }) => string ?? readFileSync(fileURLToPath(uri));
   http.defaults.adapter = (request) => {
-    if (!(request.data instanceof PhoneFormData)) return getAdapter('http')(request);
-    const data = new NodeFormData();
+    if (!(request.data instanceof FormData)) return getAdapter('http')(request);
+    const data = toFormData({});
     for (const part of request.data.getParts()) {
       sentParts.push(part);
-      data.append(part.fieldName, part.string ?? new Blob([readFileSync(fileURLToPath(part.uri))]));
+      data.append(part.fieldName, contentOf(part), part.name);
     }
     return getAdapter('http')({ ...request, data });
   };
-  function restore() {
-    global.FormData = NodeFormData;
-    http.defaults.adapter = adapter;
-  }
-  return { sentParts, restore };
+  return { sentParts, restore: () => void (http.defaults.adapter = adapter) };
 }
 
 async function reachThePhotoStep() {

@@ -2,8 +2,8 @@ import { formatCount } from './format.js';
 import { symbolCandidates } from './symbols.js';
 
 export const LONGEST_POST = 2000;
-export const LONGEST_COMMENT = 500;
-export const LONGEST_REASON = 500;
+const LONGEST_COMMENT = 500;
+const LONGEST_REASON = 500;
 export const MOST_POST_IMAGES = 4;
 
 const CASHTAG = /(^|[^A-Za-z0-9$])[$＄](\^?[A-Za-z0-9]{1,21}(?:[-.:][A-Za-z0-9]{1,6}){0,2})/g;

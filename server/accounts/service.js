@@ -5,7 +5,7 @@ import { toInstant } from '../platform/clock.js';
 import { newId } from '../platform/ids.js';
 import { forbidden, notFound } from '../platform/refusal.js';
 
-export const DEMO_CASH_USD = '100000';
+const DEMO_CASH_USD = '100000';
 
 export function presentAccount(book) {
   const { version, resetMark, ...account } = book.account;

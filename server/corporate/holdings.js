@@ -4,7 +4,7 @@ import { Op } from 'sequelize';
 
 const PAGE_ROWS = 5000;
 
-export const signedQty = ({ side, qty }) => (side === 'sell' ? dec(qty).neg() : dec(qty));
+const signedQty = ({ side, qty }) => (side === 'sell' ? dec(qty).neg() : dec(qty));
 
 /** By account: the shares that it has gained since trading for the ex-date began. */
 export async function gainedSince(db, { symbol, effectiveAt }, transaction) {

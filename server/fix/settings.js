@@ -1,6 +1,6 @@
 import { TZDate, tzOffset } from '@date-fns/tz';
 import { z } from 'zod';
-import { readTogether } from '../messaging/settings.js';
+import { readTogether } from '../platform/settings.js';
 
 const identifier = z
   .string()

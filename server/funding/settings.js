@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { readTogether } from '../messaging/settings.js';
+import { readTogether } from '../platform/settings.js';
 
 const words = (meaning) => z.string().optional().describe(meaning);
 

@@ -2,8 +2,8 @@ import { createCipher } from '../files/cipher.js';
 import { toInstant } from '../platform/clock.js';
 import { newId } from '../platform/ids.js';
 import { againstRule } from '../platform/refusal.js';
+import { readTogether } from '../platform/settings.js';
 import { gatewaySender, smtpSender } from './senders.js';
-import { readTogether } from './settings.js';
 
 export { settings } from './settings.js';
 

@@ -3,7 +3,7 @@ import { dec } from '@aliquot/core/decimal';
 import { formatCount, formatMoney, formatPrice } from '@aliquot/core/format';
 import { titleOf } from '@aliquot/core/instruments';
 
-export const countContracts = (qty) =>
+const countContracts = (qty) =>
   formatCount(dec(qty).abs(), dec(qty).lt(0) ? 'written contract' : 'contract');
 
 /** "2 written contracts of AAPL 15 Jan 200 Call". */

@@ -40,3 +40,12 @@ export function readSettings(shapes, env) {
   const lines = [...names].map((name) => `${name} must be ${shapes[name].description}`);
   throw new SettingsError(lines.join('\n'));
 }
+
+/** Reads `{field: SETTING}` for settings that only work together. Gives undefined if none is set. */
+export function readTogether(values, names) {
+  const missing = Object.values(names).filter((name) => !values[name]);
+  const given = Object.values(names).find((name) => values[name]);
+  if (!given) return undefined;
+  if (missing.length > 0) throw new SettingsError(`${given} also needs ${missing.join(', ')}`);
+  return Object.fromEntries(Object.entries(names).map(([field, name]) => [field, values[name]]));
+}

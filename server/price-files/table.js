@@ -23,7 +23,7 @@ export const refusalAt = (line, cause) =>
 export const quoted = (cell) => `"${cell.length > 40 ? `${cell.slice(0, 40)}…` : cell}"`;
 
 /** "Close/Last", "<CLOSE>" and "Close (USD)" without their case, marks and units. */
-export const keyOf = (heading) =>
+const keyOf = (heading) =>
   heading
     .normalize('NFKC')
     .toLowerCase()

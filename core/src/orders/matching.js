@@ -12,7 +12,7 @@ export const SIMULATED = 'simulated';
 export const awaitsTrigger = (order) => order.stopPrice != null && !order.triggeredAt;
 
 /** The last price, unless it is so far outside the bid and ask that it must be a bad print. */
-export function triggerPrice({ last, bid, ask }) {
+function triggerPrice({ last, bid, ask }) {
   const isBelow = bid != null && dec(last).lt(dec(bid).times('0.95'));
   const isAbove = ask != null && dec(last).gt(dec(ask).times('1.05'));
   return isBelow || isAbove ? null : priceOrNull(last);

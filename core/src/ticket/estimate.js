@@ -31,3 +31,6 @@ export function estimateOf(ticket, context) {
 /** What a buy pays or a sale receives, with fees. */
 export const totalOf = (side, { estimatedCost, fee }) =>
   side === 'buy' ? dec(estimatedCost).plus(fee) : dec(estimatedCost).minus(fee);
+
+/** Whether a ticket's total is worked out at its limit, the worst price that it can get. */
+export const isPricedAtLimit = ({ limitPrice, notionalUsd }) => Boolean(limitPrice) && !notionalUsd;

@@ -10,7 +10,7 @@ function Standing({ form }) {
   if (form.blocker) return <FooterLine>{form.blocker}</FooterLine>;
   if (form.failure) return <Notice tone="bad">{form.failure}</Notice>;
   const currency = currencyOf(form.context.instrument);
-  return <TotalLine side={form.ticket.side} terms={estimate} currency={currency} />;
+  return <TotalLine ticket={form.ticket} terms={estimate} currency={currency} />;
 }
 
 export function FormFooter({ form }) {

@@ -25,7 +25,6 @@ export function LiteFields({ form }) {
           <Text variant="caption">{explainType(draft)}</Text>
           <PriceFields form={form} />
           <Column>
-            {' '}
             <Choice form={form} name="tif" />
             <Choice form={form} name="session" />
           </Column>

@@ -1,6 +1,6 @@
 import { ZERO } from '@aliquot/core/decimal';
 import { formatMoney, formatPrice, formatQty } from '@aliquot/core/format';
-import { totalOf } from '@aliquot/core/ticket/estimate';
+import { isPricedAtLimit, totalOf } from '@aliquot/core/ticket/estimate';
 import { memo } from 'react';
 import { FigureRow, Panel, Rule, Text } from '../kit';
 import { FeeLines } from '../orders/FeeLines';
@@ -17,7 +17,7 @@ function Charges({ ticket, preview }) {
       {ticket.notionalUsd && <FigureRow label="Estimated shares" value={formatQty(preview.qty)} />}
       <FigureRow label="Expected price" value={formatPrice(preview.expectedPrice)} />
       <FigureRow
-        label={isBuy ? 'Estimated cost' : 'Estimated proceeds'}
+        label={`Estimated ${isBuy ? 'cost' : 'proceeds'}${isPricedAtLimit(ticket) ? ' at limit' : ''}`}
         value={money(preview.estimatedCost)}
       />
       <FeeLines of={preview} />

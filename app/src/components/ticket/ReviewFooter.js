@@ -26,7 +26,7 @@ export function ReviewFooter({ review, isAmending }) {
   const line = isShort ? (
     <FooterLine color="amber">Not enough {preview.currency} for this order</FooterLine>
   ) : (
-    <TotalLine side={ticket.side} terms={preview} currency={preview.currency} />
+    <TotalLine ticket={ticket} terms={preview} currency={preview.currency} />
   );
   return (
     <>

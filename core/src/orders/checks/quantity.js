@@ -15,7 +15,7 @@ import { lotOf } from '../choices.js';
 import { totalQtyOf } from '../costs.js';
 import { either, problem } from './problem.js';
 
-export const MINIMUM_USD = '1';
+const MINIMUM_USD = '1';
 export const MOST_HK_LOTS = 3000;
 
 const belowMinimum = (field, suggestion) =>
