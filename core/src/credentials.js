@@ -7,6 +7,7 @@ const OLDEST_YEARS = 120;
 const EMAIL = /^[^\s@<>,;"]+@[^\s@<>,;".]+(\.[^\s@<>,;".]+)+$/;
 // Control characters, and the marks that reverse or reorder the text around them.
 const UNSEEN = /[^ -~\u00a0-\u2027\u202f-\u2065\u206a-\uffff]/;
+const BLANK = /^[\s\u00ad\u200b-\u200f\u2060-\u2065\u2800\u3164\ufe00-\ufe0f\uffa0]*$/;
 const BIC = /^[A-Z\d]{4}[A-Z]{2}[A-Z\d]{2}([A-Z\d]{3})?$/;
 
 /** A code or a number without the spaces, dashes and full-width forms that people type. */
@@ -16,8 +17,16 @@ export const compact = (typed) =>
     .replace(/[\s./()\u2010-\u2015-]/g, '')
     .toUpperCase();
 
-export function checkEmail(email) {
-  if (email.length > 254 || !EMAIL.test(email.trim()) || UNSEEN.test(email.trim()))
+/** Whether a text shows nothing, though it may hold characters. */
+export const isBlank = (text) => BLANK.test(text);
+
+/** An address as it is kept. Chinese keyboards type its letters and marks at full width. */
+export const tidyEmail = (typed) =>
+  typed.normalize('NFKC').replaceAll('。', '.').trim().toLowerCase();
+
+export function checkEmail(typed) {
+  const email = tidyEmail(typed);
+  if (email.length > 254 || !EMAIL.test(email) || UNSEEN.test(email))
     return 'Enter a valid e-mail address';
 }
 
@@ -33,7 +42,7 @@ export function checkCode(code) {
 }
 
 const nameRule = (ifEmpty, most) => (name) => {
-  if (name.trim().length === 0) return ifEmpty;
+  if (isBlank(name)) return ifEmpty;
   if (name.trim().length > most) return `Use at most ${most} characters`;
   if (UNSEEN.test(name.trim())) return 'This holds an invisible character. Type it afresh';
 };

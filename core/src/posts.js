@@ -1,3 +1,4 @@
+import { isBlank } from './credentials.js';
 import { formatCount } from './format.js';
 import { symbolCandidates } from './symbols.js';
 
@@ -15,8 +16,8 @@ export const tidyText = (text) => text.replace(/\r\n?/g, '\n').trim();
 export const lengthOf = (text) => Array.from(tidyText(text)).length;
 
 const textRule = (longest, whenEmpty) => (text) => {
+  if (isBlank(text)) return whenEmpty;
   const length = lengthOf(text);
-  if (length === 0) return whenEmpty;
   if (length <= longest) return undefined;
   return `Use at most ${formatCount(longest, 'character')}. Remove ${length - longest}`;
 };

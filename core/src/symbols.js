@@ -4,12 +4,18 @@ export const SYMBOL_PATTERN = /^[A-Z0-9.^][A-Z0-9.]{0,23}$/;
 
 const HONG_KONG = /^(?:(?:HK|HKG|HKEX|SEHK)[.: ]?)?(\d{1,5})(?:[.: -]?HK)?$/;
 const SINGAPORE = /^(?:SGX?[.:]([A-Z0-9]{3,4})|([A-Z0-9]{3,4})[.: ](?:SI|SG|SP))$/;
-const UNITED_STATES = /^(?:US\.|(?:NASDAQ|NYSE):)?([A-Z]{1,5})(?:[-./ ]([A-Z]))?(?:[. ]US)?$/;
+const UNITED_STATES =
+  /^(?:US\.|(?:NASDAQ|NYSE|NYSEARCA|AMEX):)?([A-Z]{1,5})(?:[-./ ]([A-Z]))?(?:[. ]US)?$/;
 const OCC = /^([A-Z]{1,6})\s*(\d{6}[CP]\d{8})$/;
 
 /** The symbols that a spelling such as "700", "HK.00700" or "brk-b" may mean, likeliest first. */
 export function symbolCandidates(spelling) {
-  const text = spelling.normalize('NFKC').trim().toUpperCase().replace(/^\$/, '');
+  const text = spelling
+    .normalize('NFKC')
+    .trim()
+    .toUpperCase()
+    .replace(/^\$| EQUITY$/g, '')
+    .replace(/ ?: ?/, ':');
 
   const hongKong = text.match(HONG_KONG);
   if (hongKong) return [`${hongKong[1].padStart(5, '0')}.HK`, `${text}.SI`];

@@ -1,7 +1,11 @@
 import { DECIMAL_PATTERN, dec } from './decimal.js';
 
-const CURRENCY_MARKS = /(?:US|HK|S)?\$|USD|HKD|SGD/gi;
-const SPACING = /[\s'’]/g;
+const CURRENCY_MARKS = /(?:US|HK|SG?)?\$|USD|HKD|SGD/gi;
+// Any other gap parts two numbers, and "1 5" must not become 15.
+const GAP_BEFORE_THOUSANDS = /[\s'’](?=\d{3}(?!\d))/g;
+const GAP_AROUND_MARK = /\s*([.,])\s*/g;
+// What the number pad gives on Arabic and Persian phones. Both rows of digits begin on a multiple of 16.
+const ARABIC_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
 const GROUPED = { ',': /^[1-9]\d{0,2}(,\d{2,3})*,\d{3}$/, '.': /^[1-9]\d{0,2}(\.\d{3})+$/ };
 
 const otherMark = (mark) => (mark === '.' ? ',' : '.');
@@ -21,9 +25,13 @@ function decimalMarkOf(text, localMark) {
 export function parseTypedNumber(typed, localMark = '.') {
   const text = typed
     .normalize('NFKC')
+    .replace(ARABIC_DIGITS, (digit) => digit.charCodeAt(0) % 16)
     .replaceAll('。', '.')
-    .replace(CURRENCY_MARKS, '')
-    .replace(SPACING, '');
+    .replaceAll('\u066b', localMark)
+    .replace(CURRENCY_MARKS, ' ')
+    .trim()
+    .replace(GAP_AROUND_MARK, '$1')
+    .replace(GAP_BEFORE_THOUSANDS, '');
   if (!/\d/.test(text)) return null;
 
   const mark = decimalMarkOf(text, localMark);

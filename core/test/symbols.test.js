@@ -5,8 +5,8 @@ import { optionSymbol, symbolCandidates } from '../src/symbols.js';
 const SPELLINGS = {
   '00700.HK': ['700', '0700.hk', 'HK.00700', '700 HK', 'SEHK:700', '７００'],
   'BRK.B': ['brk-b', 'BRK/B', 'brk b', 'NYSE:BRK.B'],
-  AAPL: [' aapl ', '$AAPL', 'US.AAPL', 'AAPL.US'],
-  'D05.SI': ['d05.si', 'SGX:D05', 'D05 SP'],
+  AAPL: [' aapl ', '$AAPL', 'US.AAPL', 'AAPL.US', 'NASDAQ: AAPL', 'AAPL US Equity'],
+  'D05.SI': ['d05.si', 'SGX:D05', 'SGX: D05', 'D05 SP'],
   AAPL270115C00200000: ['AAPL  270115C00200000'],
 };
 

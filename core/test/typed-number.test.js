@@ -14,6 +14,9 @@ const READINGS = [
   ['0,125', '0.125'],
   ['1,000,000', '1000000'],
   ['1,00,000', '100000'],
+  ['1’250.50 USD', '1250.5'],
+  ['SG$1 000 000,5', '1000000.5'],
+  ['١٢٫٥٠٠', '12.5'],
 ];
 
 test('numbers are read as people type them, in any locale', () => {
@@ -35,7 +38,20 @@ test('"1,000" and "1.000" follow the locale', () => {
 });
 
 test('what is no number is not guessed at', () => {
-  for (const typed of ['', '.', 'ten', '1e3', '-1', '1.2.3', '1,2,3', '12,34.5', '1.5,0.2']) {
+  for (const typed of [
+    '',
+    '.',
+    'ten',
+    '1e3',
+    '-1',
+    '1.2.3',
+    '1,2,3',
+    '12,34.5',
+    '1.5,0.2',
+    '1 5',
+    '10 50',
+    '5$5',
+  ]) {
     assert.equal(parseTypedNumber(typed), null, typed);
   }
 });

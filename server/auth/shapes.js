@@ -4,14 +4,16 @@ import {
   checkEmail,
   checkPassword,
   compact,
+  tidyEmail,
 } from '@aliquot/core/credentials';
 import { z } from 'zod';
 import { id, instant, ruled, text } from '../platform/http/shapes.js';
 
 export const mode = z.enum(['lite', 'pro']);
-export const email = ruled(text(300).trim().toLowerCase(), checkEmail);
+export const email = ruled(text(300).overwrite(tidyEmail), checkEmail);
 export const displayName = ruled(text(300).trim(), checkDisplayName);
-export const password = text(300);
+// Keyboards differ in how they encode one letter, such as "ä".
+export const password = text(300).normalize('NFKC');
 export const newPassword = ruled(password, checkPassword);
 export const code = ruled(text(30), checkCode).transform(compact);
 export const country = z

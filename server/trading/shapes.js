@@ -20,6 +20,11 @@ const session = z.enum(Object.keys(SESSION_LABELS));
 const tif = z.enum(Object.keys(TIF_LABELS));
 const feeLines = z.array(z.strictObject({ name: z.string(), amount: figure }));
 const absentOrDecimal = decimal.nullable().default(null);
+const orElse = (shape, usual) =>
+  shape
+    .nullish()
+    .transform((value) => value ?? usual)
+    .meta({ default: usual });
 const previewId = text(200).nullish();
 
 export const stage = z.enum(['working', 'filled', 'ended']);
@@ -34,22 +39,26 @@ export const Ticket = z.object({
   limitPrice: absentOrDecimal,
   stopPrice: absentOrDecimal,
   displayQty: absentOrDecimal,
-  session: session.default('regular'),
-  tif: tif.default('day'),
+  session: orElse(session, 'regular'),
+  tif: orElse(tif, 'day'),
   previewId,
 });
 
+const withoutNulls = (fields) =>
+  Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== null));
+
+/** As in a ticket, null is the same as leaving a field out. */
 export const Amendment = z
   .strictObject({
-    qty: decimal,
-    notionalUsd: decimal,
-    limitPrice: decimal,
-    stopPrice: decimal,
-    displayQty: decimal,
-    tif,
+    qty: absentOrDecimal,
+    notionalUsd: absentOrDecimal,
+    limitPrice: absentOrDecimal,
+    stopPrice: absentOrDecimal,
+    displayQty: absentOrDecimal,
+    tif: tif.nullish(),
     previewId,
   })
-  .partial();
+  .transform(withoutNulls);
 
 export const Order = z.strictObject({
   id,

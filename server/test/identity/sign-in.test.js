@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { test } from 'node:test';
-import { createRateLimits } from '../../platform/rate-limits.js';
 import { Caller } from '../support/caller.js';
 import { harnessFor } from '../support/harness.js';
+import { unhurriedRates } from '../support/rates.js';
 import { codeSentTo, linkPhone, messagesTo, refused, verifyEmail } from './people.js';
 
 const PHONE = '+6591234567';
@@ -87,7 +87,7 @@ test("a code lasts ten minutes of the wall clock, whatever the market's clock do
 });
 
 test('a stranger is answered and slowed just as a customer is, and is sent nothing', async (t) => {
-  const { harness, customer } = await withLinkedPhone(t, { rateLimits: createRateLimits() });
+  const { harness, customer } = await withLinkedPhone(t, { rateLimits: unhurriedRates() });
   const stranger = { phone: '+85291234567', email: 'nobody@example.com' };
   for (const path of ['/auth/phone-code', '/auth/reset-code']) {
     for (const body of [stranger, { phone: PHONE, email: customer.login.email }]) {
@@ -196,4 +196,16 @@ test('a number belongs to one user until it is removed', async (t) => {
   refused(await linkPhone(other, PHONE), 409, /another account/);
   await customer.delete('/me/phone');
   assert.equal((await linkPhone(other, PHONE)).body.phone, PHONE);
+});
+
+test('an address and a password sign in from any keyboard', async (t) => {
+  const { visitor } = await harnessFor(t);
+  const login = { email: 'mei@example.com', password: 'pässword'.normalize('NFC') };
+  const register = (displayName) =>
+    visitor.request('POST', '/auth/register', { ...login, displayName });
+  refused(await register('\u200b'), 422, /Enter your name/);
+  const { user } = (await register('Mei')).body;
+
+  const retyped = { email: ' Ｍei＠example。com', password: login.password.normalize('NFD') };
+  assert.equal((await visitor.post('/auth/login', retyped)).user.id, user.id);
 });

@@ -99,3 +99,11 @@ test('an order that has ended answers 409', async (t) => {
     assertRefused(await trader.request('DELETE', `/orders/${order.id}`), message, 409);
   }
 });
+
+test('null is the same as leaving a field out, in a ticket and in an amendment', async (t) => {
+  const { trader } = await inNewYork(t);
+  const unset = { notionalUsd: null, stopPrice: null, displayQty: null, tif: null };
+  const order = await trader.buy('AAPL', '2', { ...unset, limitPrice: '190', session: null });
+  const amended = await amend(trader, order, { ...unset, qty: null, limitPrice: '191' });
+  assertHas(amended, { qty: '2', limitPrice: '191', session: 'regular', tif: 'day' });
+});
