@@ -22,9 +22,9 @@ const feeLines = z.array(z.strictObject({ name: z.string(), amount: figure }));
 const absentOrDecimal = decimal.nullable().default(null);
 const orElse = (shape, usual) =>
   shape
-    .nullish()
-    .transform((value) => value ?? usual)
-    .meta({ default: usual });
+    .nullable()
+    .default(usual)
+    .overwrite((value) => value ?? usual);
 const previewId = text(200).nullish();
 
 export const stage = z.enum(['working', 'filled', 'ended']);
