@@ -7,7 +7,7 @@ import { existsSync, mkdtempSync, readdirSync, rmSync, writeFileSync } from 'nod
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
-import { until } from '../server/test/support/caller.js';
+import { waitUntil } from '../server/test/support/caller.js';
 import { spawnServer } from '../server/test/support/process.js';
 import { Trader } from '../server/test/support/trader.js';
 
@@ -44,9 +44,9 @@ for (const name of ['expo', 'react-native', 'jspurefix'])
   assert.ok(!existsSync(installed(name)), `${name} was installed`);
 
 await withServer('sandbox', {}, async (trader) => {
-  await until(async () => (await trader.get('/quotes?symbols=AAPL')).length);
+  await waitUntil(async () => (await trader.get('/quotes?symbols=AAPL')).length);
   const order = await trader.place({ symbol: 'AAPL', notionalUsd: '1' });
-  await until(async () => (await trader.order(order)).status === 'filled');
+  await waitUntil(async () => (await trader.order(order)).status === 'filled');
 });
 
 rmSync(installed('aliquot', 'dev'), { recursive: true });

@@ -5,7 +5,7 @@ import { systemClock } from './platform/clock.js';
 import { createHttpApp } from './platform/http/app.js';
 import { drain } from './platform/http/drain.js';
 import { PLATFORM_MODELS, openPlatform } from './platform/open.js';
-import { reloadOnResync } from './platform/resync.js';
+import { reloadOnMessage } from './platform/resync.js';
 import { PLATFORM_SETTINGS, readSettings } from './platform/settings.js';
 import { createSocket } from './platform/socket/index.js';
 
@@ -79,7 +79,7 @@ export async function createServer({
   const mounts = created.flatMap((parts) => parts.mounts ?? []);
   httpServer.on('request', createHttpApp(context, mounts));
   context.socket = createSocket(httpServer, context);
-  const stopReloading = reloadOnResync(platform, () =>
+  const stopReloading = reloadOnMessage('resync', platform, () =>
     inEachFeature('resync').then(context.socket.announceGap),
   );
 

@@ -7,7 +7,8 @@ const OLDEST_YEARS = 120;
 const EMAIL = /^[^\s@<>,;"]+@[^\s@<>,;".]+(\.[^\s@<>,;".]+)+$/;
 // Control characters, and the marks that reverse or reorder the text around them.
 const UNSEEN = /[^ -~\u00a0-\u2027\u202f-\u2065\u206a-\uffff]/;
-const BLANK = /^[\s\u00ad\u200b-\u200f\u2060-\u2065\u2800\u3164\ufe00-\ufe0f\uffa0]*$/;
+// U+2800, the blank Braille pattern, renders as a space but is in neither class.
+const BLANK = /^[\s\p{Default_Ignorable_Code_Point}\u2800]*$/u;
 const BIC = /^[A-Z\d]{4}[A-Z]{2}[A-Z\d]{2}([A-Z\d]{3})?$/;
 
 /** A code or a number without the spaces, dashes and full-width forms that people type. */

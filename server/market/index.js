@@ -37,7 +37,7 @@ export function create(context) {
     guards: { feed: tokenGuard(context.settings.FEED_TOKEN) },
     routes: marketRoutes(service, context.clock),
     start: () => Promise.all([instruments.load(), rates.load(), quotes.start()]),
-    resync: () => Promise.all([instruments.load(), rates.load()]),
+    resync: () => Promise.all([instruments.load(), rates.load(), quotes.saveAndPublish()]),
     settle: quotes.save,
     stop: quotes.stop,
   };

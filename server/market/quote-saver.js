@@ -1,10 +1,12 @@
 import pLimit from 'p-limit';
+import { reloadOnMessage } from '../platform/resync.js';
 import { writeInSlices } from './slices.js';
 
 const SAVE_EVERY_MS = 5000;
+const SAVED_TOPIC = 'quotes.saved';
 
 /** Writes the quotes that `note` was told of, every few seconds. */
-export function createQuoteSaver({ db, log }, bySymbol, hold) {
+export function createQuoteSaver({ db, bus, log }, bySymbol, hold) {
   const unsaved = new Set();
   const inTurn = pLimit(1);
   let timer;
@@ -20,19 +22,29 @@ export function createQuoteSaver({ db, log }, bySymbol, hold) {
   }
   const save = () => inTurn(() => writeInSlices(db, [...unsaved].sort(), write));
 
+  async function loadSavedQuotes() {
+    for (const { quote } of await db.find(db.models.SavedQuote)) {
+      const current = bySymbol.get(quote.symbol);
+      if (!current || quote.sequence > current.sequence) hold(quote);
+    }
+  }
+  const stopReloading = reloadOnMessage(SAVED_TOPIC, { bus, log }, loadSavedQuotes);
+
   return {
     save,
+    /** Makes other servers reload quotes: after a market closes, no update would replace a missed one. */
+    saveAndPublish: () => save().then(() => bus.publish(SAVED_TOPIC, {})),
     note: ({ symbol }) => unsaved.add(symbol),
 
     async start() {
-      for (const { quote } of await db.find(db.models.SavedQuote)) hold(quote);
+      await loadSavedQuotes();
       const complain = (error) => log.error({ err: error }, 'Quotes were not saved');
       timer = setInterval(() => save().catch(complain), SAVE_EVERY_MS);
     },
 
     stop() {
       clearInterval(timer);
-      return save();
+      return stopReloading().then(save);
     },
   };
 }

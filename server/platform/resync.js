@@ -3,8 +3,11 @@ import pLimit from 'p-limit';
 
 const RETRY_MS = 1000;
 
-/** The bus topic `resync` says that messages may have been lost. `reload` then runs until it succeeds. */
-export function reloadOnResync({ bus, log }, reload) {
+/**
+ * Runs `reload` after each bus message on `topic`, retrying until it succeeds. The `resync` topic
+ * signals that other messages may have been lost.
+ */
+export function reloadOnMessage(topic, { bus, log }, reload) {
   const inTurn = pLimit(1);
   let isStopped = false;
 
@@ -18,7 +21,7 @@ export function reloadOnResync({ bus, log }, reload) {
       }
     }
   }
-  bus.subscribe('resync', () => inTurn.pendingCount === 0 && inTurn(reloadUntilDone));
+  bus.subscribe(topic, () => inTurn.pendingCount === 0 && inTurn(reloadUntilDone));
 
   return function stop() {
     isStopped = true;

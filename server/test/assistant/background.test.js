@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { MOST_IN_FLIGHT } from '../../assistant/questions/intake.js';
 import { liveTrader, refused } from '../identity/people.js';
-import { until } from '../support/caller.js';
+import { waitUntil } from '../support/caller.js';
 import { harnessFor } from '../support/harness.js';
 import { APPLE } from '../support/listings.js';
 import { spawnServer } from '../support/process.js';
@@ -55,7 +55,7 @@ test(
     const doomed = await spawnServer({ ...harness.storage.env, ...manual, ...model.env });
     harness.url = doomed.url;
     const sent = await send(mei, 'apple price');
-    await until(() => model.requests.length > 0, 180_000);
+    await waitUntil(() => model.requests.length > 0, 180_000);
     await doomed.stop('SIGKILL');
 
     await harness.start(now);

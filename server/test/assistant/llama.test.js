@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { Caller, until } from '../support/caller.js';
+import { Caller, waitUntil } from '../support/caller.js';
 import { harnessFor } from '../support/harness.js';
 import { unusedPort } from '../support/services.js';
 import { ask, setScene } from './scene.js';
@@ -21,7 +21,7 @@ async function startLlama(t) {
   t.after(() => child.kill('SIGKILL'));
   const url = `http://127.0.0.1:${port}`;
   const llama = new Caller({ url }, key);
-  await until(() => llama.get('/health').catch(() => false), 120_000);
+  await waitUntil(() => llama.get('/health').catch(() => false), 120_000);
   return {
     env: {
       AI_BASE_URL: `${url}/v1`,

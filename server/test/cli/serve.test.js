@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { request } from 'node:http';
 import { test } from 'node:test';
-import { Caller, until } from '../support/caller.js';
+import { Caller, waitUntil } from '../support/caller.js';
 import { ALIQUOT, aliquot } from '../support/command.js';
 import { harnessFor } from '../support/harness.js';
 import { spawnServer } from '../support/process.js';
@@ -62,7 +62,7 @@ test('on SIGTERM, a request under way is still answered', async (t) => {
   await once(slow, 'continue');
 
   const stopped = server.stop();
-  await until(() =>
+  await waitUntil(() =>
     fetch(`${server.url}/health`).then(
       () => false,
       () => true,

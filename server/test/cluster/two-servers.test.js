@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { Caller, until } from '../support/caller.js';
+import { Caller, waitUntil } from '../support/caller.js';
 import { aliquot } from '../support/command.js';
 import { APPLE, NEW_YORK_OPEN } from '../support/listings.js';
 import { spawnServer } from '../support/process.js';
@@ -10,7 +10,6 @@ import { createStorage } from '../support/storage.js';
 import { Trader } from '../support/trader.js';
 
 const skip = !process.env.TEST_DATABASE_URL?.startsWith('postgres') && 'needs PostgreSQL and Redis';
-const TAKEOVER_MS = 60_000;
 
 /** Two server processes. The first to start holds the matching duty. */
 async function startCluster(t, instrument = APPLE) {
@@ -32,7 +31,7 @@ async function startCluster(t, instrument = APPLE) {
 
   const trader = await Trader.register(second);
   trader.accountId = (await trader.post('/accounts', { kind: 'demo' })).id;
-  await until(async () => (await trader.get('/quotes?symbols=AAPL')).length);
+  await waitUntil(async () => (await trader.get('/quotes?symbols=AAPL')).length);
   const audit = async () =>
     assert.equal((await aliquot(['audit'], env)).output, 'The books add up.');
   return { first, second, redis, trader, quote, audit };
@@ -101,7 +100,7 @@ test(
 
     await new Caller(second).post('/dev/clock', { now });
     await quote(second, '190', now);
-    await until(async () => (await trader.list('fills')).length >= 2, TAKEOVER_MS);
+    await waitUntil(async () => (await trader.list('fills')).length >= 2);
     await new Caller(second).post('/dev/clock', {});
 
     assert.deepEqual((await trader.list('fills')).map(({ qty }) => qty).sort(), ['0.052631', '2']);
@@ -113,14 +112,19 @@ test(
   },
 );
 
-test('orders are taken through a Redis outage, and fill once it is over', { skip }, async (t) => {
-  const { first, redis, trader, quote, audit } = await startCluster(t);
-  await redis.stop();
-  const order = await trader.buy('AAPL', '2', { limitPrice: '195' });
-  await quote(first, '194');
-  await redis.start();
+test(
+  'orders are taken through a Redis outage, and fills and quotes catch up after it',
+  { skip },
+  async (t) => {
+    const { first, redis, trader, quote, audit } = await startCluster(t);
+    await redis.stop();
+    const order = await trader.buy('AAPL', '2', { limitPrice: '195' });
+    await quote(first, '194');
+    await redis.start();
 
-  await until(async () => (await trader.order(order)).status === 'filled', TAKEOVER_MS);
-  assert.equal((await trader.list('fills')).length, 1);
-  await audit();
-});
+    await waitUntil(async () => (await trader.order(order)).status === 'filled');
+    assert.equal((await trader.list('fills')).length, 1);
+    await waitUntil(async () => (await trader.get('/quotes?symbols=AAPL'))[0].last === '194');
+    await audit();
+  },
+);

@@ -1,23 +1,28 @@
 import { Argument, Option, program } from 'commander';
 import { wholeNumber } from '../support/arguments.js';
-import { BLOWS } from './blows.js';
-import { drill } from './drill.js';
+import { runFaultInjection } from './fault-injection.js';
+import { FAULTS } from './faults.js';
 
-const ALL = Object.keys(BLOWS);
+const FAULT_NAMES = Object.keys(FAULTS);
 
 program
-  .description('Crashes a server under load, and checks that nothing was lost or doubled')
-  .addArgument(new Argument('[blows...]', 'what befalls it').choices(ALL).default(ALL, 'all'))
-  .addOption(new Option('--database <name>', 'only this one').choices(['sqlite', 'postgres']))
-  .option('--times <number>', 'how often each blow falls', wholeNumber, 200)
+  .description('Injects faults into a server under load, and checks for lost or duplicated writes')
+  .addArgument(
+    new Argument('[faults...]', 'faults to inject')
+      .choices(FAULT_NAMES)
+      .default(FAULT_NAMES, 'all'),
+  )
+  .addOption(new Option('--database <name>', 'only this database').choices(['sqlite', 'postgres']))
+  .option('--iterations <count>', 'injections per fault', wholeNumber, 200)
   .parse();
-const { database: only, times } = program.opts();
+const { database: selectedDatabase, iterations } = program.opts();
 
-for (const blow of program.processedArgs[0]) {
-  for (const database of BLOWS[blow].databases.filter((name) => name === (only ?? name))) {
-    const { acknowledged, retried } = await drill({ blow, database, times });
+for (const faultName of program.processedArgs[0]) {
+  for (const database of FAULTS[faultName].databases) {
+    if (selectedDatabase && database !== selectedDatabase) continue;
+    const result = await runFaultInjection({ faultName, database, iterations });
     console.log(
-      `${blow} × ${times} on ${database}: ${acknowledged} requests acknowledged, ${retried} sent again, none lost or doubled`,
+      `${faultName} × ${iterations} on ${database}: ${result.acknowledgedCount} requests acknowledged, ${result.retriedCount} retried, none lost or duplicated`,
     );
   }
 }

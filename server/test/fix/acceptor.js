@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
-import { until } from '../support/caller.js';
+import { waitUntil } from '../support/caller.js';
 
 const SOH = '\x01';
 const MESSAGE_END = new RegExp(`(?<=${SOH}10=\\d{3}${SOH})`);
@@ -132,7 +132,7 @@ export class Acceptor {
   }
 
   /** Waits for the request at an index. */
-  request = (index) => until(() => this.requests[index], 60_000);
+  request = (index) => waitUntil(() => this.requests[index]);
 
   report({ clOrdId, origClOrdId, symbol, side }, fields) {
     const execId = `E${this.sent.length}`;

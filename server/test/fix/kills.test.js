@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { until } from '../support/caller.js';
+import { waitUntil } from '../support/caller.js';
 import { spawnServer } from '../support/process.js';
 import { NEEDS_DISK } from '../trading/scenes.js';
 import { overFix } from './support.js';
@@ -25,7 +25,7 @@ test(
     async function keepBuying() {
       const order = await trader.buy('AAPL', '0.01');
       acknowledged.push(order.id);
-      await until(async () => (await trader.order(order)).status === 'filled', 60_000);
+      await waitUntil(async () => (await trader.order(order)).status === 'filled');
       return keepBuying();
     }
     for (let kill = 0; kill < KILLS; kill += 1) {
@@ -36,7 +36,7 @@ test(
 
     await harness.start(manual.SANDBOX_CLOCK);
     const { Order, Fill } = harness.context.db.models;
-    await until(async () => (await Order.count({ where: { stage: 'working' } })) === 0, 60_000);
+    await waitUntil(async () => (await Order.count({ where: { stage: 'working' } })) === 0);
     const filled = await Order.count({ where: { status: 'filled', id: acknowledged } });
     assert.equal(filled, acknowledged.length);
     assert.equal(venue.requests.length, await Order.count());

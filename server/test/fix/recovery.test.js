@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { until } from '../support/caller.js';
+import { waitUntil } from '../support/caller.js';
 import { NEEDS_DISK, assertHas, fillsOf, newYork } from '../trading/scenes.js';
 import { overFix } from './support.js';
 
@@ -39,7 +39,7 @@ test('an order that was lost on the wire is sent again, once, under its number',
   await rest();
   venue.isDeaf = true;
   await trader.buy('AAPL', '3');
-  await until(() => harness.context.db.models.FixRequest.count({ where: { state: 'sent' } }));
+  await waitUntil(() => harness.context.db.models.FixRequest.count({ where: { state: 'sent' } }));
   venue.hangUp();
 
   assertHas(await venue.request(1), { orderQty: '3', possDup: 'Y', seqNum: '3' });
@@ -53,10 +53,10 @@ test('an order that was lost on the wire is sent again, once, under its number',
 
 test('while the link is down orders wait, and one that is cancelled never leaves', async (t) => {
   const { harness, trader, venue, becomes } = await overFix(t);
-  await until(harness.context.fix.isUp);
+  await waitUntil(harness.context.fix.isUp);
   venue.isClosed = true;
   venue.hangUp();
-  await until(() => !harness.context.fix.isUp());
+  await waitUntil(() => !harness.context.fix.isUp());
 
   const [dropped] = [await trader.buy('AAPL', '1'), await trader.buy('AAPL', '2')];
   await trader.delete(`/orders/${dropped.id}`);
@@ -72,7 +72,7 @@ test("after the venue's daily reset, each order is reconciled and none is placed
   const [resting, request] = await rest();
   venue.isDeaf = true;
   const lost = await trader.buy('AAPL', '3');
-  await until(() => harness.context.db.models.FixRequest.count({ where: { state: 'sent' } }));
+  await waitUntil(() => harness.context.db.models.FixRequest.count({ where: { state: 'sent' } }));
   await harness.travelTo(newYork('07 12:01'));
   venue.onRequest = (query) => {
     const isKnown = query.clOrdId === request.clOrdId;
@@ -92,5 +92,5 @@ test("after the venue's daily reset, each order is reconciled and none is placed
   );
 
   venue.hangUp();
-  assert.equal((await until(() => venue.logons[2])).reset, 'N');
+  assert.equal((await waitUntil(() => venue.logons[2])).reset, 'N');
 });

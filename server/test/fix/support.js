@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { isDeepStrictEqual } from 'node:util';
-import { until } from '../support/caller.js';
+import { waitUntil } from '../support/caller.js';
 import { goLive, inNewYork } from '../trading/scenes.js';
 import { Acceptor } from './acceptor.js';
 
@@ -18,7 +18,7 @@ export async function overFix(t, env) {
 
   /** Waits until an order has the `expected` fields. */
   const becomes = (order, expected) =>
-    until(async () => {
+    waitUntil(async () => {
       const now = await trader.order(order);
       return isDeepStrictEqual({ ...now, ...expected }, now) && now;
     });
@@ -34,7 +34,7 @@ export async function overFix(t, env) {
 
   /** Waits until all that the venue has reported is booked. */
   const caughtUp = () =>
-    until(async () => {
+    waitUntil(async () => {
       const { db } = harness.context;
       return (await db.findOne(db.models.FixSession)).nextIn > venue.sent.length;
     });

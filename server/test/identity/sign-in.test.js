@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { test } from 'node:test';
 import { Caller } from '../support/caller.js';
 import { harnessFor } from '../support/harness.js';
-import { unhurriedRates } from '../support/rates.js';
+import { createHourlyRateLimits } from '../support/rates.js';
 import { codeSentTo, linkPhone, messagesTo, refused, verifyEmail } from './people.js';
 
 const PHONE = '+6591234567';
@@ -87,7 +87,7 @@ test("a code lasts ten minutes of the wall clock, whatever the market's clock do
 });
 
 test('a stranger is answered and slowed just as a customer is, and is sent nothing', async (t) => {
-  const { harness, customer } = await withLinkedPhone(t, { rateLimits: unhurriedRates() });
+  const { harness, customer } = await withLinkedPhone(t, { rateLimits: createHourlyRateLimits() });
   const stranger = { phone: '+85291234567', email: 'nobody@example.com' };
   for (const path of ['/auth/phone-code', '/auth/reset-code']) {
     for (const body of [stranger, { phone: PHONE, email: customer.login.email }]) {

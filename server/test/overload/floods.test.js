@@ -1,17 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { boundedLine } from '../../platform/admission.js';
-import { createRateLimits } from '../../platform/rate-limits.js';
-import { until } from '../support/caller.js';
+import { waitUntil } from '../support/caller.js';
 import { harnessFor } from '../support/harness.js';
 import { APPLE } from '../support/listings.js';
+import { createHourlyRateLimits } from '../support/rates.js';
 import { flood } from './flood.js';
-
-/** The real rates, in windows that outlast a test on the slowest machine. */
-function unhurriedRates() {
-  const { take } = createRateLimits();
-  return { take: (rate, key) => take({ ...rate, perSeconds: 3600 }, key) };
-}
 
 async function traderFor(t, options) {
   const harness = await harnessFor(t, { checksReplies: false, ...options });
@@ -23,7 +17,7 @@ async function traderFor(t, options) {
 }
 
 test('a customer places 1,200 orders a minute, and past that can still cancel', async (t) => {
-  const { harness, trader, buyMany } = await traderFor(t, { rateLimits: unhurriedRates() });
+  const { harness, trader, buyMany } = await traderFor(t, { rateLimits: createHourlyRateLimits() });
   const resting = await trader.buy('AAPL', '1', { limitPrice: '1.9' });
 
   assert.deepEqual(await buyMany(1299), { 201: 1199, '429 later': 100 });
@@ -40,7 +34,7 @@ test('while the database stalls the excess is turned away, and all the rest then
   const { replies } = await db.write(async (transaction) => {
     await db.find(db.models.Account, { lock: true, transaction });
     const sent = { replies: buyMany(5200) };
-    await until(() => responses.some(({ statusCode }) => statusCode === 503), 120_000);
+    await waitUntil(() => responses.some(({ statusCode }) => statusCode === 503));
     await harness.visitor.get('/health');
     await harness.feed('quotes', [{ symbol: 'AAPL', last: '2', volume: 0, asOf: harness.now }]);
     return sent;
@@ -63,7 +57,7 @@ test('a full line refuses at once, and has room again after success and failure 
 });
 
 test('many can sign in from one address, which a header cannot disguise', async (t) => {
-  const { visitor } = await harnessFor(t, { rateLimits: unhurriedRates() });
+  const { visitor } = await harnessFor(t, { rateLimits: createHourlyRateLimits() });
   assert.deepEqual(await flood(visitor, '/auth/login', {}, 601), { 400: 600, '429 later': 1 });
   const disguise = { 'x-forwarded-for': '192.0.2.1' };
   assert.equal((await visitor.request('POST', '/auth/login', {}, disguise)).status, 429);

@@ -4,7 +4,7 @@ import { once } from 'node:events';
 import { test } from 'node:test';
 import { JSON_TYPE, MB } from '../../platform/http/body.js';
 import { multipartOf } from '../access/send.js';
-import { Caller, until } from '../support/caller.js';
+import { Caller, waitUntil } from '../support/caller.js';
 import { APPLE, NEW_YORK_OPEN } from '../support/listings.js';
 import { spawnServer } from '../support/process.js';
 import { Trader } from '../support/trader.js';
@@ -70,8 +70,8 @@ test('with a heap of 512 MB', async (t) => {
     const form = multipartOf({ body: 'Hello', images: file });
     const answers = (status) => async () =>
       (await customer.request('POST', '/posts', form)).status === status;
-    await until(answers(503));
+    await waitUntil(answers(503));
     sockets.forEach((socket) => socket.destroy());
-    await until(answers(422));
+    await waitUntil(answers(422));
   });
 });

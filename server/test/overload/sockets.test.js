@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { test } from 'node:test';
-import { createRateLimits } from '../../platform/rate-limits.js';
 import { createQuoteFanout } from '../../platform/socket/quote-fanout.js';
-import { until } from '../support/caller.js';
+import { waitUntil } from '../support/caller.js';
 import { harnessFor } from '../support/harness.js';
 import { usStock } from '../support/listings.js';
+import { createHourlyRateLimits } from '../support/rates.js';
 
 const SYMBOLS = Array.from({ length: 1000 }, (_, index) => `S${index}`);
 
@@ -28,7 +28,7 @@ test('a socket that reads nothing piles up no quotes, and then gets the latest',
     send({ type: 'subscribe', symbols: round % 2 ? [] : SYMBOLS });
   }
   send({ type: 'subscribe', symbols: ['S1', 'LAST'] });
-  await until(() => [...harness.context.socket.watchedSymbols()].includes('LAST'), 120_000);
+  await waitUntil(() => [...harness.context.socket.watchedSymbols()].includes('LAST'));
   await harness.quote('S1', '6');
   socket.resume();
   await received('quote', ({ last }) => last === '6');
@@ -49,7 +49,7 @@ test('a socket too far behind on events is dropped, and a neighbour is served', 
 });
 
 test('too many symbols or messages close a socket with the reason', async (t) => {
-  const customer = await (await harnessFor(t, { rateLimits: createRateLimits() })).register();
+  const customer = await (await harnessFor(t, { rateLimits: createHourlyRateLimits() })).register();
   const greedy = await customer.connect();
   greedy.send({ type: 'subscribe', symbols: [...SYMBOLS, 'MORE'] });
   assert.equal(await closeCodeOf(greedy), 4400);

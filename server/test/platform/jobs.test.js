@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { until } from '../support/caller.js';
+import { waitUntil } from '../support/caller.js';
 import { harnessFor } from '../support/harness.js';
 
 /** A harness whose `define(jobs, context)` runs at each start, and a way to schedule seconds ahead. */
@@ -48,7 +48,7 @@ test('a job that fails is tried again, and holds up no other', async (t) => {
   );
   await schedule('shaky', 'a', 0);
   await schedule('shaky', 'b', 0);
-  await until(() => ran.length === 2);
+  await waitUntil(() => ran.length === 2);
   assert.deepEqual(ran.toSorted(), [
     ['a', 2],
     ['b', 1],

@@ -5,7 +5,7 @@ import { photo, publish } from '../community/support.js';
 import { Acceptor } from '../fix/acceptor.js';
 import { Operator, liveTrader, tryWithdrawing } from '../identity/people.js';
 import { CALL, askForOptions, callAt, onExpiryDay, putAt } from '../options/support.js';
-import { until } from '../support/caller.js';
+import { waitUntil } from '../support/caller.js';
 import { startHarness } from '../support/harness.js';
 import { APPLE, CHINA_MOBILE, DBS, usStock } from '../support/listings.js';
 import { asia, newYork } from '../trading/scenes.js';
@@ -42,7 +42,7 @@ async function stockMarket(harness) {
 async function tradeLive(trader, venue) {
   const order = await trader.buy(symbol, '10');
   venue.fill(await venue.request(0), '10', '200.1');
-  await until(async () => (await trader.order(order)).status === 'filled');
+  await waitUntil(async () => (await trader.order(order)).status === 'filled');
   await tryWithdrawing(trader, '250');
   await askForOptions(trader);
 }

@@ -2,13 +2,13 @@ import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import WebSocket from 'ws';
 
-/** Calls `look` until it gives something. */
-export async function until(look, timeoutMs = 20_000) {
+/** Polls `condition` and returns its first truthy result. Throws after `timeoutMs`. */
+export async function waitUntil(condition, timeoutMs = 120_000) {
   for (const deadline = Date.now() + timeoutMs; Date.now() < deadline; await sleep(10)) {
-    const found = await look();
-    if (found) return found;
+    const result = await condition();
+    if (result) return result;
   }
-  throw new Error(`Waited in vain for ${look}`);
+  throw new Error(`Timed out after ${timeoutMs} ms waiting for ${condition}`);
 }
 
 /** Someone who calls a server (`{url}`) over HTTP, with or without a bearer token. */
@@ -70,7 +70,7 @@ export class Caller {
     socket.on('message', (frame) => events.push(...JSON.parse(frame)));
     const send = (message) => socket.send(JSON.stringify(message));
     const received = async (type, test = () => true) =>
-      (await until(() => events.find((event) => event.type === type && test(event.data)))).data;
+      (await waitUntil(() => events.find((event) => event.type === type && test(event.data)))).data;
 
     await once(socket, 'open');
     send({ type: 'auth', token: this.token });

@@ -1,7 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
-import { until } from './caller.js';
+import { waitUntil } from './caller.js';
 import { unusedPort } from './services.js';
 
 const SANDBOX = fileURLToPath(new URL('../../../dev/start.js', import.meta.url));
@@ -19,13 +19,13 @@ export async function spawnServer(env, args = [SANDBOX]) {
   process.once('exit', killNow);
   child.once('exit', () => process.off('exit', killNow));
 
-  await until(() => {
+  await waitUntil(() => {
     if (child.exitCode !== null) throw new Error(`${args[0]} stopped with ${child.exitCode}`);
     return fetch(`${url}/health`).then(
       ({ ok }) => ok,
       () => false,
     );
-  }, 60_000);
+  });
 
   async function stop(signal = 'SIGTERM') {
     if (child.kill(signal)) await once(child, 'exit');

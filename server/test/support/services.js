@@ -5,7 +5,7 @@ import { chown, mkdtemp, rm } from 'node:fs/promises';
 import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { until } from './caller.js';
+import { waitUntil } from './caller.js';
 
 const outputOf = (command, ...args) => execFileSync(command, args, { encoding: 'utf8' }).trim();
 
@@ -26,7 +26,7 @@ async function supervise({ url, folder, command, args, user, readyText, stopSign
       child = spawn(command, args, { cwd: folder, ...user });
       for (const stream of [child.stdout, child.stderr])
         stream.on('data', (text) => (output += text));
-      await until(() => output.includes(readyText), 60_000);
+      await waitUntil(() => output.includes(readyText));
     },
     async stop(signal = stopSignal) {
       if (child.kill(signal)) await once(child, 'exit');
