@@ -76,7 +76,7 @@ test('a plan is paused, resumed, edited and deleted', async ({ phone, harness })
   await phone.sees('Mon 8 Feb 2027');
   await phone.tap('Save changes');
   await expect(phone.role('group', 'AAPL plan')).toContainText(
-    /Active.*USD 25.00Monthly on the 8th/,
+    /Active.*USD 25.00.*Monthly on the 8th/,
   );
 
   await phone.tap('Edit');

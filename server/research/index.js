@@ -32,6 +32,7 @@ export function create(context) {
     ...createReports(context),
     compare: createComparison(context, { daily, present }),
     dailyCandles: daily.stored,
+    flushCandles: recorder.save,
     performance: daily.performance,
     saveCandles: daily.save,
     saveIntraday: recorder.backfill,

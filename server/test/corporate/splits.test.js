@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { waitUntil } from '../support/caller.js';
 import {
   MOBILE,
   NEEDS_DISK,
@@ -147,6 +148,9 @@ test(
     assertRefused(await trader.tryPlacing({ symbol: 'AAPL', qty: '1' }), /corporate action/, 409);
 
     await harness.restart();
+    // On PostgreSQL the failed job's retry backoff survives the restart.
+    await waitUntil(async () => (await unlucky.position('AAPL')).qty !== '10');
+    await harness.settle();
     for (const holder of [trader, unlucky]) assertHas(await holder.position('AAPL'), { qty: '40' });
     assertHas(await unlucky.order(stop), { status: 'cancelled', filledQty: '0' });
     assert.equal(await closeOn(trader, '2027-01-07'), 50);

@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { createSettlementPrices } from '../../options/settlement-prices.js';
+import { waitUntil } from '../support/caller.js';
 import { usStock } from '../support/listings.js';
 import { NEEDS_DISK } from '../trading/scenes.js';
 import {
@@ -144,6 +146,18 @@ for (const day of ['2027-01-19', '2027-01-21']) {
   });
 }
 
+test("the settlement price uses the expiry day's candle while it is still buffered", async (t) => {
+  const { harness, closeAt } = await chainFor(t);
+  await closeAt('203');
+  const { clock, jobs, market } = harness.context;
+  await jobs.stop();
+  clock.set(Date.parse('2027-01-21T10:00:00-05:00'));
+  market.quotes.ingest([{ symbol: 'AAPL', last: '150', volume: 0, asOf: harness.now }]);
+
+  const prices = await createSettlementPrices(harness.context)(EXPIRY, ['AAPL']);
+  assert.equal(prices.get('AAPL'), '203');
+});
+
 test(
   'accounts that a failure left unsettled get the price that the others got',
   NEEDS_DISK,
@@ -163,8 +177,11 @@ test(
 
     await harness.quote('AAPL', { last: '199', asOf: onExpiryDay('16:00') });
     await harness.restart();
-    for (const each of [trader, other])
-      assert.deepEqual(await endingsOf(each), ['exercise -20000.00']);
+    for (const holder of [trader, other]) {
+      // On PostgreSQL the failed job's retry backoff survives the restart.
+      await waitUntil(async () => (await endingsOf(holder)).length > 0);
+      assert.deepEqual(await endingsOf(holder), ['exercise -20000.00']);
+    }
   },
 );
 
