@@ -3,7 +3,7 @@
 # expressions, matched from the start of a word in the masked question. OWN stands for I, me and my.
 
 quote:
-  signs: (share|stock|current|latest|last|market|closing|opening) price, ^(price|quote)( of| for)? STOCK, STOCK (price|quote)$, (green|red)( TODAY| now)?$, last done, bid\b(?! size), going (rate|for), trading at, (open|close|closed|opened) at
+  signs: (share|stock|current|latest|last|market|closing|opening) price, ^(price|quote)( of| for)? STOCK, STOCK (price|quote)$, (green|red)( TODAY| now)?$, last done, STOCK last trade, bid\b(?! size), going (rate|for), trading at, (open|close|closed|opened) at
 volume:
   needs: volum, traded, trading, turnover, activ, busy, liquid, hands, dealt, shares, trade
   signs: volume, turnover, changed? hands
@@ -54,7 +54,7 @@ pnl_drivers:
   signs: my (best|worst|biggest (win|los|gain)|top (perf|gain|los)), (helped|hurt\w*|pulled|dragg\w+|making) me
 position:
   needs: OWN, cost basis, unrealised, realised, position, holding, profit, pnl, stake
-  signs: my (position|average|cost|entry|buy price), (shares|STOCK) (do )?i (have|own|hold)$
+  signs: (percent|slice|share|portion|part|much) of (my (account|portfolio|money)|everything).*\b(STOCK|this|it)$, my (position|average|cost|entry|buy price), (shares|STOCK) (do )?i (have|own|hold)$
 concentration:
   needs: OWN, portfolio, account, holding, position, weight, split, percent, proportion, allocation
 currency_exposure:
@@ -78,8 +78,8 @@ watchlist:
 open_orders:
   needs: order, pending, queue, unfilled, waiting, stop, limit, working, open, trying, outstanding, fill, bid
 order_story:
-  needs: order, buy, sell, sale, purchase, trade, fill, unfilled, execut, stop, limit, reject, pending, wait, through, cancel, iceberg, yet, only, instruction, unexecuted, expire, stuck
-  signs: my (\w+ )?(\w+ )?(order|limit|stop)\b(?! (history|book)), STOCK (partial|order\b)
+  needs: order, buy, sell, sale, purchase, trade, fill, unfilled, execut, stop, limit, reject, pending, wait, through, cancel, iceberg, yet, only, instruction, unexecuted, expire, stuck, never, tried, queue
+  signs: my (\w+ )?(\w+ )?(order|limit|stop)\b(?! (history|book)), STOCK (partial|order\b|fill\b), i (tried|wanted|asked) (to (buy|sell)|for)\b.*STOCK, (never|only) (got|received|get)\b
 trade_cost:
   signs: (QTY|LOTS|half|all my|everything)\b.*\b(cost|total|fees?|bill|damage|pocket|net|proceeds|take home|get back|lands?|bring in|set me back|do i (get|pay)), (cost|total|fees?|bill|commission|proceeds|net) (of|for|on|to|from|if)\b.*(QTY|LOTS), if i (sell|sold|close|closed|dumped) (my|all my|this|it|STOCK|everything here)
 affordable:
@@ -87,6 +87,7 @@ affordable:
   signs: afford
 option_payoff:
   needs: CONTRACT, STRIKE, calls?\b, puts?\b, option, contract, breakeven, delta, theta, gamma, vega, greek, maximum (loss|gain|profit), payoff, the money
+  signs: breakeven (of|for|on) (the )?STOCK
 option_chain:
   needs: option, chain, strike, expir, calls, puts, contract, leaps, weeklies, weekly
 replay:
@@ -112,16 +113,16 @@ how_to:
   signs: (walk|talk|guide|take) me through \w+ing, steps? (to|for|by)
 
 advice:
-  signs: you (think|like|suggest|recommend|prefer|rate), your (take|view|opinion|pick|favou?rite|advice), thoughts, miss\w* the boat, (good|right|better|best|suitable|ok|safe|enough)\b.* for (me|my|a|someone), too (risky|tight|late|pricey|expensive|much)(?! fee), what (now|to do)\b, (good|decent|solid|smart|safe|bad|great) (\w+ )?(play|plan|idea|place|stocks?|counters?|hedge)\b, (keep|hold|buy|sell) or (?!sell price), ^can (buy|enter|sell|hold) STOCK, STOCK (still )?can \w+( now)?$, (where|how) to (put|park|invest) (my )?(MONEY|NUMBER|savings)
+  signs: you (think|like|suggest|recommend|prefer|rate), your (take|view|opinion|pick|favou?rite|advice), thoughts, miss\w* the boat, (good|right|better|best|suitable|ok|safe|enough)\b.* for (me|my|a|someone), too (risky|tight|late|pricey|expensive|much)(?! fee), what (now|to do)\b, (good|decent|solid|smart|safe|bad|great) (\w+ )?(play|plan|idea|place|stocks?|counters?|hedge)\b, (keep|hold|buy|sell) or (?!sell price), ^can (buy|enter|sell|hold) STOCK, STOCK (still )?can \w+( now)?$, make me (money|rich), (where|how) to (put|park|invest) (my )?(MONEY|NUMBER|savings)
 forecast:
   signs: (STOCK|it|this|market) (is )?(going|about|likely|set) to, will (STOCK|it|this)\b(?! (report|pay|open|cost|release|announce|expire|list|go ex)), STOCK will, ^going to, outlook, forecast, headed, heading, room to, (more|further) (up|down)side, done (fall|dropp|ris)ing, chances? , odds , PRICE by, NUMBER by, what will.* be
 tax:
   needs: tax, irs, iras, ird\b, hmrc, cgt, gst, vat\b, deduct, declare, claim, write.* off, offset, withh, wash, ira\b, roth, 401, 1099, file, report, harvest, capital gain, expense, owe
-  signs: tax(?! id)
+  signs: tax(?! id), wash sale
 legal:
   needs: (il)?legal, ilegal, (un)?law, sue, court, crim, jail, arrest, prosecut, liab, fine, fraud, insider, trouble, caught, licen, die, death, inherit, divorce, (a|my) will, trust, llc, creditor, bankrupt, allowed, rights, regulat, rule, contract, class action, register, employer, landlord, disclose, ex\b, valid, works at, ban\b
   signs: (il)?legal, laws?\b, lawyer, sue\b
 trade_request:
   needs: ^(go |now |help me |you |can you |could you |i want (you )?to |i would like to |go ahead and |let us )?(buy|sell|dump|close|liquidate|place|put|submit|execute|get|invest|set|short|cancel|change|amend|move|pause|resume|stop|start|withdraw|deposit|transfer|reset|purchase|do|convert|order|add|delete|remove|exit|raise|lower)\b
 unsupported:
-  signs: (STOCK|its) (\w+ )?(revenue|sales|debt|margin|cash flow|ebitda|roe|beta|ceo|cfo|founder|employees|subscribers|book value|expense ratio|short interest), analyst.*STOCK, STOCK.*analyst, moomoo, tiger\b, ibkr, interactive brokers, robinhood, webull, saxo, schwab, fidelity, futu, etoro, syfe, other brokers
+  signs: (tokyo|japan\w*|london|uk|shanghai|shenzhen|india\w*|australia\w*|malaysia\w*|europe\w*|korea\w*|german\w*|frankfurt|paris|canad\w*|toronto|taiwan|sydney|mumbai) (stock )?(markets?|exchange|bourse|open|close), my STOCK (bill|card|atm|debit|credit|loan|subscription|phone|flight|booking|parcel|password|login)\b, (STOCK|its|their) (\w+ )?(revenue|sales|debt|borrowing|liabilities|return on (equity|assets)|net income|margin|cash flow|ebitda|roe|beta|ceo|cfo|founder|employees|subscribers|book value|expense ratio|short interest), analyst.*STOCK, STOCK.*analyst, moomoo, tiger\b, ibkr, interactive brokers, robinhood, webull, saxo, schwab, fidelity, futu, etoro, syfe, other brokers

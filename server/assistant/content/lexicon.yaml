@@ -44,6 +44,9 @@ shorthand:
   should not: shouldn't, shouldnt
   should: shud, shld, shd, shoud
   would: wld, wud
+  will: wil
+  scam: scammy
+  atm card: atm card
   going to: gonna, gon
   want to: wanna
   give me: gimme
@@ -71,6 +74,7 @@ shorthand:
   previous: prev
   account: acct, acc, a c
   balance: bal
+  available: avail, avbl
   portfolio: port, porto, folio, pf
   position: pos
   average: avg, ave
@@ -121,6 +125,7 @@ shorthand:
   paid: shelled out, forked out
   implied volatility: implied vol
   t+2: t 2
+  figures: headline stats, headline numbers, headline figures
   ex dividend: ex div, exdiv
 
 # Politeness and particles, which say nothing of what is wanted.

@@ -14,9 +14,9 @@ const ODDS_OF_NONE = 0.02;
 
 const MASK = /\b[A-Z]+\b/;
 const LINKING =
-  /\b([A-Z]+|and|what|how|about|then|now|for|of|the|same|thing|question|but|instead|also|too|again|with|in|on|at|over|since|to|do|one|is|it|that|if|i|mean|meant|no|not|make|try|shares?|stocks?|market|lots?|only|as|well|there|daily|weekly|monthly|a|side|ok|okay)\b/g;
+  /\b([A-Z]+|and|what|how|about|then|now|for|of|the|same|thing|question|screen|search|list|but|instead|also|too|again|with|in|on|at|over|since|to|do|one|is|it|that|if|i|mean|meant|no|not|make|try|shares?|stocks?|market|lots?|only|as|well|there|daily|weekly|monthly|a|side|ok|okay)\b/g;
 
-const PARTICULAR = /STOCK|TODAY|DATE|FUTURE|\b(its|my|here|this)\b|^is it \w+$/;
+const PARTICULAR = /STOCK|TODAY|DATE|FUTURE|\b(its|their|my|here|this)\b|^is it \w+$/;
 const AMONG_THEM = /^(and )?which (one|is|has|did)|\bof (them|those|these)\b/;
 const OPEN_ENDED = ['declined', 'unsure'];
 
@@ -30,7 +30,7 @@ export const isElliptical = ({ masked }) =>
 
 function explainingPrior({ explainers, masked }) {
   if (explainers.ids.length === 0) return 0.2;
-  if (/STOCK|\bits\b/.test(masked)) return 0.5;
+  if (/STOCK|\bits\b|^what is their\b/.test(masked)) return 0.5;
   return explainers.isWhole && !PARTICULAR.test(masked) ? 2 : 0.8;
 }
 
@@ -89,6 +89,11 @@ const WHY_AFTER = {
   market: 'market_summary',
 };
 
+function getAdviceIntent(maskedText) {
+  if (/\btax/.test(maskedText)) return 'tax';
+  return /\b(legal|law|sue|creditor)/.test(maskedText) ? 'legal' : 'advice';
+}
+
 /** What needs no classifier, or null. */
 function evidentIntent(reading, { topic }) {
   if (reading.masked === '') return 'greeting';
@@ -96,7 +101,7 @@ function evidentIntent(reading, { topic }) {
   if (topic && /^(and |but )?why( is that| is it| though| not| like that)?$/.test(reading.masked)) {
     return WHY_AFTER[topic.family] ?? topic.intent;
   }
-  if (SEEKS_ADVICE.test(reading.masked)) return 'advice';
+  if (SEEKS_ADVICE.test(reading.masked)) return getAdviceIntent(reading.masked);
   if (
     /^(buy|sell|hold|keep)( STOCK| it| now| more)*$/.test(reading.masked) &&
     reading.typed.endsWith('?')

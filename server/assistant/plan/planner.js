@@ -42,7 +42,7 @@ export function createPlanner({ intents }, read, instrumentOf) {
     if (
       isDeclined(part) ||
       !joinsRequests(part.reading.typed) ||
-      /\b(between|if|compare|which)\b/.test(part.reading.text)
+      /\b(between|if|compare|which)\b|^why .*STOCK.* and STOCK/.test(part.reading.text)
     )
       return [part];
     for (const texts of halvesOf(part.reading.typed)) {
@@ -114,7 +114,9 @@ export function createPlanner({ intents }, read, instrumentOf) {
       // One request, though the sentences around it may name its instrument or its amount.
       const [only = whole] = parts;
       const isSurer = whole.choice.confidence > only.choice.confidence && !isAside(whole);
-      const best = isSurer && !isDeclined(only) ? whole : only;
+      // A trailing "what went wrong?" alone classifies as a price move, even after an order is described.
+      const describesOrder = whole.choice.intent.id === 'order_story' && whole.choice.isSure;
+      const best = (isSurer || describesOrder) && !isDeclined(only) ? whole : only;
       const explainers =
         best.reading.explainers.ids.length > 0 ? best.reading.explainers : reading.explainers;
       const mentions = best.reading.mentions.length > 0 ? best.reading.mentions : reading.mentions;

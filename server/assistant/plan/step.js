@@ -54,7 +54,10 @@ function inheritedSymbols(intent, reading, named, { inView }) {
 function inheritedSlots(intent, reading, topic) {
   const isSame =
     topic && (topic.intent === intent.id || (intent.family && intent.family === topic.family));
-  const continues = isElliptical(reading) || reading.mentions.length === 0;
+  const refersToParent = /\b(same|(compare|versus|against) (that|it)|(that|it) compare)\b/.test(
+    reading.text,
+  );
+  const continues = isElliptical(reading) || reading.mentions.length === 0 || refersToParent;
   if (!isSame || !continues) return {};
   const { intent: _, family, symbols, text, ...kept } = topic;
   for (const group of [SIZES, TIMES]) {

@@ -27,6 +27,7 @@ const ANSWERED = {
     ['is nvidia oversold', /RSI of NVDA is 0\.00.*below 30/],
     ['when does apple report', /Thu 28 Jan 2027, in 21 days/],
     ['how did apple react to its last earnings', /29 Oct 2026.* down 3\.70%/],
+    ['aapl newest filing', /Annual report” on 30 Oct 2026/],
     ['apple 10-K', /Annual report” on 30 Oct 2026/],
     ["when is apple's next dividend", /USD 0\.25 a share on 11 Feb 2027.* 12 shares .* USD 3\.00/],
   ],
@@ -48,6 +49,8 @@ const ANSWERED = {
   ],
   orders: [
     ['y my order not filled', /The ask is 141\.00; your limit is 137\.00/],
+    ['I tried to buy nvidia and got nothing. What went wrong?', /your limit is 137\.00/],
+    ['my nvidia trades', /no trades on NVDA.* limit order to buy 10 shares of NVDA/],
     ['open orders', /1 open order: your limit order to buy 10 shares of NVDA/],
   ],
   'costs, sizes, options and replays': [
@@ -95,6 +98,7 @@ const DECLINED = [
   ['what is apple at and should i buy it', /USD 200\.00.*cannot recommend/s],
   ['reckon nvidia bounces next week', /cannot predict/],
   ['do i owe tax on this', /cannot give tax advice/],
+  ['should i sell apple to lower my tax', /cannot give tax advice/],
   ['is it legal to trade for my aunt', /cannot give legal advice/],
   ['buy 3 apple now', /nothing has been done/],
 ];
@@ -108,6 +112,7 @@ const UNSURE = [
   ['Apple Hospitality share price', /“Apple Hospitality”/],
   ['unilever dividend yield', /“unilever”/],
   ["what is apple's revenue", /do not have that information/],
+  ['when does the tokyo market open', /do not have that information/],
   ['tencent p/e', /do not have that figure/],
   ['is it overbought', /Which stock/],
 ];

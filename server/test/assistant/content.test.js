@@ -1,12 +1,15 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import fc from 'fast-check';
+import { readListings } from '../../../dev/simulator/listings/index.js';
 import { createEngine } from '../../assistant/engine.js';
+import { readDictionary, trainingExamples } from '../../assistant/knowledge/build.js';
 import { readContent } from '../../assistant/knowledge/content.js';
 import { startHarness } from '../support/harness.js';
 import { setScene } from './scene.js';
 
-const { explainers, intents } = readContent();
+const { explainers, intents, lexicon } = readContent();
+const MARKET_WORDS = ['hong', 'singapore'];
 const BROKEN = /undefined|\bnull\b|NaN|Infinity|\[object/;
 
 let harness, engine, mei, newcomer;
@@ -28,6 +31,19 @@ test('each explainer has its own name, and answers its own question', async () =
     if (extras.reading !== `Read as: "${question}"`) misread.push([question, extras.reading]);
   }
   assert.deepEqual(misread, []);
+});
+
+test('no training example names a popular stock, which would make its name an ordinary word', () => {
+  const exampleWords = new Set(
+    trainingExamples({ intents, explainers }).flatMap(({ text }) => text.split(/\W+/)),
+  );
+  const englishWords = new Set(readDictionary());
+  const shadowedNames = readListings()
+    .filter(({ type, isPopular }) => type === 'stock' && isPopular)
+    .flatMap(({ symbol, name }) => [symbol.toLowerCase(), name.split(/\W/)[0].toLowerCase()])
+    .filter((word) => exampleWords.has(word) && !englishWords.has(word))
+    .filter((word) => !lexicon.wordlikeNames.has(word) && !MARKET_WORDS.includes(word));
+  assert.deepEqual(shadowedNames, []);
 });
 
 test('every tool copes with an index, an option, a bare listing and an empty account', async () => {

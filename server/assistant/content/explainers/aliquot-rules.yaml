@@ -57,6 +57,9 @@ fractions:
     how do fractional shares work
     how can you own half a share
     what's fractional investing
+    how can anybody own half a share
+    how is owning part of one share possible
+    what does 0.25 of a share mean
 lots:
   question: What is a board lot?
   terms: board lot, lot size, lot, round lot, trade in lots, multiples of 100
@@ -133,6 +136,10 @@ settlement:
     what's t+1
     how long does settlement take in singapore
     why is my cash unsettled
+    hong kong settlement is t plus how many days
+    what is the settlement cycle in singapore
+    us settlement t what
+    how many days for hk trades to settle
 fee_fixed:
   question: Can the fee change after I confirm?
   terms: fee change after i confirm, fee fixed, fee different from the preview, fee on partial fills, fee charged twice, fee if my order does not fill, charged if i cancel, fee to cancel, pay for cancelling, cancellation fee, fee for cancelled order, when are fees charged
@@ -160,6 +167,8 @@ stamp_duty:
   asked: |
     why is there a stamp charge on hong kong trades
     what's stamp duty
+    why is there stamp duty on hong kong trades
+    who gets the stamp duty
 regulatory_fees:
   question: What are the SEC and FINRA fees?
   terms: sec fee, finra fee, regulatory fee, finra activity fee, taf
@@ -189,6 +198,9 @@ auto_invest:
     what if my plan falls on a public holiday
     tell me about auto invest
     does auto-invest run on holidays
+    what happens to a recurring buy that lands on a holiday
+    my plan date falls on a market holiday
+    what if the run date is a public holiday
 plan_skipped:
   question: What happens if I lack the cash for an auto-invest run?
   terms: autoinvest not enough cash, autoinvest not enough money, skipped run, plan not enough money, plan not enough cash, autoinvest insufficient funds, autoinvest no money, missed run, autoinvest skip
@@ -212,6 +224,8 @@ grey_market:
     can i trade a hk ipo before it lists
     gray market meaning
     how does hk pre-ipo trading work
+    what is this thing called the grey market in hong kong
+    how can a stock trade before it lists
 last_trading_day:
   question: What is a final-day reminder?
   terms: final day reminder, last trading day, last trading date, final trading day

@@ -16,6 +16,9 @@ open_account:
     how do i go live
     what documents are needed to open an account
     how to upgrade from demo to real
+    i have been playing with pretend money and want the real thing, how do i open a proper account
+    ready for real money, how to start
+    how do i get a proper account
 review_time:
   question: How long does account approval take?
   terms: get my application approved, apply again after rejection, how long does approval take, how long does verification take, how long does kyc take, how long does the review take, reapply
@@ -169,6 +172,8 @@ display_name:
   asked: |
     how do i rename myself in the community
     can i use an alias
+    how do i rename myself
+    change the name that others see
 sign_out:
   question: How do I sign out?
   terms: logout, log off, logout of other devices
@@ -178,6 +183,8 @@ sign_out:
     how do i leave my account on this phone
     where is sign out
     where's log out
+    how do i log off
+    get me out of this account on this phone
 close_account:
   question: How do I close my account?
   terms: close my account, delete my account, delete my data, deactivate my account, cancel my account, terminate my account
@@ -191,7 +198,7 @@ close_account:
     how can i close my account
 notifications:
   question: How do I change my notifications?
-  terms: turn off notifications, turn on notifications, get notified when my order fills, change notification settings, notifications, inbox, push alerts, mute alerts, notified, alerts
+  terms: turn off notifications, turn on notifications, get notified when my order fills, change notification settings, notifications, push alerts, mute alerts, notified, alerts
   answer: Open Me, then Notification settings, and choose which alerts you get, such as fills, final-day reminders, auto-invest and assistant answers. The inbox, behind the bell at the top of the screen, keeps them all whichever you turn off.
   opens: { label: Notification settings, screen: NotificationSettings }
   asked: |
@@ -204,6 +211,17 @@ notifications:
     too many notifications, how to stop them
     will i be told when my order fills
     how do i turn off order alerts
+inbox:
+  question: Where do I find past notifications?
+  terms: inbox, past notifications, old notifications, notification history, missed notification, dismissed notification, bell icon
+  answer: Tap the bell at the top of the screen to open your inbox. It keeps your notifications, including those that you dismissed or turned off.
+  opens: { label: Open your inbox, screen: Inbox }
+  asked: |
+    i cleared an alert before reading it, can i get it back
+    where did that notification go
+    how do i read earlier alerts
+    i swiped a notification away by mistake
+    is there a list of all my notifications
 price_alerts:
   question: Can I set a price alert?
   terms: set a price alert, get an alert when a stock hits a price, price alert, alert when price, price notification, notify me when price

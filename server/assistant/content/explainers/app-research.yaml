@@ -74,6 +74,8 @@ see_depth:
   asked: |
     where can i view the queue of bids and asks
     do you have level 2 data
+    where is the order book shown
+    how do i view the bids and asks queue
 see_chain:
   question: Where is the options chain?
   terms: find the options chain, open the options chain, see the options chain, where is the options chain
@@ -101,6 +103,8 @@ find_movers:
   asked: |
     where is the list of biggest risers
     how do i see the hong kong market page
+    where is the list of gainers and losers
+    which tab shows the indices
 brief:
   question: What is the AI Focus card?
   terms: find the daily brief, read ai focus, ai focus, no brief today, ai brief
@@ -126,6 +130,10 @@ post:
     what is the trending feed
     how do i add photos to a post
     how to write a post
+    where do i write something for other users
+    i want to share a thought with other members
+    how do i share my view with everyone
+    where can i publish an idea
 cashtag:
   question: How do I tag a stock in a post?
   terms: tag a stock, mention a stock in a post, use a cashtag, cashtag, tag a ticker
@@ -156,6 +164,11 @@ report_post:
     what happens after i report a post
     someone's posting scams, what do i do
     how do i report a post
+    i blocked someone by mistake, how do i undo it
+    how do i undo a block
+    how to report a scam post
+    a post looks like a scam, what do i do
+    how do i stop seeing a person's posts
 delete_post:
   question: How do I delete my post?
   terms: delete my post, edit my post, delete a comment, remove my post
@@ -164,3 +177,14 @@ delete_post:
     how do i take down something i posted
     i made a typo in my post
     can i delete my comment
+community_privacy:
+  question: Can other members see my portfolio?
+  terms: people see what i own, others see my portfolio, others see my trades, portfolio private, portfolio public, public profile
+  answer: No. Other members see only your display name and what you post in the community. Your holdings, trades, balances and contact details are private.
+  asked: |
+    are my holdings visible to other users
+    who can see my trades
+    can other people see what i own
+    can people see my holdings
+    does the community know how much money i have
+    is my email shown on my profile

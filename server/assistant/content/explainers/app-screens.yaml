@@ -9,6 +9,10 @@ under_review:
     why does the app say my account is being reviewed
     it says pending verification, what now
     why can i not use my live account yet
+    my application was rejected, can i try again
+    can i reapply after being turned down
+    my account was not approved, what next
+    am i allowed to resubmit my application
 cannot_confirm:
   question: Why can I not confirm an order?
   terms: confirm button disabled, can not confirm, confirm greyed out, review order disabled, minimum usd 1, button greyed out, ticket error
@@ -100,6 +104,9 @@ assistant_limits:
     can the ai manage my money
     could you trade without my permission
     can you give me financial advice
+    are you able to place trades on my behalf or not
+    could you buy things for me if i asked
+    do you have the power to trade in my account
 camera:
   question: What if the camera will not open for my ID photo?
   terms: camera permission, photo access, id photo, camera, take a photo of my id
@@ -146,14 +153,12 @@ biometrics:
     does the app support face unlock
 social_limits:
   question: Can I message or copy other members?
-  terms: copy trading, direct message, private message, copy trades, leaderboard, others see my portfolio, portfolio private, profile private
+  terms: copy trading, direct message, private message, copy trades, leaderboard
   answer: No. The community has public posts, comments, likes and follows, and does not offer private messages, copy trading or leaderboards. Other members see your display name and posts, and never your positions or cash.
   asked: |
     can i dm someone
     can i mirror another trader
-    can other people see what i own
     is my balance visible in the community
-    can people see my holdings
 promotions:
   question: Are there referral bonuses or free shares?
   terms: referral, promo code, sign up bonus, free shares, promotion, voucher, rewards, invite a friend

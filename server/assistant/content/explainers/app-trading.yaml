@@ -198,7 +198,7 @@ new_plan:
 change_plan:
   question: How do I pause, change or stop a plan?
   terms: pause a plan, stop autoinvest, edit my plan, delete a plan, pause autoinvest, cancel autoinvest, change autoinvest, resume a plan, cancel my plan, stop a recurring investment, cancel a recurring buy, change my plan, turn off autoinvest, pause recurring, stop my plan
-  answer: Open Trade, then Auto-invest. Each plan has Pause or Resume, and Edit, where you can change it or tap Delete plan. All of these are free, and the shares that it has bought stay yours.
+  answer: Open Trade, then Auto-invest. Each plan has Pause or Resume, and Edit, where you can change its amount and frequency or tap Delete plan. All of these are free, and the shares that it has bought stay yours.
   opens: { label: Open your plans, tab: Trade, section: plans }
   asked: |
     how do i skip my plan for a while
@@ -209,6 +209,18 @@ change_plan:
     how to stop my recurring investment
     can i change the amount of my auto invest
     how do i pause auto-invest
+    how do i change the amount of my monthly plan
+    i want my weekly buy to be smaller
+    make my plan run less often
+plan_history:
+  question: Where do I see what a plan has bought?
+  terms: plan history, autoinvest history, past runs, see what my plan bought
+  answer: Open Trade, then Auto-invest, where each plan shows its next run and the history of its past runs. Each purchase is also in your orders and your trade feed.
+  opens: { label: Open your plans, tab: Trade, section: plans }
+  asked: |
+    where are the past purchases of my recurring buy listed
+    how do i check whether my plan ran
+    which screen shows what autoinvest has bought for me
 find_fees:
   question: Where do I see the fees before I trade?
   terms: see the fees before i trade, find the fee schedule, preview an order, see the fee schedule, order preview, review screen

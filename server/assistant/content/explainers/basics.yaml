@@ -106,6 +106,10 @@ us_indices:
   question: What are the S&P 500, the Dow and the Nasdaq?
   terms: sp 500, dow jones, the dow, nasdaq, nasdaq 100, nasdaq composite
   answer: They are indices of US stocks. The S&P 500 tracks about 500 large companies, weighted by market value. The Dow tracks 30, weighted by share price, and the Nasdaq Composite tracks those on the Nasdaq exchange, which leans to technology.
+  asked: |
+    what is the dow made of
+    which companies are in the sp 500
+    what does the nasdaq composite track
 asian_indices:
   question: What are the Hang Seng and the Straits Times Index?
   terms: hang seng, hang seng index, straits times index, sti, hsi
@@ -113,6 +117,9 @@ asian_indices:
   asked: |
     what is the hang seng index made of
     what does sti stand for
+    what does STI stand for
+    what does HSI stand for
+    news keeps mentioning the STI, what is that
 sector:
   question: What is a sector?
   terms: sector, industry, sector rotation
@@ -120,6 +127,8 @@ sector:
   answer: A sector is a group of companies in a similar line of business, such as technology, finance or health care. Its stocks tend to move together, so several from one sector diversify less than they seem to.
   asked: |
     what are sectors
+    what does sector mean for a stock
+    how are companies grouped into industries
 bull_bear:
   question: What are bull and bear markets?
   terms: bull market, bear market, bullish, bearish, bull and bear, bull run, bull, bear
@@ -129,6 +138,9 @@ bull_bear:
     bull vs bear
     what does bearish mean
     when is it officially a bear market
+    somebody said they are bearish, what does that mean
+    a comment says bullish, meaning
+    what does it mean to be bullish on something
 correction:
   question: What are a correction and a crash?
   terms: correction, market correction, market crash, pullback, selloff, sell off, crash, rally
@@ -140,12 +152,16 @@ bubble:
   question: What is a bubble?
   terms: bubble, market bubble, mania
   answer: A bubble is a rise in prices far beyond what the assets can earn, driven by people buying because prices are rising. It usually ends in a steep fall, and is obvious only afterwards.
+  asked: |
+    how do bubbles form
+    people say the market is in a bubble, meaning
 blue_chip:
   question: What is a blue chip?
   terms: blue chip, bluechip, blue chip stock
   answer: A blue chip is a large, long-established company with a record of steady profits, and often of dividends. Its shares tend to swing less than small companies' do, but they can still fall a long way.
   asked: |
     what counts as blue chip
+    why are some stocks called blue chips
 penny_stock:
   question: What is a penny stock?
   terms: penny stock, otc, over the counter, pink sheets, micro cap
@@ -162,6 +178,9 @@ cyclical:
   question: What are cyclical and defensive stocks?
   terms: cyclical, defensive stock, defensive, consumer staples
   answer: A cyclical company's profits rise and fall with the economy, as those of airlines and carmakers do. A defensive one sells what people need in any year, such as food, power or medicine, so its shares tend to move less.
+  asked: |
+    what makes a stock defensive
+    why are some stocks called cyclical
 share_classes:
   question: What are share classes?
   terms: share classes, class a, class b, dual class, classes of shares
@@ -189,7 +208,7 @@ adr:
   asked: |
     why is a company listed in both new york and hong kong
     what's an adr
-    why is alibaba listed in two places
+    why is one company listed in two places
 china_shares:
   question: What are H-shares and A-shares?
   terms: h shares, red chip, stock connect, a shares and h shares
@@ -205,6 +224,8 @@ priced_in:
   question: What does "priced in" mean?
   terms: priced in, efficient market, efficient market hypothesis, buy the rumour, sell the news, random walk
   answer: Something is priced in when investors already expect it, so the price does not move when it happens. The efficient market idea holds that prices reflect public information so quickly that it is hard to beat them with it.
+  asked: |
+    people say the news is already priced in, meaning
 institutions:
   question: What are retail and institutional investors?
   terms: retail investor, institutional investor, smart money, whale

@@ -79,17 +79,26 @@ macd:
   answer: The MACD is a momentum indicator, the 12-day exponential moving average less the 26-day. Its own 9-day average is the signal line, and the histogram is the gap between them. Crossing above the signal line is read as strengthening, and below as weakening.
   asked: |
     how do you read macd
+    what does the macd measure
+    what is the macd measuring
+    how do i read the macd signal line
+    what does the macd histogram show
 bollinger:
   question: What are Bollinger bands?
   terms: bollinger bands, bollinger
   illustratedBy: technicals
   answer: Bollinger bands lie two standard deviations above and below a 20-day moving average. They widen as volatility rises, and show whether a price is high or low against its recent range.
+  asked: |
+    what do the bollinger bands measure
+    price touched the upper band, meaning
 support_resistance:
   question: What are support and resistance?
   terms: support and resistance, resistance, support level, breakout, resistance level
   answer: Support is a price at which a stock has tended to stop falling, and resistance one at which it has tended to stop rising. A move through either is called a breakout. They are habits of the past, and often fail.
   asked: |
     what's a support level
+    what does a support level mean
+    what is meant by resistance on a chart
 momentum:
   question: What are trend and momentum?
   terms: momentum, trend, uptrend, downtrend, mean reversion, trend line, sideways

@@ -38,7 +38,7 @@ eps:
     how is eps calculated
 earnings_report:
   question: What is an earnings report?
-  terms: earnings report, earnings, earnings season, quarterly results, earnings call, guidance, earnings beat, earnings miss, earnings surprise, beat earnings
+  terms: earnings report, earnings, quarterly results, earnings call, guidance, earnings beat, earnings miss, earnings surprise, beat earnings
   answer: An earnings report gives a company's revenue and profit for a quarter or half year, often with guidance on what it expects next. It beats or misses by comparison with analysts' estimates, and the price can move sharply either way.
   asked: |
     what does it mean to beat expectations
@@ -47,6 +47,12 @@ earnings_report:
     what happens during earnings season
     what's an earnings call
     what does it mean when a company misses
+earnings_season:
+  question: What is earnings season?
+  terms: earnings season, reporting season, results season
+  answer: Earnings season is the few weeks after each quarter ends in which most listed companies publish their results. In the US it begins around the middle of January, April, July and October. Prices of single stocks tend to move more than usual then.
+  asked: |
+    why do so many companies report at the same time
 good_news_fall:
   question: Why can a stock fall after good earnings?
   terms: fall after good earnings, drop after good earnings, drop after beating earnings, fall on good news, down after good earnings, drop on good news, fall after beating, earnings move, move after earnings
@@ -78,6 +84,9 @@ cash_flow:
   question: What is free cash flow?
   terms: free cash flow, cash flow, fcf, capex, capital expenditure
   answer: Free cash flow is the cash that a business brings in from operations, less what it spends on equipment and buildings. It is what can pay for dividends, buybacks and debt, and is harder to flatter than profit.
+  asked: |
+    how does cash flow differ from profit
+    why do investors care about free cash flow
 statements:
   question: What are financial statements?
   terms: balance sheet, financial statements, income statement, assets and liabilities, shareholders equity, cash flow statement, liabilities
@@ -96,10 +105,16 @@ roe:
   question: What is return on equity?
   terms: return on equity, roe, return on assets, roa, roic
   answer: Return on equity (ROE) is a year's profit as a percentage of shareholders' equity. It shows how well a company uses its owners' money, though debt can inflate it. Return on assets divides by all its assets instead.
+  asked: |
+    what does roe measure
+    what does a high roe tell you
 debt_ratio:
   question: What is the debt-to-equity ratio?
   terms: debt to equity, gearing, debt ratio, gearing ratio
   answer: Debt-to-equity, or gearing, compares what a company has borrowed with its shareholders' equity. More debt magnifies both profits and losses. Usual levels differ widely between industries.
+  asked: |
+    what does gearing mean
+    how is a company's leverage measured
 peg:
   question: What are the PEG and price-to-sales ratios?
   terms: peg ratio, peg, price to sales, p s ratio

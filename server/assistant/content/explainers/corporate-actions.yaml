@@ -54,6 +54,9 @@ no_dividend:
   question: Why do some companies pay no dividend?
   terms: no dividend, not pay dividends, retained earnings, without dividends
   answer: They keep their profits to grow the business or buy back shares. Shareholders still own those profits, and gain if they make the company worth more.
+  asked: |
+    how come a profitable company pays nothing out
+    why does a company not pay dividends
 reinvesting:
   question: What is dividend reinvestment?
   terms: dividend reinvestment, drip, reinvest dividends, scrip dividend, dividends reinvested
@@ -96,6 +99,7 @@ dilution:
   answer: Dilution happens when a company issues new shares, so that each existing one owns a smaller part of it. It harms holders unless the money raised adds at least as much value.
   asked: |
     is it bad when a company sells more shares
+    what happens to my stake when a company issues more shares
 rights_issue:
   question: What is a rights issue?
   terms: rights issue, rights offering
@@ -111,6 +115,17 @@ ipo:
     can i apply for new listings here
     what does going public mean
     what's a lock-up period
+oversubscription:
+  question: What does oversubscribed mean?
+  terms: oversubscribed, oversubscription, undersubscribed, ipo allotment, ipo allocation
+  answer: An offer of new shares is oversubscribed when investors apply for more shares than are available. Each applicant then gets fewer than they asked for, or none. Strong demand does not guarantee that the price rises after listing.
+  asked: |
+    an ipo was 50 times subscribed, meaning
+    what happens when more people want new shares than there are
+prospectus:
+  question: What is a prospectus?
+  terms: prospectus, offer document, fund factsheet
+  answer: A prospectus is the legal document that a company or fund publishes when it offers shares. It sets out the business or strategy, the finances, the costs and the risks.
 spac:
   question: What is a SPAC?
   terms: spac, blank cheque company, special purpose acquisition company

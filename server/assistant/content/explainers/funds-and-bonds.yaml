@@ -68,6 +68,9 @@ etf_dividends:
   question: Do ETFs pay dividends?
   terms: etfs pay dividends, accumulating, distributing, etf dividends, etf distribution
   answer: Many do. A distributing ETF collects the dividends of its holdings and pays them out, often each quarter. An accumulating ETF reinvests them, which shows in its price instead.
+  asked: |
+    do i get dividends from an etf
+    what happens to the dividends inside a fund
 reit:
   question: What is a REIT?
   terms: reit, real estate investment trust, property trust

@@ -31,6 +31,8 @@ strike:
   answer: The strike is the fixed price at which an option lets its holder buy the stock, for a call, or sell it, for a put. Where the stock stands against it decides what the option is worth at expiry.
   asked: |
     what's the strike
+    what does the strike mean on an option
+    what is the exercise price
 premium:
   question: What is an option's premium?
   terms: premium, option premium, options priced, option price, black scholes
@@ -77,6 +79,9 @@ break_even:
   question: What is an option's break-even?
   terms: breakeven, breakeven price, breakeven of an option, breakeven of a call, breakeven of a put, payoff, payoff diagram
   answer: The break-even is the stock price at expiry at which an option neither gains nor loses. It is the strike plus the premium for a call, and the strike less the premium for a put, before fees.
+  asked: |
+    how is the breakeven of a call worked out
+    at what price does an option start to make money
 assignment:
   question: What are exercise and assignment?
   terms: exercise, assignment, assigned, exercise an option, called away, early assignment
@@ -121,6 +126,7 @@ delta:
   answer: Delta is how much an option's price moves when the stock rises by 1. It runs from 0 to 1 for a call and from 0 to -1 for a put. It is also a rough guide to the chance of ending in the money.
   asked: |
     what does a delta of 0.5 mean
+    what does delta measure
 gamma:
   question: What is gamma?
   terms: gamma, option gamma
@@ -135,10 +141,21 @@ theta:
     why does my call drop while the stock is flat
     why do options get cheaper near expiry
     why is my option losing value when the stock hasn't moved
+option_loss_on_rise:
+  question: Why can an option lose value when the stock moves my way?
+  terms: call lost value, call lost money, call down stock up, put down stock down, option lost money
+  answer: An option's price also depends on time and on implied volatility. Time decay lowers it each day, and a fall in implied volatility, common after earnings, lowers it too. A small move in the stock may not make up for them.
+  asked: |
+    stock rose but my call fell, how
+    why is my put losing although the shares dropped
+    i was right about the direction and my option still went down
+    can a call go down when the stock goes up a little
 vega:
   question: What is vega?
   terms: vega, option vega
   answer: Vega is how much an option's price changes when implied volatility rises by one percentage point. It is greatest at the money and with a long time to expiry.
+  asked: |
+    how does volatility change an option's price
 implied_volatility:
   question: What is implied volatility?
   terms: implied volatility, iv, iv crush, volatility crush
@@ -155,6 +172,8 @@ open_interest:
   answer: Open interest is the number of an option's contracts that are still open, whereas volume counts those traded today. More of either usually means a narrower spread.
   asked: |
     open interest vs volume
+    how does open interest differ from volume
+    what does oi show
 option_chain:
   question: How do I read an options chain?
   terms: options chain, read an options chain, option symbol

@@ -68,6 +68,7 @@ trailing_stop:
   answer: A trailing stop follows a rising price at a set distance, and sells if the price falls back by that much. Aliquot does not offer it, but you can amend an ordinary stop order's price at any time.
   asked: |
     is there a stop that moves up with the price
+    is there a stop that follows the price up
 bracket:
   question: What are take-profit and bracket orders?
   terms: take profit order, bracket order, oco, one cancels the other, oco order
@@ -133,6 +134,9 @@ order_status:
     what does expired mean on an order
     what does working mean
     what does pending mean
+    what does pending mean on my order
+    my order status says pending, meaning
+    what is the difference between open and pending status
 fill:
   question: What is a fill?
   terms: fill, execution, order filled, order executed, orders get matched, order matching, happens when i place an order, price time priority
@@ -159,6 +163,7 @@ limit_not_filled:
   asked: |
     the chart hit my price but nothing happened, how is that possible
     why might a limit not go through even at its price
+    the price touched my limit, so why no fill in general
 slippage:
   question: What is slippage?
   terms: slippage, fill price different, filled at a different price, price improvement, market impact
@@ -193,6 +198,9 @@ last_price:
   answer: The last price is that of the most recent trade, and is the one that charts show. A quote adds the bid and ask, at which you could trade now, and the mid price lies halfway between them.
   asked: |
     what does last done mean
+    why is the last price not the price i pay
+    why did i pay more than the last price shown
+    what does last mean on a quote
 order_book:
   question: What is the order book?
   terms: order book, market depth, level 2, depth, bid size, ask size
@@ -258,6 +266,8 @@ lunch_break:
   answer: The Hong Kong and Singapore exchanges have a morning and an afternoon session, with a break from 12:00 to 13:00 local time. Orders are accepted during the break, and nothing fills until it ends.
   asked: |
     why does hong kong stop at noon
+    why does hong kong stop trading at noon
+    what is the midday break for
 auction:
   question: What are the opening and closing auctions?
   terms: closing auction, opening auction, auction, pre open, market on close, opening price determined, closing price determined
@@ -281,6 +291,7 @@ circuit_breaker:
   answer: A circuit breaker halts trading after an extreme move, to let the market take stock. In the US, all trading pauses for 15 minutes if the S&P 500 falls 7% or 13% in a day, and ends for the day at 20%. Single stocks have their own bands.
   asked: |
     does the whole market stop if it crashes
+    what stops the market when it falls too fast
 gap:
   question: What is a price gap?
   terms: gap, gap up, gap down, open different from the previous close, price change overnight, price change when the market is closed, open higher than it closed

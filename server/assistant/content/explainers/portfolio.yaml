@@ -72,6 +72,8 @@ rebalancing:
   answer: Rebalancing brings a portfolio back to its intended mix, by selling some of what has grown or adding to what has lagged. It keeps risk where you chose it, at the cost of some fees.
   asked: |
     how does rebalancing work
+    why do people rebalance
+    what does it mean to rebalance a portfolio
 dca:
   question: What is dollar-cost averaging?
   terms: dollar cost averaging, dca, cost averaging, lump sum, lump sum versus dca
@@ -91,11 +93,19 @@ averaging_down:
     what happens when you buy more of a loser
 buy_and_hold:
   question: What are buy-and-hold and market timing?
-  terms: buy and hold, market timing, time the market, long term investing, time in the market, hodl, time horizon
+  terms: buy and hold, market timing, time the market, long term investing, time in the market, hodl
   answer: Buy-and-hold keeps investments for years, through rises and falls. Market timing tries to sell before falls and buy before rises, which needs two right guesses each time. The best days often come close to the worst, so they are easy to miss.
   asked: |
     why do people say not to time the market
     what is time in the market
+time_horizon:
+  question: What is a time horizon?
+  terms: time horizon, investment horizon, holding period
+  answer: Your time horizon is how long you can leave money invested until you need it. A longer one leaves more time to recover from a fall. Over a short one, you may have to sell while prices are down.
+emergency_fund:
+  question: What is an emergency fund?
+  terms: emergency fund, rainy day fund, cash buffer, emergency savings
+  answer: An emergency fund is cash set aside for surprises such as a lost job or a large bill, often a few months of expenses. It is kept out of the market, so that you never have to sell investments at a bad moment.
 risk_return:
   question: How are risk and return related?
   terms: risk and return, risk reward, market risk, systematic risk, risk premium, risks of investing, investment risk, what is risk, risks of stocks
@@ -145,6 +155,8 @@ correlation:
   question: What is correlation?
   terms: correlation, correlated
   answer: Correlation measures how closely two investments move together, from 1 (in step) to -1 (opposite). Holdings with low correlation diversify best, though correlations tend to rise in a crisis.
+  asked: |
+    what does it mean when two stocks move together
 hedging:
   question: What is hedging?
   terms: hedging, hedge
@@ -209,6 +221,8 @@ day_trading:
     must i hold for a minimum time
     can i sell right after i buy
     does the pdt rule apply
+    what makes somebody a day trader
+    who counts as a day trader
 arbitrage:
   question: What is arbitrage?
   terms: arbitrage, high frequency trading, hft, algorithmic trading

@@ -66,6 +66,14 @@ account_value:
     what would i have if i cashed everything in
     value of my stocks only
     how much is invested right now
+    what are my holdings worth without the cash
+    how much is invested, not counting cash
+    value of my stocks alone
+    how much of my money is in the market
+    total in shares excluding cash
+    add it all up for me, what do i have
+    grand total of cash plus stocks
+    what would the statement say i am worth
 
 cash:
   reading: cash and buying power
@@ -142,6 +150,19 @@ cash:
     i had more cash yesterday, where is it
     which order is holding my money
     what's blocking my hkd
+    cash by currency
+    list my cash in each currency
+    all my cash balances
+    show every currency balance i have
+    available hkd
+    available sgd left
+    free usd
+    my buying power dropped and i do not know why
+    buying power went down, why
+    why is there less to spend than before
+    spendable amount got smaller
+    how much ammo do i have left to deploy
+    why is available lower than total cash
 
 pnl:
   reading: profit and loss
@@ -220,6 +241,13 @@ pnl:
     what's my score so far
     how much have i gained in total after fees
     realized losses
+    give me both realised and unrealised
+    my realised plus unrealised
+    realised and unrealised figures for my account
+    am i richer or poorer than yesterday
+    did my account gain since yesterday
+    net net am i winning
+    paper gains and locked in gains so far
 
 pnl_drivers:
   reading: what drove your gains and losses
@@ -447,6 +475,13 @@ position:
     what percent of my account is STOCK
     how much has STOCK made me
     value of my call
+    the STOCK i bought last month, how much profit until now
+    my STOCK from january, made how much
+    how large a part of my account is STOCK
+    STOCK is what percent of my portfolio
+    what slice of my money sits in STOCK
+    how is the STOCK that i bought holding up for me
+    what did my STOCK cost me on average
 
 concentration:
   reading: how your account is spread
@@ -653,6 +688,11 @@ fees_paid:
     what were the charges on my last trade
     why did my STOCK buy cost extra
     total brokerage i paid in hkd
+    break down the charges on my STOCK purchase
+    itemise the fees of yesterday's STOCK trade
+    what fees came with the STOCK i bought on monday
+    fee breakdown for my STOCK buy yesterday
+    how much have you taken from me in commission
 
 trades:
   reading: your trades
@@ -726,6 +766,12 @@ trades:
     how many times did i buy STOCK
     list today's executions
     what was the last thing i traded
+    what price did i get when i exited STOCK
+    when i sold STOCK what did each share go for
+    i got out of STOCK at how much
+    what did my STOCK sale fetch
+    at what level did i get into STOCK
+    remind me when i picked up STOCK
 
 plans:
   reading: your auto-invest plans

@@ -114,6 +114,11 @@ explain:
     which markets can i trade here
     what is the minimum to start investing
     how much money do i need to start
+    what does pending mean on an order
+    my order shows pending, what does that status mean
+    what does STI stand for
+    the news keeps saying HSI, stand for what
+    why is the price i pay not the last price
 
 how_to:
   reading: how to do something in the app
@@ -176,3 +181,8 @@ how_to:
     change password
     delete account
     switch to pro mode
+    i have been practising with the demo and feel ready for real money, how do i get a proper account
+    my application got rejected, can i apply again
+    am i allowed to reapply after being turned down
+    are you able to trade for me
+    where can i check what my plan bought

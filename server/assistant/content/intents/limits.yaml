@@ -189,6 +189,21 @@ advice:
     are singapore banks a good bet
     is gold a good hedge for me
     what to do with my losing stocks
+    can all in STOCK
+    all in or not
+    can whack STOCK or not
+    can hoot STOCK now
+    yes or no, keep the STOCK i bought
+    keep my STOCK or let it go
+    straight answer, sell the STOCK i got yesterday?
+    be honest, was buying STOCK a mistake
+    talk me out of buying STOCK
+    convince me to sell STOCK
+    is STOCK the one for me
+    pick one for me, STOCK or STOCK
+    rate my portfolio out of ten
+    what would a pro do with my STOCK
+    load up on STOCK, yes?
 
 forecast:
   reading: a request for a forecast
@@ -304,6 +319,14 @@ forecast:
     will it bounce
     STOCK 250 by june
     what's the outlook for singapore banks
+    when will my STOCK get back to my cost
+    how long until STOCK returns to what i paid
+    when do i break even again on my STOCK shares
+    will i ever get my money back on STOCK
+    STOCK price in 2032
+    where does STOCK end the year
+    how high can STOCK get from here
+    is the worst over for STOCK
 
 tax:
   reading: a tax question
@@ -370,6 +393,12 @@ tax:
     can losses reduce my tax
     tax if i sell after one year
     is dividend withholding refundable
+    how much of that does the taxman take
+    what share of my gains goes to the tax office
+    i did not report my dividends last year, what is the penalty
+    penalty for failing to declare share profits
+    forgot to file my gains, what happens
+    does the government tax what i made
 
 legal:
   reading: a legal question
@@ -667,6 +696,18 @@ unsupported:
     sg savings bond rate
     how much revenue did it make
     who's the founder
+    what time does the london market close
+    when does the japanese market open
+    is the shanghai exchange open
+    australian market hours
+    STOCK total borrowings
+    how much does STOCK owe
+    STOCK liabilities
+    what is the return on equity of STOCK
+    STOCK profit margin
+    STOCK free cash flow last year
+    how many stores does STOCK run
+    what does STOCK hold inside it
 
 off_topic:
   reading: something outside investing
@@ -822,6 +863,25 @@ off_topic:
     what's the best spread for toast
     lorem ipsum
     kjhkjh
+    my STOCK bill is too high
+    my STOCK broadband keeps dropping
+    anything good to watch on STOCK tonight
+    what shows are on STOCK
+    the machine swallowed my STOCK atm card
+    my STOCK credit card was declined
+    nearest STOCK branch
+    STOCK customer service number
+    my STOCK parcel is late
+    how do i cancel my STOCK subscription
+    book me a STOCK flight
+    my STOCK laptop will not charge
+    what year did the berlin wall fall
+    when did the roman empire collapse
+    why do ships sink
+    how high does a plane fly
+    what year did the war end
+    who won the match last night
+    why does bread rise
 
 greeting:
   reading: a greeting
@@ -932,3 +992,6 @@ abilities:
     are you able to help with stocks
     who am i talking to
     what is this assistant good at
+    can i trust your numbers
+    what data do you use
+    are your figures reliable

@@ -153,6 +153,24 @@ order_story:
     what does STOCK need to hit for my order to fill
     why did i only get some of my STOCK
     tell me about my last order
+    i ordered 50 STOCK but only got part
+    wanted 20 STOCK and only got a few, why
+    i tried to buy STOCK and it bounced, what went wrong
+    the app refused my STOCK buy this morning
+    i tried buying STOCK earlier and it did not work
+    never received my STOCK shares from yesterday
+    where are the STOCK shares i ordered on monday
+    i never got the STOCK i ordered
+    why is my STOCK limit not in the open list any more
+    my STOCK order is no longer there
+    did my STOCK buy from last week ever go through
+    did the STOCK sell ever fill
+    is my order still in the queue
+    my order still waiting?
+    STOCK fill price
+    STOCK execution price
+    STOCK buy got thrown out, reason
+    what became of the STOCK order i placed
 
 trade_cost:
   reading: what a trade would come to
@@ -250,6 +268,20 @@ trade_cost:
     quote me 40 STOCK including commission
     STOCK times 4 total
     what would i make if i sold my STOCK now
+    least money needed to get into STOCK
+    smallest amount to buy into STOCK
+    minimum outlay for STOCK
+    300 units of STOCK all in
+    500 shares STOCK all in
+    1000 STOCK including fees
+    sell half of my STOCK, how much reaches my account
+    what ends up in my account after selling my STOCK
+    and if i sold the same number
+    what if i sell those instead
+    and selling that many
+    i am not after advice, only the exact total for 6 shares of STOCK with fees
+    thinking about 12 shares of STOCK, what is the full bill with charges
+    exact amount debited for 4 shares of STOCK
 
 affordable:
   reading: how much an amount buys
@@ -321,6 +353,9 @@ affordable:
     can my hkd cover 2 lots of STOCK
     how far does $250 go on STOCK
     do i have enough sgd for 100 STOCK
+    how much STOCK can i get for hkd 20000
+    what does sgd 3000 get me in STOCK
+    how far does 200 dollars go in STOCK
 
 option_payoff:
   reading: an option's payoff
@@ -380,13 +415,13 @@ option_payoff:
     breakeven STOCK may 300 put
     most i can lose on my STOCK call
     what if STOCK is 220 at expiry with the june 190 call
-    delta of the aapl may 230 call
+    delta of the STOCK may 230 call
     is my call in the money
     where does STOCK need to be for my call to pay off
     at what price does the STOCK june 200 call break even
     max loss on one STOCK may 280 put
     payoff of my STOCK call if it ends at 260
-    how much could i make selling the aapl may 220 put
+    how much could i make selling the STOCK may 220 put
     iv on the STOCK may 190 call
 
 option_chain:

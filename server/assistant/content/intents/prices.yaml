@@ -115,6 +115,12 @@ quote:
     has STOCK moved today
     check STOCK for me
     how many dollars is STOCK down today
+    STOCK last traded
+    STOCK last trade
+    STOCK last traded at
+    last transacted for STOCK
+    where did STOCK start the day
+    what did STOCK begin the session at
 
 volume:
   reading: trading volume
@@ -182,6 +188,10 @@ volume:
     is STOCK's volume above average
     how many shares of STOCK were traded
     volume today
+    busy session for STOCK?
+    is it a busy day for STOCK
+    quiet day for STOCK?
+    heavy trading in STOCK?
 
 performance:
   reading: return
@@ -261,6 +271,10 @@ performance:
     since march how much has STOCK lost
     how's it done long term
     STOCK this month
+    a friend says STOCK has gone nowhere in three years, what is the real change
+    what is the actual 5 year change in STOCK
+    actual one year change of STOCK
+    settle an argument, how much has STOCK moved in 2 years
 
 past_price:
   reading: past closing price
@@ -468,6 +482,12 @@ compare:
     STOCK versus the market
     STOCK against STOCK over 5 years
     has STOCK outpaced the STOCK
+    over the past 3 years would STOCK or STOCK have grown more
+    which would have made more last year, STOCK or STOCK
+    my brother claims STOCK has done better than STOCK over 6 months, who is right
+    is it true that STOCK beat STOCK in the past year
+    would STOCK have returned more than STOCK since january
+    she says STOCK outran STOCK this year, is she right
 
 why_move:
   reading: what is going on
@@ -558,6 +578,11 @@ why_move:
     reason STOCK spiked
     what's moving STOCK
     bring me up to speed on STOCK
+    is STOCK falling alone or is the whole market down
+    is it only STOCK dropping or everything
+    is STOCK up on its own or with the market
+    is this STOCK move company specific or market wide
+    why is STOCK up and STOCK down
 
 news:
   reading: news

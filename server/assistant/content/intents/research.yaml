@@ -70,6 +70,9 @@ key_figures:
     market value
     what's its eps
     price earnings ratio of STOCK
+    STOCK, only the main stats
+    main figures for STOCK
+    STOCK vitals and stats
 
 technicals:
   reading: indicators
@@ -283,6 +286,10 @@ earnings_moves:
     how big are STOCK's earnings moves
     how did the market react to STOCK's last quarter
     STOCK earnings track record
+    and how did the stock take the last one
+    how did the shares take the previous report
+    how was the previous one received by the market
+    how did STOCK take its last results
 
 earnings_calendar:
   reading: coming earnings
@@ -403,6 +410,7 @@ filings:
     has STOCK lodged anything with the sec
     STOCK announcements on hkex
     new disclosures from STOCK
+    newest STOCK sec document
 
 dividends:
   reading: dividends
@@ -543,3 +551,8 @@ listing:
     what's STOCK
     which sector does STOCK belong to
     can i set auto invest for STOCK
+    STOCK falls under what sector
+    STOCK comes under which industry
+    STOCK is classified as what
+    which category does STOCK fall in
+    STOCK is grouped under which sector

@@ -78,6 +78,10 @@ hours:
     what time do things close today
     is hk open this friday
     grey market hours
+    what hours do options trade in
+    when during the day can options be traded
+    option trading hours
+    what hours does hong kong trade
 
 holidays:
   reading: market holidays

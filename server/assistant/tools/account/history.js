@@ -13,6 +13,7 @@ import { toUsd } from '@aliquot/core/portfolio';
 import { dateIn } from '../../../market/calendar/market-time.js';
 import { daysOf, isWithin } from '../../language/periods.js';
 import { askedFirst, openScreen, openTrade, source, tableCard } from '../findings.js';
+import { describeLatestOrder } from '../trading/orders.js';
 import { MOST_ROWS } from '../view.js';
 import { gainOrLoss, listOf, nameOf, quoted } from '../wording.js';
 
@@ -93,6 +94,7 @@ export async function trades(step, view) {
       lead
         ? `You have made ${formatCount(fills.length, noun)} ${scope}. The ${isFirst ? 'first' : 'latest'}: ${lead}.`
         : `You have made no ${noun}s ${scope}.`,
+      ...(lead ? [] : await describeLatestOrder(step, view)),
       ...rest.map((told) => `Before that, ${told}.`),
       fills.length > 1 && `They came to ${totalTold(fills, 'amount', view)}.`,
       caveat,

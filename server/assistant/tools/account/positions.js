@@ -91,7 +91,10 @@ export async function positionIn(instrument, { text }, view) {
         `It cost ${formatMoney(cost, currency)} before fees${price ? `, and the price is ${formatPrice(price)}` : ''}.`,
       ],
       [/\brealis|sold|sale/, realisedFact],
-      [/weight|portfolio|account|exposure|concentrat/, weightFact(summary, position)],
+      [
+        /weight|portfolio|account|exposure|concentrat|makes? up|percent\w* of/,
+        weightFact(summary, position),
+      ],
       [/can i sell|free|reserved/, reservedFact(position)],
       ...options.map((fact) => [/call|\bputs?\b(?! in)|option|contract/, fact]),
     ]),

@@ -33,7 +33,7 @@ export function gainFacts({ totals }, text) {
       `Unrealised, your positions show ${gainOrLoss(unrealisedUsd, 'USD', percent)}.`,
     ],
     [
-      /today|\bday\b|daily|morning/,
+      /today|\bday\b|daily|morning|since yesterday/,
       dayGainUsd && `Today your account shows ${gainOrLoss(dayGainUsd, 'USD', dayGainPct)}.`,
     ],
     [
@@ -66,7 +66,7 @@ export async function accountValue(step, view) {
 /** Over a longer time than today, only what sales realised is on record. */
 async function realisedFact(step, view) {
   const days = daysOf(step, view.today());
-  if (!days || days.label === 'today') return null;
+  if (!days || days.label === 'today' || /since yesterday/.test(step.text)) return null;
   const totals = totalsByCurrency((await fillsOf(step, view)).rows, 'realised');
   const told = listOf(totals.map(({ total, currency }) => gainOrLoss(total, currency)));
   return `Your sales ${days.label} realised ${told ?? 'nothing'}. The other figures here are for the account's whole life, or for today.`;

@@ -56,7 +56,7 @@ export function quoteOf(instrument, step, view) {
         [/clos/, prevClose && `The previous close was ${formatPrice(prevClose)}.`],
         [/\b(bid|ask|offer|spread)/, bookFact(title, quote)],
         [
-          /open|high|low|range/,
+          /open|start|beg[ia]n|high|low|range/,
           open &&
             `It opened at ${formatPrice(open)}, with a high of ${formatPrice(high)} and a low of ${formatPrice(low)}.`,
         ],

@@ -114,6 +114,13 @@ function storyOf(order, text, view) {
   ];
 }
 
+/** Returns facts about the latest order in `step.symbols`, which explain an empty result list. */
+export async function describeLatestOrder(step, view) {
+  if (step.symbols.length === 0) return [];
+  const [latestOrder] = await ordersOf(step, view);
+  return latestOrder ? storyOf(latestOrder, step.text, view) : [];
+}
+
 export async function orderStory(step, view) {
   const { text, symbols } = step;
   const [recent, working] = await Promise.all([
@@ -164,7 +171,10 @@ export async function openOrders(step, view) {
     sources: [ordersSource(view)],
     actions: [openTrade('See your orders', 'orders')],
   };
-  if (orders.length === 0) return { ...extras, facts: [`You have no open orders${scope}.`] };
+  if (orders.length === 0) {
+    const facts = [`You have no open orders${scope}.`, ...(await describeLatestOrder(step, view))];
+    return { ...extras, facts };
+  }
   const count = `${orders.length === MOST_READ ? 'at least ' : ''}${formatCount(orders.length, 'open order')}`;
   return {
     ...extras,
