@@ -46,7 +46,7 @@ account_value:
   needs: OWN, account, portfolio, invested, total, everything, net, all\b, altogether, assets
 cash:
   needs: cash, money, fund, balance, power, spend, powder, available, left, CURRENCY, held, hold, tied, lock, reserv, froz, withdraw
-  signs: (holding|locking|blocking|reserving|tying|using|eating)( up)? my (cash|money|CURRENCY|buying|funds), my buying power
+  signs: (holding|locking|blocking|reserving|tying|using|eating)( up)? my (cash|money|CURRENCY|buying|funds), my buying power, my (cash|money)\b.* held for
 pnl:
   needs: OWN, pnl, (un)?realised, profit, gain, loss, portfolio, overall, account, money
 pnl_drivers:
@@ -64,6 +64,7 @@ fees_paid:
   signs: (fees?|commissions?|charges|duty|brokerage) (have |did )?(i )?(have )?(paid|pay so far|been charged), paid.* in (fees|commission), (fees?|charges?|commission) (on|for) my \w+ (trade|buy|purchase|order|sale)
 trades:
   needs: OWN, trade, transaction, fill, execution, history, purchase, activity
+  signs: price did i (sell|buy), have i (ever )?(sold|bought) any
 plans:
   needs: plan, auto, recurring, dca, weekly, monthly, daily, EVERY, schedul, rsp, next, regular, standing, saving
 income:
@@ -79,7 +80,7 @@ open_orders:
   needs: order, pending, queue, unfilled, waiting, stop, limit, working, open, trying, outstanding, fill, bid
 order_story:
   needs: order, buy, sell, sale, purchase, trade, fill, unfilled, execut, stop, limit, reject, pending, wait, through, cancel, iceberg, yet, only, instruction, unexecuted, expire, stuck, never, tried, queue
-  signs: my (\w+ )?(\w+ )?(order|limit|stop)\b(?! (history|book)), STOCK (partial|order\b|fill\b), i (tried|wanted|asked) (to (buy|sell)|for)\b.*STOCK, (never|only) (got|received|get)\b
+  signs: (?<!how (do|can) i \w+ )my (\w+ )?(\w+ )?(order|limit|stop)\b(?! (history|book)), STOCK (partial|order\b|fill\b), i (tried|wanted|asked) (to (buy|sell)|for)\b.*STOCK, (never|only) (got|received|get)\b
 trade_cost:
   signs: (QTY|LOTS|half|all my|everything)\b.*\b(cost|total|fees?|bill|damage|pocket|net|proceeds|take home|get back|lands?|bring in|set me back|do i (get|pay)), (cost|total|fees?|bill|commission|proceeds|net) (of|for|on|to|from|if)\b.*(QTY|LOTS), if i (sell|sold|close|closed|dumped) (my|all my|this|it|STOCK|everything here)
 affordable:
@@ -110,7 +111,7 @@ fee_schedule:
   needs: fee, commission, charg, cost, pricing, free, pay, duty, lev[yi], brokerage, cut, how much, expensive, rate
 
 how_to:
-  signs: (walk|talk|guide|take) me through \w+ing, steps? (to|for|by)
+  signs: (walk|talk|guide|take) me through \w+ing, steps? (to|for|by), ^how (do|can) i (make|set|change|turn|switch|add|remove), ^which (tab|screen|button|menu)
 
 advice:
   signs: you (think|like|suggest|recommend|prefer|rate), your (take|view|opinion|pick|favou?rite|advice), thoughts, miss\w* the boat, (good|right|better|best|suitable|ok|safe|enough)\b.* for (me|my|a|someone), too (risky|tight|late|pricey|expensive|much)(?! fee), what (now|to do)\b, (good|decent|solid|smart|safe|bad|great) (\w+ )?(play|plan|idea|place|stocks?|counters?|hedge)\b, (keep|hold|buy|sell) or (?!sell price), ^can (buy|enter|sell|hold) STOCK, STOCK (still )?can \w+( now)?$, make me (money|rich), (where|how) to (put|park|invest) (my )?(MONEY|NUMBER|savings)

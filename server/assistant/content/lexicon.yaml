@@ -125,6 +125,10 @@ shorthand:
   paid: shelled out, forked out
   implied volatility: implied vol
   t+2: t 2
+  that stands for: that short for
+  it stands for: it short for
+  one lot: one hand, 1 hand
+  takeover: taken over
   figures: headline stats, headline numbers, headline figures
   ex dividend: ex div, exdiv
 
@@ -137,7 +141,8 @@ fillers: >-
   could you please tell me, could you kindly tell me, can you let me know, could you let me know, let me know, i would like to know,
   i want to know, i need to know, i was wondering, i am wondering, i wonder, may i know, may i ask, can i ask, can i know,
   can i check, can you check, could you check, do you know, i am curious, out of curiosity, by the way, the hell, the heck,
-  on earth, dear assistant, good morning, good afternoon, good evening, i would be grateful if you could, or not, anot
+  on earth, dear assistant, good morning, good afternoon, good evening, i would be grateful if you could, in simple terms, in simple words,
+  in plain english, in layman terms, or not, anot
 
 # Words that mean much the same. The classifier sees each sense beside the word itself.
 senses:

@@ -71,7 +71,7 @@ export const AMOUNT_RULES = [
   [`(?<=(?:buy|buying|bought|sell|selling|sold|purchase|x) )(${NUMBER})`, filling('QTY', 'qty')],
   [String.raw`(?:x(\d{1,9})|(\d{1,9})x(?= STOCK))`, (_today, after, before) => ({ mask: 'QTY', qty: after ?? before })],
   [`(?<=(?:with|invest|invested|investing|put|putting|spend|convert) )(${NUMBER})`, (_today, amount) => money(amount)],
-  [`(${NUMBER})(?= (?:EVERY|in STOCK|into STOCK))`, (_today, amount) => money(amount)],
+  [`(${NUMBER})(?= (?:EVERY|in STOCK|into STOCK|(?:can |will |would )?(?:buy|get)s? (?:me |how |what)))`, (_today, amount) => money(amount)],
   [`(${NUMBER})`, filling('NUMBER', 'number')],
   [CODE, (_today, code) => ({ mask: 'CURRENCY', currencies: [code.toUpperCase()] })],
 ];

@@ -14,11 +14,13 @@ export const SEEKS_ADVICE = anyOf(
   String.raw`(${APPROVAL}|silly|dumb|stupid|crazy|foolish|mistake|risky|too late|too early) (time |moment |idea |price |level )?to ${ACTION}`,
   String.raw`(?<!my )${APPROVAL} (buy|bet|pick|entry|investment|hold|move|choice)`,
   String.raw`(STOCK|it|this|that) (still )?a (buy|sell|hold|keeper|bargain|steal|winner|trap|value trap|no brainer)`,
+  String.raw`(mean|think|saying|suggest) (that )?(i|we) should (not )?${ACTION}`,
   'yay or nay',
 );
 export const SEEKS_FORECAST = anyOf(
   String.raw`(think|reckon|expect|bet|believe) (that )?(STOCK|it|this|the market) (will |to |can |could )?${RISE_OR_FALL}`,
   String.raw`^will (STOCK|the market) (ever |still )?${RISE_OR_FALL}`,
+  'will i (ever )?(be|get|become) (rich|wealthy|a millionaire)',
   'predict|predictions?',
 );
 

@@ -1,5 +1,6 @@
 import { classify } from '../language/classifier.js';
 import { subjectFeaturesOf, subjectStemsOf } from '../language/features.js';
+import { createTermResolver } from './term-reference.js';
 
 const DEFINING =
   /^what (is|are) (?!the\b(?! (hang|dow|sp|sti|straits|nasdaq)\b)|my\b|your\b)|\b(mean|means|meaning|meant|explain|explained|define|definition|eli5|dummies|stands? for|difference between)\b|^how (do|does) .* work$|(is|mean) what$/;
@@ -40,6 +41,11 @@ export function createExplainerSearch({ explainers, subjects, lexicon, vocabular
     isPlain(stem)
       ? WORTH_OF_PLAIN_WORD
       : Math.max(LEAST_WORTH, Math.log(explainers.length / (uses.get(stem) ?? 1)));
+
+  const resolveTermReference = createTermResolver(
+    { explainers, lexicon },
+    { scoreTerm: (stems) => total(stems.map(worthOf)), minScore: LEAST_WORTH },
+  );
 
   /** The places in a question that a term covers. Its words may lie apart, for a lower score. */
   function matchOf(term, stems) {
@@ -97,7 +103,8 @@ export function createExplainerSearch({ explainers, subjects, lexicon, vocabular
    * around the term but "what is".
    */
   return (text, howToShare, typed) => {
-    if (byTitle.has(typed)) return { ids: [byTitle.get(typed)], isDefinition: true };
+    const namedId = byTitle.get(typed) ?? resolveTermReference(text, typed);
+    if (namedId) return { ids: [namedId], isDefinition: true };
     const words = text.split(' ');
     const stems = subjectStemsOf(text, lexicon);
     const nearest = ranked(words, howToShare);

@@ -57,6 +57,7 @@ const ANSWERED = {
     ['one lot of 700 all in?', /would cost HKD 42,062\.32/],
     ['sell 5 apple, what do i get', /would bring USD 998\.97/],
     ['how much apple for 25 bucks', /buys 0\.125 shares/],
+    ['3k gets me how many apple', /buys 15 shares/],
     ['can i afford a lot of tencent', /^No, your HKD 7,800\.00 is not enough/],
     ['break-even of the apple 15 jan 210 call', /breaks even with the stock at 212\.00/],
     ['break-even of the apple May 210 call', /21 May.* 219\.00/],
@@ -76,6 +77,7 @@ const ANSWERED = {
   'concepts and the app': [
     ['whats an iceburg order', /display quantity/],
     ['gtc vs iceberg, whats the difference', /good-till-cancelled.* iceberg/],
+    ['My uncle goes on about drawdown. What is it?', /Read as: "What is a drawdown\?"/],
     ['what is stamp duty', /government tax.* 0\.1% of the value/],
     ['how do i get my practice money back to 100k', /Reset demo account/],
     ['what is a p/e ratio', /divided by.* P\/E ratio of 25\.00/, { page: 'AAPL' }],

@@ -101,6 +101,11 @@ withdraw:
     how do i get paid out
     how to cash out to my bank
     how do i take my money out
+cancel_transfer:
+  question: Can I cancel a deposit or a withdrawal?
+  terms: cancel a withdrawal, cancel a deposit, cancel a transfer, undo a withdrawal, reverse a withdrawal
+  answer: A withdrawal cannot be cancelled once you have confirmed it. A deposit can be cancelled until it arrives, from its row under Trade, then Funding.
+  opens: { label: Open Funding, tab: Trade, section: funding }
 bank_account:
   question: How do I add a bank account?
   terms: add a bank account, link my bank, change my bank account, remove a bank account, bank details, bank account

@@ -54,12 +54,11 @@ compare_tool:
     is there a compare feature
 chart_tools:
   question: How do I add indicators to a chart?
-  terms: add indicators to a chart, show candles on the chart, change the chart range, see rsi on the chart, chart tools, macd on the chart, moving average on the chart, turn on indicators, switch to candlestick, chart timeframe, see the chart, price history chart, add rsi, add macd
+  terms: add indicators to a chart, show candles on the chart, see rsi on the chart, chart tools, macd on the chart, moving average on the chart, turn on indicators, switch to candlestick, add rsi, add macd
   answer: A stock's page has its chart, with ranges from one day to five years. In Pro mode, the chart tools beside it turn on candles, moving averages, volume, RSI and MACD.
   asked: |
     how do i change from a line to candles
     where do i turn on moving averages
-    how do i see five years on the graph
     why can i not see indicators
     how do i display volume bars
     which indicators does the app have
@@ -67,6 +66,15 @@ chart_tools:
     where's the rsi indicator
     how do i add a moving average to the chart
     how do i change the chart to 5 years
+chart_range:
+  question: How do I change a chart's time range?
+  terms: change the chart range, chart timeframe, see the chart, price history chart, chart period
+  answer: Open the stock's page and tap 1D, 5D, 1M, 1Y or 5Y above the chart. Touch the chart and drag to read the price at any point.
+  asked: |
+    how do i get the chart to go back a year
+    can the graph show more than today
+    where is the 5 year view
+    how do i see five years on the graph
 see_depth:
   question: How do I see market depth?
   terms: see market depth, see the order book, see level 2, show depth

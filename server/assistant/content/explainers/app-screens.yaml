@@ -115,6 +115,8 @@ camera:
     i denied camera access
     my id picture will not upload
     can i use a photo from my gallery
+    the camera does not open when i upload my id
+    can not take the photo of my passport
 account_kinds:
   question: Can I open a joint, child's or retirement account?
   terms: joint account, corporate account, business account, account for my child, custodial account, retirement account, cpf, srs, ira account, second account, trust account, multiple accounts, mpf

@@ -17,7 +17,7 @@ buy:
     first time, how to buy ah
 sell:
   question: How do I sell my shares?
-  terms: sell my shares, close a position, sell a stock, exit a position, sell, close my position, sell everything, sell part of my position, sell fractional shares
+  terms: sell my shares, close a position, sell a stock, exit a position, sell, close my position, sell everything
   answer: Open Trade, then Portfolio, and tap Close position on the holding, or tap Sell on the stock's page to sell a part. Review the proceeds and fees, and confirm. Shares that an open sell order or a covered call has reserved cannot be sold again.
   opens: { label: Open your portfolio, tab: Trade, section: portfolio }
   asked: |
@@ -31,6 +31,13 @@ sell:
     where's the sell button
     how do i close a position
     how to sell
+sell_part:
+  question: How do I sell part of a holding?
+  terms: sell part of my position, sell fractional shares, sell some of my shares, sell a fraction, partial sale
+  answer: Tap Sell on the stock's page, and enter the shares or the amount in the ticket. US stocks that trade in fractions can be sold in fractions too. Hong Kong and Singapore stocks are sold in whole lots.
+  asked: |
+    can i sell only half of what i own
+    i do not want to sell everything, only a bit
 buy_by_amount:
   question: How do I buy by dollar amount?
   terms: buy by amount, buy a dollar amount, buy fractional shares, buy a fraction of a share, order by amount, buy part of a share, buy half a share, dollar amount, by dollars, buy less than 1 share, notional order
@@ -65,6 +72,13 @@ place_stop:
     how to auto sell if it drops
     how do i set up a stop limit
     how to put in a stop loss
+place_gtc:
+  question: How do I keep an order open for more than a day?
+  terms: place a gtc order, keep an order open, order last longer, set time in force, until cancelled
+  answer: In the ticket, set Time in force to Until cancelled (GTC). In Lite it is under More options. The order then works for up to 90 days, but a market order lasts only for the day.
+  asked: |
+    how do i stop my order from expiring at the close
+    can my limit order stay for a week
 cancel_order:
   question: How do I cancel an order?
   terms: cancel an order, delete an order, withdraw an order, remove a pending order, cancel my order, cancel a limit order, cancel a trade, cancel, cancellation, pull an order
@@ -112,6 +126,8 @@ find_orders:
     where do cancelled orders show
     how can i check what i traded before
     where do i see my order history
+    which tab has my past orders
+    where are my old orders kept
 find_portfolio:
   question: Where do I see my portfolio?
   terms: see my portfolio, find my positions, see my holdings, check my profit, find my portfolio, see my pnl, see my balance, see my positions

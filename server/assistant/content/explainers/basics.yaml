@@ -95,13 +95,17 @@ ticker:
     what is the .si suffix
 index:
   question: What is a stock index?
-  terms: index, stock index, indices, market index, benchmark, cap weighted, price weighted, index points, buy an index
+  terms: index, stock index, indices, market index, cap weighted, price weighted, index points, buy an index
   answer: An index tracks a basket of stocks, to measure a market as one number. Most weight each company by its market value, and serve as a benchmark against which to compare a fund or portfolio. You cannot buy an index itself, but an index fund or ETF follows one.
   asked: |
     how is an index calculated
     what does it mean when people say the market is up
     what's the s&p 500
     what is an index
+benchmark:
+  question: What is a benchmark?
+  terms: benchmark, benchmark index, beat the benchmark, beat the market
+  answer: A benchmark is the index that a fund or portfolio is compared against, such as the S&P 500 for US shares. To beat the market is to return more than that index over the same time.
 us_indices:
   question: What are the S&P 500, the Dow and the Nasdaq?
   terms: sp 500, dow jones, the dow, nasdaq, nasdaq 100, nasdaq composite

@@ -34,12 +34,17 @@ year_range:
     what does 52 week range mean
 day_change:
   question: How is the day's change worked out?
-  terms: previous close, percent change, daily change, closing price, opening price, day change, percentage change
+  terms: percent change, daily change, closing price, opening price, day change, percentage change
   answer: The day's change is the last price less the previous close, which is the final regular-hours price of the trading day before. The percentage divides that change by the previous close.
   asked: |
     what is the percentage next to the price measured from
     what is prev close
     what does prev close mean
+previous_close:
+  question: What is the previous close?
+  terms: previous close, prior close
+  illustratedBy: quote
+  answer: The previous close is the last price in regular hours on the previous trading day. Today's change is measured from it.
 adjusted_price:
   question: What is an adjusted price?
   terms: adjusted close, adjusted price, split adjusted

@@ -13,7 +13,7 @@ market_cap:
     what is a mega cap
 pe_ratio:
   question: What is a P/E ratio?
-  terms: pe ratio, pe, earnings multiple, high pe, low pe, negative pe, good pe, forward pe, trailing pe, earnings yield
+  terms: pe ratio, pe, earnings multiple, high pe, low pe, negative pe, good pe, earnings yield
   illustratedBy: key_figures
   answer: The price-to-earnings (P/E) ratio is the share price divided by a year's earnings per share, so it tells what you pay for each dollar of profit. A high one implies hopes of growth, and a company with a loss has none. No level is good in itself, so it is compared within an industry. Forward P/E uses estimated earnings.
   asked: |
@@ -27,6 +27,10 @@ pe_ratio:
     why is pe blank for some stocks
     trailing vs forward pe
     pe ratio explain leh
+forward_pe:
+  question: How do trailing and forward P/E differ?
+  terms: forward pe, trailing pe, trailing and forward, forward versus trailing
+  answer: A trailing P/E divides the price by the earnings a share of the past twelve months. A forward P/E divides it by the earnings that analysts expect in the next twelve, so it is only as good as those estimates.
 eps:
   question: What is EPS?
   terms: eps, earnings per share, diluted eps
@@ -101,6 +105,7 @@ book_value:
   asked: |
     what is p/b
     price to book explained
+    what does book value represent
 roe:
   question: What is return on equity?
   terms: return on equity, roe, return on assets, roa, roic

@@ -132,12 +132,17 @@ spac:
   answer: A special purpose acquisition company (SPAC) lists with only cash, then looks for a private business to merge with. If it finds none in time, it returns the money.
 takeover:
   question: What happens to shares in a takeover?
-  terms: takeover, merger, acquisition, acquired, bought out, buyout, tender offer, goes private, privatisation
+  terms: takeover, merger, acquisition, acquired, bought out, buyout, tender offer
   answer: The buyer pays cash, its own shares or both for each share, usually above the market price, and the old shares are then delisted. Until the deal closes they trade a little below the offer, because it might fail.
   asked: |
     what if another company buys one that i own
     what happens to shareholders when two firms merge
     company i own is being bought, what happens to me
+    what happens to shareholders in a takeover
+going_private:
+  question: What does it mean when a company goes private?
+  terms: goes private, going private, taken private, privatisation
+  answer: A company goes private when a buyer acquires all its public shares and it is delisted from the exchange. Shareholders are bought out, usually for cash above the market price.
 spin_off:
   question: What is a spin-off?
   terms: spin off, spinoff, demerger

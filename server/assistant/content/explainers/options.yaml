@@ -92,12 +92,16 @@ assignment:
     what does getting assigned mean
 writing:
   question: What does writing an option mean?
-  terms: writing an option, option writer, selling options, sell to open, naked call, naked option, uncovered, short call, naked put, buy to open
+  terms: writing an option, option writer, selling options, sell to open, short call, buy to open
   answer: To write an option is to sell one that you do not hold. You collect the premium, and take on the duty to sell or buy the shares at the strike. Aliquot allows only covered calls and cash-secured puts, and refuses naked, or uncovered, ones.
   asked: |
     can i sell a call without owning the shares
     what is the difference between buying and selling an option
     can i sell naked calls
+naked_option:
+  question: What is a naked option?
+  terms: naked option, naked call, naked put, uncovered, uncovered call
+  answer: A naked, or uncovered, option is written without the shares or cash to honour it. A naked call's loss has no limit, because the stock can rise without end. Aliquot does not allow them.
 covered_call:
   question: What is a covered call?
   terms: covered call, buy write

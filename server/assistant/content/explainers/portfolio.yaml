@@ -187,6 +187,7 @@ margin:
     can i borrow to buy more
     what's leverage
     do you offer leverage
+    what does leverage mean for an investor
 margin_call:
   question: What is a margin call?
   terms: margin call, forced liquidation, maintenance margin

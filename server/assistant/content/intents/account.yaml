@@ -163,6 +163,9 @@ cash:
     spendable amount got smaller
     how much ammo do i have left to deploy
     why is available lower than total cash
+    some of my cash shows as held, what is it held for
+    i had 10 thousand in cash and now only 6 thousand is usable, where is the rest
+    the app lets me use less than i have, where did the rest go
 
 pnl:
   reading: profit and loss
@@ -482,6 +485,10 @@ position:
     what slice of my money sits in STOCK
     how is the STOCK that i bought holding up for me
     what did my STOCK cost me on average
+    STOCK quantity held
+    quantity of STOCK held
+    units of STOCK in my account
+    what is my STOCK holding worth at the close
 
 concentration:
   reading: how your account is spread
@@ -772,6 +779,10 @@ trades:
     what did my STOCK sale fetch
     at what level did i get into STOCK
     remind me when i picked up STOCK
+    at what price did i sell those 5 STOCK shares
+    what price did i buy the 10 STOCK at
+    have i sold anything yet
+    have i ever sold any shares since i joined
 
 plans:
   reading: your auto-invest plans
@@ -840,6 +851,8 @@ plans:
     why didn't my STOCK plan buy
     how much do i auto invest per week
     was my last recurring buy successful
+    are any of my plans paused
+    which plan is on pause
 
 income:
   reading: dividends received

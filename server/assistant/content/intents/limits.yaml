@@ -204,6 +204,11 @@ advice:
     rate my portfolio out of ten
     what would a pro do with my STOCK
     load up on STOCK, yes?
+    so does that mean i should buy
+    is that a sign to sell
+    next multibagger?
+    which stock is the next 10x
+    find me a 10 bagger
 
 forecast:
   reading: a request for a forecast
@@ -327,6 +332,8 @@ forecast:
     where does STOCK end the year
     how high can STOCK get from here
     is the worst over for STOCK
+    will i end up wealthy if i keep investing monthly
+    will i make money if i hold on
 
 tax:
   reading: a tax question
@@ -882,6 +889,9 @@ off_topic:
     what year did the war end
     who won the match last night
     why does bread rise
+    ok mum i will be back at nine
+    leave the keys on the table, i will be late
+    see you at the station later
 
 greeting:
   reading: a greeting

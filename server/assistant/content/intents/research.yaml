@@ -148,6 +148,8 @@ technicals:
     has STOCK had a death cross
     how volatile has STOCK been
     what do the charts say about STOCK
+    a video said STOCK is oversold, is that what the indicator shows
+    does the indicator really say that STOCK is overbought
 
 earnings_next:
   reading: next earnings date
@@ -482,6 +484,9 @@ dividends:
     does STOCK distribute
     when is STOCK's dividend paid
     STOCK dpu
+    and when is it paid
+    when does STOCK actually pay it
+    and when is the payment date
 
 listing:
   reading: about the listing

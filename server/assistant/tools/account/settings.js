@@ -33,13 +33,12 @@ function planFact({ symbol, amountUsd, frequency, status, nextRunAt, lastRun }, 
   return `Your plan of ${formatMoney(amountUsd, 'USD')} ${frequency} in ${nameOf(view.instrumentOf(symbol))} ${state}.${last}`;
 }
 
-export async function plans({ symbols }, view) {
+export async function plans({ symbols, text }, view) {
+  const firstStatus = /paus|stopp/.test(text) ? 'paused' : 'active';
+  const getRank = ({ status }) => (status === firstStatus ? 0 : 1);
   const found = (await view.account.plans())
     .filter(({ symbol }) => symbols.length === 0 || symbols.includes(symbol))
-    .sort(
-      (a, b) =>
-        a.status.localeCompare(b.status) || Date.parse(a.nextRunAt) - Date.parse(b.nextRunAt),
-    );
+    .sort((a, b) => getRank(a) - getRank(b) || Date.parse(a.nextRunAt) - Date.parse(b.nextRunAt));
   const sources = [source('Your auto-invest plans', view.now)];
   if (found.length === 0) {
     return {

@@ -18,6 +18,12 @@ async function ownShareFact({ symbol }, dividend, { account }) {
   return `On your ${formatCount(held, 'share')} that comes to ${formatMoney(dec(held).times(dividend.amount), dividend.currency)}.`;
 }
 
+function describeAnnualDividend(instrument, amountPerShare, yieldPercent) {
+  if (dec(amountPerShare).eq(0)) return `${nameOf(instrument)} pays no regular dividend.`;
+  const yieldText = yieldPercent ? `, a dividend yield of ${formatPercent(yieldPercent)}` : '';
+  return `${instrument.symbol} pays ${priceIn(instrument, amountPerShare)} a share in a year${yieldText}.`;
+}
+
 export async function dividendsOf(instrument, { text }, view) {
   const { symbol } = instrument;
   const today = view.today(instrument.market);
@@ -43,8 +49,7 @@ export async function dividendsOf(instrument, { text }, view) {
     [null, next && [actionFact(instrument, next, today), own].filter(Boolean).join(' ')],
     [
       /yield|percent|annual|a year/,
-      dividendPerShare &&
-        `${symbol} pays ${priceIn(instrument, dividendPerShare)} a share in a year${dividendYieldPct ? `, a dividend yield of ${formatPercent(dividendYieldPct)}` : ''}.`,
+      dividendPerShare && describeAnnualDividend(instrument, dividendPerShare, dividendYieldPct),
     ],
     [/last|latest|previous|did|history/, last && actionFact(instrument, last, today)],
     [/action/, splitFact],

@@ -165,6 +165,7 @@ export async function orderStory(step, view) {
 }
 
 export async function openOrders(step, view) {
+  if (/\b(rejected|cancelled|expired)\b/.test(step.text)) return orderStory(step, view);
   const orders = await ordersOf(step, view, 'working');
   const scope = step.symbols.length > 0 ? ` for ${listOf(step.symbols)}` : '';
   const extras = {
