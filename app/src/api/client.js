@@ -8,6 +8,7 @@ const TIMEOUT_MS = 15_000;
 
 const TIMED_OUT = { code: 'timeout', message: 'The server is taking too long. Try again' };
 const UNREACHABLE = { code: 'offline', message: 'No connection. Check your network and try again' };
+const UNAVAILABLE = { code: 'unavailable', message: 'Aliquot is not answering. Try again shortly' };
 
 /** A failed call, with a `message` fit to show, and the server's `code`, `field` and `suggestions`. */
 class ApiError extends Error {
@@ -53,7 +54,9 @@ http.interceptors.response.use(
     if (refusal?.code === 'not_signed_in' && config.headers.Authorization === bearer()) {
       await endSession();
     }
-    throw refusal ? new ApiError(refusal, response.status) : new ApiError(UNREACHABLE);
+    if (refusal) throw new ApiError(refusal, response.status);
+    // A 5xx status without an error body comes from a reverse proxy, so the network is working.
+    throw new ApiError(response?.status >= 500 ? UNAVAILABLE : UNREACHABLE);
   },
 );
 

@@ -13,7 +13,7 @@ const SCOWL_SIZES = [10, 20, 35, 40];
 const DIALECTS = ['english', 'american', 'british'];
 const TERMS_TRAINED = 2;
 // With only a dozen examples a class, each must teach more.
-const FEW_EXAMPLES_RATE = 6;
+const FEW_EXAMPLES_RATE = 3.6;
 const FRAMES = {
   explain: [
     'what is _',
