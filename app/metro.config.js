@@ -23,6 +23,11 @@ const config = getDefaultConfig(__dirname);
 config.cacheVersion += serverUrl;
 if (wantsLocalService) config.watchFolders.push(path.dirname(LOCAL_SERVICE));
 
+// Inline requires evaluate each module at its first use instead of at startup.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 config.resolver.resolveRequest = (context, name, platform) => {
   const found = context.resolveRequest(context, name, platform);
   if (found.filePath === SERVER_ADDRESS) checkServerUrl(context);

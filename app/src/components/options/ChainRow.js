@@ -1,5 +1,5 @@
 import { formatCompact, formatNumber, formatPrice, formatQty } from '@aliquot/core/format';
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { useQuotes } from '../../store/quotes';
@@ -31,9 +31,8 @@ function Figure({ price, tally, color }) {
   );
 }
 
-function Side({ listed, right, strike, isInTheMoney, isOld, onTrade, onInspect }) {
-  const { symbol } = listed;
-  const latest = useQuotes(useShallow((quotes) => latestOf(listed, quotes[symbol])));
+const ContractCell = memo(function ContractCell(props) {
+  const { symbol, latest, right, strike, isInTheMoney, isOld, onTrade, onInspect } = props;
   const [bid, ask] = [formatPrice(latest.bid), formatPrice(latest.ask)];
   const [volume, interest] = [formatTally(latest.volume), formatTally(latest.openInterest)];
   const name = `${strike} ${right}${isInTheMoney ? ', in the money' : ''}`;
@@ -51,6 +50,12 @@ function Side({ listed, right, strike, isInTheMoney, isOld, onTrade, onInspect }
       {isInTheMoney && <View style={[columns.moneyBar, styles[right]]} />}
     </Touch>
   );
+});
+
+function LiveContractCell({ listed, ...cellProps }) {
+  const latest = useQuotes(useShallow((quotes) => latestOf(listed, quotes[listed.symbol])));
+  // A deferred render is interruptible, so quote updates do not block scrolling or taps.
+  return <ContractCell symbol={listed.symbol} latest={useDeferredValue(latest)} {...cellProps} />;
 }
 
 /** One strike. `rightInTheMoney` is `call`, `put` or null. A tick redraws only its own side. */
@@ -58,7 +63,7 @@ export const ChainRow = memo(function ChainRow({ row, rightInTheMoney, ...shared
   const strike = formatQty(row.strike);
   const sideOf = (right) =>
     row[right] ? (
-      <Side
+      <LiveContractCell
         listed={row[right]}
         isInTheMoney={right === rightInTheMoney}
         {...{ right, strike }}
