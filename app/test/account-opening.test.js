@@ -7,7 +7,7 @@ import { Linking } from 'react-native';
 import { App } from '../src/App';
 import { api, http } from '../src/api/client';
 import { beginSession } from '../src/store/session';
-import { newLogin, press } from './support/app';
+import { newLogin, pressControl } from './support/app';
 import { pickDate } from './support/phone';
 
 jest.mock('expo-image-picker', () => ({
@@ -42,15 +42,15 @@ function sendFormsAsAPhoneDoes() {
 async function reachThePhotoStep() {
   await beginSession(await api.post('/auth/register', { ...newLogin(), displayName: 'Mei Tan' }));
   render(<App />);
-  await press('Open live account');
+  await pressControl('Open live account');
   fireEvent.changeText(await screen.findByLabelText('Legal name'), 'Tan Mei Ling');
   fireEvent.changeText(screen.getByLabelText('Tax ID'), 'S1234567D');
-  await press('Date of birth');
+  await pressControl('Date of birth');
   pickDate(new Date(1990, 4, 17));
-  await press('Country of residence: Choose');
+  await pressControl('Country of residence: Choose');
   fireEvent.changeText(await screen.findByLabelText('Search countries'), 'sing');
-  await press('Singapore');
-  await press('Continue');
+  await pressControl('Singapore');
+  await pressControl('Continue');
 }
 
 test('a denied camera or gallery is explained, with a way to the settings', async () => {
@@ -59,14 +59,14 @@ test('a denied camera or gallery is explained, with a way to the settings', asyn
   ImagePicker.requestMediaLibraryPermissionsAsync.mockResolvedValue({ granted: false });
   await reachThePhotoStep();
 
-  await press('Gallery');
+  await pressControl('Gallery');
   expect(
     await screen.findByText(/needs your photos to add a picture of your ID/),
   ).toBeOnTheScreen();
-  await press('Not now');
-  await press('Camera');
+  await pressControl('Not now');
+  await pressControl('Camera');
   expect(await screen.findByText('Camera access is off')).toBeOnTheScreen();
-  await press('Open settings');
+  await pressControl('Open settings');
 
   await waitFor(() => expect(openSettings).toHaveBeenCalledTimes(1));
   expect(ImagePicker.launchCameraAsync).not.toHaveBeenCalled();
@@ -78,13 +78,13 @@ test('the ID photo is uploaded by its uri, and onboarding ends on "Account under
   ImagePicker.launchCameraAsync.mockResolvedValue({ assets: [PHOTO] });
   const network = sendFormsAsAPhoneDoes();
   await reachThePhotoStep();
-  await press('Camera');
+  await pressControl('Camera');
   await screen.findByLabelText('Your ID photo');
-  await press('Continue');
+  await pressControl('Continue');
   for (const answer of ['Up to 3 years', 'In 1 to 5 years', 'Up to half', 'Up to 30%'])
-    await press(answer, 'radio');
-  await press('Continue');
-  await press('Submit application');
+    await pressControl(answer, 'radio');
+  await pressControl('Continue');
+  await pressControl('Submit application');
 
   await screen.findByText(/simulated prices and money/);
   expect(await screen.findByRole('button', { name: 'Practise in demo' })).toBeOnTheScreen();

@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 import { api, http } from '../src/api/client';
 import { useQuotes } from '../src/store/quotes';
-import { press, renderSignedIn } from './support/app';
+import { pressControl, renderSignedIn } from './support/app';
 import { joinNetwork, moveAppTo, openLink } from './support/phone';
 
 const OFFLINE = /You are offline/;
@@ -101,6 +101,6 @@ test('a call gives up after 15 seconds and offers a retry, though Android calls 
   expect(screen.queryByText(OFFLINE)).toBeNull();
 
   http.defaults.adapter = adapter;
-  await press('Retry');
+  await pressControl('Retry');
   await waitFor(() => expect(screen.queryByText(/taking too long/)).toBeNull());
 });

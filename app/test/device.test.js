@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Keyboard, Linking, Platform, StyleSheet } from 'react-native';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
 import { navigationRef } from '../src/layout/navigation';
-import { press, renderSignedIn } from './support/app';
+import { pressControl, renderSignedIn } from './support/app';
 import {
   nativeViews,
   openLink,
@@ -45,7 +45,7 @@ test("the date picker puts the keyboard away, and gives the day on the phone's o
   openLink('plan?symbol=AAPL');
   await screen.findByLabelText('Amount (USD)');
   const dismiss = jest.spyOn(Keyboard, 'dismiss');
-  await press('Start date');
+  await pressControl('Start date');
   pickDate(new Date(2027, 1, 3, 23, 59));
 
   expect(await screen.findByText('3 Feb 2027')).toBeOnTheScreen();
@@ -57,7 +57,7 @@ if (Platform.OS === 'android') {
     await renderSignedIn();
     openLink('ticket/AAPL');
     fireEvent.changeText(await screen.findByLabelText('Amount (USD)'), '5');
-    await press('Review order');
+    await pressControl('Review order');
     await screen.findByRole('button', { name: 'Confirm' });
 
     pressHardwareBack();
@@ -69,7 +69,7 @@ if (Platform.OS === 'android') {
     await untilOn('Ticket');
 
     pressHardwareBack();
-    await press('Discard');
+    await pressControl('Discard');
     await untilOn('Markets');
   });
 }

@@ -10,7 +10,7 @@ import { navigationRef } from '../src/layout/navigation';
 import { routes as AUTH_ROUTES } from '../src/screens/auth/routes';
 import { usePreferences } from '../src/store/preferences';
 import { beginSession } from '../src/store/session';
-import { press } from './support/app';
+import { pressControl } from './support/app';
 import { nativeFaults } from './support/native-faults';
 import { layOut, nativeViews, openLink } from './support/phone';
 
@@ -102,7 +102,7 @@ test("Pro's charts and tickets", async () => {
   usePreferences.setState({ chartTools: ['Candles', 'MA', 'Volume', 'RSI', 'MACD'] });
   await openAs('trader');
   await visit('stock/AAPL', 'Stock');
-  await press('1Y', 'radio');
+  await pressControl('1Y', 'radio');
   await expectSound('a year with every study');
   await screen.findByLabelText(/^AAPL price chart, 1Y/);
   expect(screen.getByText(/MACD 12, 26/)).toBeOnTheScreen();

@@ -8,7 +8,7 @@ import { queryClient } from '../src/api/query-client';
 import { keyOf } from '../src/hooks/useApi';
 import { useQuotes } from '../src/store/quotes';
 import { useSession } from '../src/store/session';
-import { press, renderSignedIn } from './support/app';
+import { pressControl, renderSignedIn } from './support/app';
 import { joinNetwork, moveAppTo, openLink } from './support/phone';
 
 const ANDROID_ENTRY_BYTES = 2_000_000;
@@ -51,8 +51,8 @@ test('a start with no answer from the server shows the saved account and prices'
 test('signing out leaves nothing of the customer in storage', async () => {
   const { user, account } = await renderSignedIn();
   await untilStored(user.email);
-  await press('Me', 'tab');
-  await press('Sign out');
+  await pressControl('Me', 'tab');
+  await pressControl('Sign out');
   await findWelcome();
 
   const traces = new RegExp(`${user.email}|${account.id}`);
@@ -90,7 +90,7 @@ test('cached data that breaks a screen is dropped, and the app starts again', as
   await screen.findByText('That screen could not be shown');
 
   http.defaults.adapter = adapter;
-  await press('Start again');
+  await pressControl('Start again');
   expect(await screen.findByRole('tab', { name: 'Trade' })).toBeOnTheScreen();
   report.mockRestore();
 });

@@ -17,8 +17,10 @@ afterEach(() => {
   return endSession();
 });
 
-export const press = async (name, role = 'button') =>
+/** Does not await the press handler, whose promise may depend on a later press. */
+export async function pressControl(name, role = 'button') {
   fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+}
 
 export const newLogin = () => ({ email: `${randomUUID()}@example.com`, password: randomUUID() });
 
