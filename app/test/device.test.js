@@ -58,7 +58,7 @@ if (Platform.OS === 'android') {
     openLink('ticket/AAPL');
     fireEvent.changeText(await screen.findByLabelText('Amount (USD)'), '5');
     await pressControl('Review order');
-    await screen.findByRole('button', { name: 'Confirm' });
+    await screen.findByRole('button', { name: 'Confirm', disabled: false });
 
     pressHardwareBack();
     expect(await screen.findByLabelText('Amount (USD)')).toHaveDisplayValue('5');

@@ -57,6 +57,7 @@ export async function up(schema) {
   await schema.addIndex('orders', ['accountId', 'id']);
   await schema.addIndex('orders', ['accountId', 'symbol', 'id']);
   await schema.addIndex('orders', ['accountId', 'stage', 'id']);
+  await schema.addIndex('orders', ['symbol', 'id']);
   await schema.addIndex('orders', ['symbol'], { where: { stage: 'working' } });
   await schema.addIndex('orders', ['dueAt', 'id'], { where: { dueAt: { [Op.not]: null } } });
 

@@ -61,7 +61,7 @@ export function createGate({ market, venues, previewIds, isPaused }) {
     terms.ceilingPrice = ceilingOf(venues[book.account.kind], ticket, terms.expectedPrice, ticks);
     terms.expiresAt = toInstant(expiryOf(market.calendar, instrument, ticket, book.nowMs));
 
-    const hold = cashHoldOf({ ...NOTHING_FILLED, ...ticket, ...terms }, instrument);
+    const hold = cashHoldOf(Object.assign({}, NOTHING_FILLED, ticket, terms), instrument);
     const spendable = max(ZERO, availableCash).plus(ticket.heldCash ?? ZERO);
     return { context, terms, estimatedCost, hold, shortfall: max(ZERO, hold.minus(spendable)) };
   };
