@@ -7,5 +7,7 @@ export const usePreferences = create(
   persist(() => ({ accountKind: 'demo', recentSearches: [] }), {
     name: 'preferences',
     storage: createJSONStorage(() => AsyncStorage),
+    // restoreSession awaits hydration, so that no write can replace the stored state with defaults.
+    skipHydration: true,
   }),
 );

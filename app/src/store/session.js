@@ -31,7 +31,11 @@ export async function endSession() {
 
 export async function restoreSession() {
   // Android's keystore can lose its key, and then the customer signs in again.
-  const [{ value: token }] = await Promise.allSettled([tokenStorage.read(), restoreQuotes()]);
+  const [{ value: token }] = await Promise.allSettled([
+    tokenStorage.read(),
+    restoreQuotes(),
+    usePreferences.persist.rehydrate(),
+  ]);
   if (token) useSession.setState({ token });
   else await endSession();
 }
