@@ -16,8 +16,7 @@ async function hasOldCandles(research, action, newPrice) {
   const { symbol, exDate, announcedAt, effectiveAt } = action;
   if (announcedAt <= effectiveAt) return true;
   const nearby = { from: addDays(exDate, -NEARBY_DAYS), to: addDays(exDate, NEARBY_DAYS) };
-  await research.flushCandles();
-  const candles = await research.dailyCandles(symbol, nearby);
+  const candles = await research.flushAndReadCandles(symbol, nearby);
   const before = candles.findLast(({ date }) => date < exDate)?.close;
   const after = candles.find(({ date }) => date >= exDate)?.open ?? newPrice;
   return Boolean(before) && (!after || showsSplit(before, after, action));

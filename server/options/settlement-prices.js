@@ -12,10 +12,8 @@ export function createSettlementPrices({ db, market, research }) {
     const quote = market.quotes.get(symbol);
     if (quote?.tradeDate === expiry && quote.open) return quote.regularLast;
 
-    // The candle for `expiry` may still be buffered in memory.
-    await research.flushCandles();
     const range = { from: addDays(expiry, -LOOK_BACK_DAYS), to: expiry };
-    const candle = (await research.dailyCandles(symbol, range)).at(-1);
+    const candle = (await research.flushAndReadCandles(symbol, range)).at(-1);
     if (!quote || candle?.date === expiry) return candle?.close;
     if (quote.tradeDate > expiry) {
       const isDayAfter = quote.tradeDate === market.calendar.addTradingDays('US', expiry, 1);

@@ -32,7 +32,6 @@ export function create(context) {
     ...createReports(context),
     compare: createComparison(context, { daily, present }),
     dailyCandles: daily.stored,
-    flushCandles: recorder.save,
     performance: daily.performance,
     saveCandles: daily.save,
     saveIntraday: recorder.backfill,
@@ -42,6 +41,12 @@ export function create(context) {
     newsPage: news.page,
     article: news.article,
     saveNews: news.save,
+
+    /** Like `dailyCandles`, but first writes the completed days that are buffered in memory. */
+    async flushAndReadCandles(symbol, range) {
+      await recorder.save();
+      return daily.stored(symbol, range);
+    },
 
     /** Restates a symbol's candles from before a split, and its figures a share. */
     async rescaleCandles(symbol, { exDate, from, to }, transaction) {
