@@ -43,21 +43,21 @@ export function widened(candle) {
   return { ...candle, high: prices.reduce(higher), low: prices.reduce(lower) };
 }
 
-/** One candle that spans two. It keeps the earlier one's time. */
-const merged = (earlier, later) => ({
-  ...earlier,
-  high: higher(earlier.high, later.high),
-  low: lower(earlier.low, later.low),
-  close: later.close,
-  volume: earlier.volume + later.volume,
-});
+/** Extends `span` in place to cover a later candle. It keeps its own time. */
+function extendSpan(span, candle) {
+  span.high = higher(span.high, candle.high);
+  span.low = lower(span.low, candle.low);
+  span.close = candle.close;
+  span.volume += candle.volume;
+}
 
 /** Merges each run of neighbours that `keyOf` gives the same key. */
 export function mergedBy(candles, keyOf) {
   const spans = new Map();
   for (const candle of candles) {
     const key = keyOf(candle);
-    spans.set(key, spans.has(key) ? merged(spans.get(key), candle) : candle);
+    if (spans.has(key)) extendSpan(spans.get(key), candle);
+    else spans.set(key, { ...candle });
   }
   return [...spans.values()];
 }

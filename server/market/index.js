@@ -4,12 +4,13 @@ import { createCalendar } from './calendar/calendar.js';
 import { exchangeSchedule } from './calendar/exchange-schedule.js';
 import { createInstruments } from './instruments.js';
 import { ExchangeRate, Instrument, SavedQuote } from './models.js';
+import { createQuoteColumns } from './quote-columns.js';
 import { createQuotes } from './quotes.js';
-import { roughDollars } from './ranking.js';
+import { getUsdRates } from './ranking.js';
 import { createRates } from './rates.js';
 import { marketRoutes } from './routes.js';
 import { loadRulebook } from './rulebook.js';
-import { createSearch } from './search.js';
+import { createSearch } from './search/search.js';
 
 export const models = { ExchangeRate, Instrument, SavedQuote };
 
@@ -22,15 +23,16 @@ export function create(context) {
   const calendar =
     context.adapters.calendar ??
     createCalendar(exchangeSchedule(rulebook.holidays, rulebook.hours));
+  const quoteColumns = createQuoteColumns((symbol) => quotes.held(symbol));
   const search = createSearch({
-    instrumentOf: (symbol) => instruments.get(symbol),
-    roughQuoteOf: (symbol) => quotes.rough(symbol),
-    dollars: () => roughDollars(rates),
+    getInstrument: (symbol) => instruments.get(symbol),
+    quoteColumns,
+    getUsdRates: () => getUsdRates(rates),
   });
   const instruments = createInstruments(context, search);
-  const quotes = createQuotes(context, { instruments, calendar });
+  const quotes = createQuotes(context, { instruments, calendar, quoteColumns });
   const rates = createRates(context);
-  const service = { rulebook, calendar, instruments, quotes, rates };
+  const service = { rulebook, calendar, instruments, quotes, quoteColumns, rates };
 
   return {
     service,

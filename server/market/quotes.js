@@ -2,7 +2,6 @@ import { priceOrNull } from '@aliquot/core/quotes';
 import { toInstant } from '../platform/clock.js';
 import { changeFrom, closeBefore, nextQuote, regularWindowAt } from './next-quote.js';
 import { createQuoteSaver } from './quote-saver.js';
-import { roughen } from './ranking.js';
 
 const FURTHEST_AHEAD_MS = 5000;
 // The spelling that quotes keep, in which times compare as text.
@@ -32,18 +31,16 @@ function createDemand() {
  * in regular hours, `regularLast` (the latest price in regular hours, of any day) and `sequence`,
  * which rises with each quote of its symbol.
  */
-export function createQuotes(context, { instruments, calendar }) {
+export function createQuotes(context, { instruments, calendar, quoteColumns }) {
   const { bus, clock } = context;
   const bySymbol = new Map();
-  const roughBySymbol = new Map();
   const closesBySymbol = new Map();
   const { note, ...saver } = createQuoteSaver(context, bySymbol, hold);
   const demand = createDemand();
 
   function hold(quote) {
     bySymbol.set(quote.symbol, quote);
-    const rough = roughBySymbol.get(quote.symbol);
-    if (rough) roughen(rough, quote);
+    quoteColumns.updateRow(quote);
   }
 
   function quoteFrom(row, held) {
@@ -86,12 +83,6 @@ export function createQuotes(context, { instruments, calendar }) {
     onDemand: demand.add,
     /** The quote as it stands, without asking any source. */
     held: (symbol) => bySymbol.get(symbol),
-
-    /** One lasting object that follows a symbol's quote, so that ranking a market parses nothing. */
-    rough(symbol) {
-      if (!roughBySymbol.has(symbol)) roughBySymbol.set(symbol, roughen({}, bySymbol.get(symbol)));
-      return roughBySymbol.get(symbol);
-    },
 
     /** Takes the feed's rows in order, and gives how many it kept. */
     ingest(rows) {

@@ -13,7 +13,7 @@ const SPARKLINE_POINTS = 32;
 // Day 4 of the epoch was a Monday.
 const weekOf = ({ date }) => Math.floor((Date.parse(date) / DAY_MS - 4) / 7);
 
-const candlesIn = (hours) => hours.flatMap(({ candles }) => candles);
+const candlesIn = (hours) => [].concat(...hours.map(({ candles }) => candles));
 
 /** At most so many values, evenly spaced, with the first and the last. */
 export function thinned(values, most) {

@@ -25,7 +25,7 @@ function rowOf({ hourMs, candles, ...hour }) {
   return { ...hour, hour: toInstant(hourMs), candles: candles.map(pack) };
 }
 
-function hourFrom({ hour, candles, ...row }) {
+function hourFrom({ symbol, market, date, hour, candles }) {
   const hourMs = Date.parse(hour);
   const unpack = ([minute, open, high, low, close, volume]) => ({
     atMs: hourMs + minute * MINUTE_MS,
@@ -35,7 +35,7 @@ function hourFrom({ hour, candles, ...row }) {
     close,
     volume,
   });
-  return { ...row, hourMs, candles: candles.map(unpack) };
+  return { symbol, market, date, hourMs, candles: candles.map(unpack) };
 }
 
 /** The stored five-minute candles of the last five trading days. */

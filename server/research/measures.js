@@ -4,23 +4,27 @@
 // Lets a figure that is exactly on a bound pass it, whichever way its float rounds.
 const SLACK = 1e-9;
 
-/** What the measures read of an instrument. `rough` follows its quote. */
-export const candidateOf = (instrument, rough, reported) => ({
+/** What the measures read of an instrument. `row` is its index in the quote columns. */
+export const toCandidate = (instrument, row, reported) => ({
   instrument,
   market: instrument.market,
-  rough,
+  row,
   sector: reported.sector?.toLowerCase(),
   shares: Number(reported.sharesOutstanding ?? NaN),
   eps: Number(reported.eps ?? NaN),
   dividend: Number(reported.dividendPerShare ?? NaN),
 });
 
+/** Each takes a candidate and `{quoteColumns, usdRates}`. */
 export const MEASURES = {
-  changePct: ({ rough }) => rough.changePct,
-  marketValueUsd: ({ rough, shares, market }, dollars) => rough.last * shares * dollars.get(market),
-  peRatio: ({ rough, eps }) => (eps > 0 ? rough.last / eps : NaN),
-  dividendYieldPct: ({ rough, dividend }) => (100 * dividend) / rough.last,
-  turnoverUsd: ({ rough, market }, dollars) => rough.turnover * dollars.get(market),
+  changePct: ({ row }, { quoteColumns }) => quoteColumns.changePct[row],
+  marketValueUsd: ({ row, shares, market }, { quoteColumns, usdRates }) =>
+    quoteColumns.last[row] * shares * usdRates.get(market),
+  peRatio: ({ row, eps }, { quoteColumns }) => (eps > 0 ? quoteColumns.last[row] / eps : NaN),
+  dividendYieldPct: ({ row, dividend }, { quoteColumns }) =>
+    (100 * dividend) / quoteColumns.last[row],
+  turnoverUsd: ({ row, market }, { quoteColumns, usdRates }) =>
+    quoteColumns.turnover[row] * usdRates.get(market),
 };
 
 export const MEASURE_NAMES = Object.keys(MEASURES);
@@ -29,24 +33,24 @@ export const MEASURE_NAMES = Object.keys(MEASURES);
 export const boundsOf = (name) =>
   ['min', 'max'].map((end) => end + name[0].toUpperCase() + name.slice(1));
 
-function boundsTest(name, filters, dollars) {
+function createRangePredicate(name, filters, marketData) {
   const [least, most] = boundsOf(name).map((bound) => filters[bound]);
   if (least == null && most == null) return null;
   const floor = Number(least ?? -Infinity) - SLACK;
   const ceiling = Number(most ?? Infinity) + SLACK;
   const measure = MEASURES[name];
   return (candidate) => {
-    const value = measure(candidate, dollars);
+    const value = measure(candidate, marketData);
     return value >= floor && value <= ceiling;
   };
 }
 
-/** The tests that a candidate must pass for the screener's filters. */
-export function testsFor(filters, dollars) {
+/** The predicates that a candidate must satisfy for the screener's filters. */
+export function createPredicates(filters, marketData) {
   const sector = filters.sector?.toLowerCase();
   return [
     filters.type && (({ instrument }) => instrument.type === filters.type),
     sector && ((candidate) => candidate.sector === sector),
-    ...MEASURE_NAMES.map((name) => boundsTest(name, filters, dollars)),
+    ...MEASURE_NAMES.map((name) => createRangePredicate(name, filters, marketData)),
   ].filter(Boolean);
 }

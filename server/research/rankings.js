@@ -3,8 +3,8 @@ import { isOption } from '@aliquot/core/instruments';
 import { priceOrNull } from '@aliquot/core/quotes';
 import { valuationAt } from '@aliquot/core/ratios';
 import { dateIn } from '../market/calendar/market-time.js';
-import { roughDollars, topBy } from '../market/ranking.js';
-import { MEASURES, candidateOf, testsFor } from './measures.js';
+import { getUsdRates, topBy } from '../market/ranking.js';
+import { MEASURES, createPredicates, toCandidate } from './measures.js';
 
 const MOVERS_SHOWN = 10;
 const EXCHANGES = ['US', 'SG', 'HK'];
@@ -15,7 +15,7 @@ const shortestFirst = (a, b) =>
   a.symbol.length - b.symbol.length || a.symbol.localeCompare(b.symbol);
 
 /** Each market's `{indices, candidates}`, kept until its listings or their figures change. */
-function createBoards({ bus, market: { instruments, quotes } }, figures) {
+function createBoards({ bus, market: { instruments, quoteColumns } }, figures) {
   const boards = new Map();
   const forget = () => boards.clear();
   bus.subscribe('figures', forget);
@@ -25,7 +25,9 @@ function createBoards({ bus, market: { instruments, quotes } }, figures) {
     const listed = instruments.listed(market);
     const candidates = listed
       .filter((each) => !isIndex(each))
-      .map((each) => candidateOf(each, quotes.rough(each.symbol), figures.reported(each.symbol)));
+      .map((each) =>
+        toCandidate(each, quoteColumns.allocateRow(each.symbol), figures.reported(each.symbol)),
+      );
     boards.set(market, { indices: listed.filter(isIndex).sort(shortestFirst), candidates });
     return boards.get(market);
   }
@@ -34,9 +36,8 @@ function createBoards({ bus, market: { instruments, quotes } }, figures) {
 
 /** Movers, indices and the screener, all from memory. */
 export function createRankings(context, { figures }) {
-  const { instruments, quotes, rates } = context.market;
+  const { instruments, quotes, quoteColumns, rates } = context.market;
   const boards = createBoards(context, figures);
-  const pricedIn = (market) => boards.of(market).candidates.filter(({ rough }) => rough.last > 0);
 
   function present(instrument) {
     const quote = quotes.held(instrument.symbol);
@@ -54,8 +55,8 @@ export function createRankings(context, { figures }) {
     };
   }
 
-  const best = (candidates, limit, scoreOf) =>
-    topBy(candidates, limit, scoreOf).map(({ instrument }) => present(instrument));
+  const best = (candidates, limit, scoreOf, predicate) =>
+    topBy(candidates, limit, scoreOf, predicate).map(({ instrument }) => present(instrument));
 
   return {
     present,
@@ -70,31 +71,39 @@ export function createRankings(context, { figures }) {
 
     /** Of the market's latest trade date only, so that a suspended stock's last move drops out. */
     movers(market) {
-      const all = pricedIn(market);
-      const latest = all.reduce(
-        (date, { rough }) => (rough.tradeDate > date ? rough.tradeDate : date),
-        '',
+      const { tradeDateMs, changePct, turnover } = quoteColumns;
+      const { candidates } = boards.of(market);
+      const latestMs = candidates.reduce(
+        (latest, { row }) => Math.max(latest, tradeDateMs[row]),
+        0,
       );
-      const current = all.filter(({ rough }) => rough.tradeDate === latest);
-      const leaders = (scoreOf) =>
-        best(current, MOVERS_SHOWN, ({ rough }) => (scoreOf(rough) > 0 ? scoreOf(rough) : NaN));
+      const listLeaders = (column, sign) =>
+        best(candidates, MOVERS_SHOWN, ({ row }) => {
+          const score = column[row] * sign;
+          return score > 0 && tradeDateMs[row] === latestMs ? score : NaN;
+        });
       return {
-        gainers: leaders(({ changePct }) => changePct),
-        losers: leaders(({ changePct }) => -changePct),
-        active: leaders(({ turnover }) => turnover),
+        gainers: listLeaders(changePct, 1),
+        losers: listLeaders(changePct, -1),
+        active: listLeaders(turnover, 1),
       };
     },
 
     /** A filter leaves out what lacks its figure. Sorting by a figure puts what lacks it last. */
     screen({ market, sort = 'marketValueUsd', order = 'desc', limit = 50, ...filters } = {}) {
-      const dollars = roughDollars(rates);
-      const priced = [].concat(...(market ? [market] : EXCHANGES).map(pricedIn));
-      const passing = testsFor(filters, dollars).reduce((rest, test) => rest.filter(test), priced);
+      const marketData = { quoteColumns, usdRates: getUsdRates(rates) };
+      const candidates = [].concat(
+        ...(market ? [market] : EXCHANGES).map((name) => boards.of(name).candidates),
+      );
+      const isPriced = ({ row }) => quoteColumns.last[row] > 0;
+      const predicates = [isPriced, ...createPredicates(filters, marketData)];
       const [measure, sign] = [MEASURES[sort], order === 'asc' ? -1 : 1];
-      return best(passing, limit, (candidate) => {
-        const value = measure(candidate, dollars);
+      function scoreCandidate(candidate) {
+        const value = measure(candidate, marketData);
         return Number.isNaN(value) ? -Infinity : value * sign;
-      });
+      }
+      const passesFilters = (candidate) => predicates.every((predicate) => predicate(candidate));
+      return best(candidates, limit, scoreCandidate, passesFilters);
     },
   };
 }

@@ -89,4 +89,13 @@ test('search', async (t) => {
     await harness.list(usStock('MSFT', 'Contoso'));
     assert.deepEqual([await find('microsoft'), await find('contoso')], [[], ['MSFT']]);
   });
+
+  await t.test('returns an instrument once after it is listed again unchanged', async () => {
+    await harness.list(usStock('TSLA', 'Tesla'));
+    assert.deepEqual(await find('tesla'), ['TSLA']);
+  });
+
+  await t.test('does not match across two adjacent names', async () => {
+    assert.deepEqual(await find('teslaestee'), []);
+  });
 });
