@@ -4,18 +4,12 @@ import { useCallback, useSyncExternalStore } from 'react';
 import { serverNow } from '../api/server-clock';
 import { useQuotes } from '../store/quotes';
 import { watchSymbol } from '../ws/subscriptions';
-import { useApi } from './useApi';
+import { useMarketStatus } from './useMarketStatus';
 
 /** A symbol's live quote, or undefined. Call it in the smallest component that shows the price. */
 export function useQuote(symbol) {
   useFocusEffect(useCallback(() => watchSymbol(symbol), [symbol]));
   return useQuotes((quotes) => quotes[symbol]);
-}
-
-/** A market's `{isOpen, opensAt, closesAt, today}`. The shell keeps it fresh. */
-export function useMarketStatus(market) {
-  const select = useCallback((markets) => markets.find((each) => each.market === market), [market]);
-  return useApi('/markets', undefined, { select, refetchOnMount: false }).data;
 }
 
 /** Whether a quote is over 15 seconds old, by the server's clock, while its market is open. */

@@ -45,8 +45,8 @@ export function Navigator({ routes }) {
         documentTitle={DOCUMENT_TITLE}
       >
         <Stack.Navigator screenOptions={OPTIONS}>
-          {routes.map(({ name, component, options }) => (
-            <Stack.Screen key={name} name={name} component={component} options={options} />
+          {routes.map(({ name, getComponent, options }) => (
+            <Stack.Screen key={name} name={name} getComponent={getComponent} options={options} />
           ))}
         </Stack.Navigator>
       </NavigationContainer>

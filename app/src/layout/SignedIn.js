@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { Loaded } from '../components/kit';
 import { useApi } from '../hooks/useApi';
 import { CustomerContext } from '../hooks/useCustomer';
+import { MarketStatusProvider } from '../hooks/useMarketStatus';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { usePreferences } from '../store/preferences';
 import { useCacheUpdates } from '../ws/useCacheUpdates';
@@ -10,9 +11,9 @@ import { Navigator } from './Navigator';
 import { Tabs } from './Tabs';
 import { LISTENERS, ROUTES, TABS } from './features';
 
-const MAIN_ROUTES = [{ name: 'Tabs', path: '', component: Tabs, tabs: TABS }, ...ROUTES];
+const MAIN_ROUTES = [{ name: 'Tabs', path: '', getComponent: () => Tabs, tabs: TABS }, ...ROUTES];
 const ONBOARDING_ROUTES = [
-  { name: 'Onboarding', path: 'start', component: OnboardingScreen },
+  { name: 'Onboarding', path: 'start', getComponent: () => OnboardingScreen },
   ...ROUTES.filter(({ needsNoAccount }) => needsNoAccount),
 ];
 
@@ -23,7 +24,9 @@ function Shell({ user, accounts }) {
   const routes = account ? MAIN_ROUTES : ONBOARDING_ROUTES;
   return (
     <CustomerContext value={customer}>
-      <Navigator key={routes[0].name} routes={routes} />
+      <MarketStatusProvider>
+        <Navigator key={routes[0].name} routes={routes} />
+      </MarketStatusProvider>
       {LISTENERS.map((Listener, index) => (
         <Listener key={index} />
       ))}
@@ -34,7 +37,6 @@ function Shell({ user, accounts }) {
 export function SignedIn() {
   useServerLink();
   useCacheUpdates();
-  useApi('/markets', undefined, { refetchInterval: 30_000, notifyOnChangeProps: [] });
   const me = useApi('/me');
   const accountList = useApi('/accounts');
   return (

@@ -48,8 +48,8 @@ const OPTIONS = { header: (props) => <Header {...props} />, freezeOnBlur: true }
 export function Tabs() {
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={OPTIONS}>
-      {TABS.map(({ name, component }) => (
-        <Tab.Screen key={name} name={name} component={component} />
+      {TABS.map(({ name, getComponent }) => (
+        <Tab.Screen key={name} name={name} getComponent={getComponent} />
       ))}
     </Tab.Navigator>
   );

@@ -29,9 +29,9 @@ const FEATURES = [
 
 const gather = (part) => FEATURES.flatMap((feature) => feature[part] ?? []);
 
-/** `{name, path, icon, component}`. */
+/** `{name, path, icon, getComponent}`. A screen's modules load when `getComponent` is first called. */
 export const TABS = gather('tab');
-/** `{name, path, component, options?, needsNoAccount?}`: screens that open over the tabs. */
+/** `{name, path, getComponent, options?, needsNoAccount?}`: screens that open over the tabs. */
 export const ROUTES = gather('routes');
 /** Components at the right of the header. */
 export const HEADER_BUTTONS = gather('HeaderButton');

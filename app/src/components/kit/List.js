@@ -3,6 +3,13 @@ import { space } from '../../theme';
 import { Empty, Loaded, Loading } from './States';
 import { useRefreshControl } from './useRefreshControl';
 
+/** For lists whose rows subscribe to quotes: few rows mounted off screen, in short render tasks. */
+export const LIVE_LIST_PROPS = {
+  windowSize: 3,
+  maxToRenderPerBatch: 1,
+  updateCellsBatchingPeriod: 10,
+};
+
 const keyOfRow = (row) => row.id ?? row.symbol;
 
 /**

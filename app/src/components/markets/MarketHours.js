@@ -2,7 +2,7 @@ import { formatWallTime } from '@aliquot/core/dates';
 import { MARKET_CITIES } from '@aliquot/core/instruments';
 import { formatISO } from 'date-fns/formatISO';
 import { StyleSheet, View } from 'react-native';
-import { useMarketStatus } from '../../hooks/useQuote';
+import { useMarketStatus } from '../../hooks/useMarketStatus';
 import { colors } from '../../theme';
 import { Row, Text } from '../kit';
 

@@ -6,6 +6,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { useIsOffline } from '../../store/connection';
 import { useQuotes } from '../../store/quotes';
+import { Deferred, LIVE_LIST_PROPS } from '../kit';
 import { useRefreshControl } from '../kit/useRefreshControl';
 import { MARKER_HEIGHT, ROW_HEIGHT } from './chain-layout';
 import { ChainHeadings, ChainLegend, PriceMarker } from './ChainLabels';
@@ -73,8 +74,7 @@ function Strikes({ chain, height, onRefresh }) {
       getItemLayout={layoutOf}
       initialScrollIndex={Math.max(0, Math.min(centred, rows.length - inView))}
       initialNumToRender={inView}
-      maxToRenderPerBatch={4}
-      windowSize={3}
+      {...LIVE_LIST_PROPS}
       refreshControl={useRefreshControl(onRefresh)}
       {...useVisibleQuotes()}
     />
@@ -90,7 +90,11 @@ export function ChainTable({ chain, onRefresh }) {
     <>
       <ChainHeadings />
       <View style={styles.fill} onLayout={measure}>
-        {height > 0 && <Strikes key={chain.expiry} {...{ chain, height, onRefresh }} />}
+        {height > 0 && (
+          <Deferred>
+            <Strikes key={chain.expiry} {...{ chain, height, onRefresh }} />
+          </Deferred>
+        )}
       </View>
       <ChainLegend />
     </>

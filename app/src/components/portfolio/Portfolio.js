@@ -3,7 +3,7 @@ import { toUsd } from '@aliquot/core/portfolio';
 import { useMemo, useState } from 'react';
 import { usePortfolio } from '../../hooks/portfolio/usePortfolio';
 import { refreshAccounts } from '../../hooks/useApi';
-import { Chips, Column, List, Loaded, Section, optionsFrom } from '../kit';
+import { Chips, Column, LIVE_LIST_PROPS, List, Loaded, Section, optionsFrom } from '../kit';
 import { CashPanel } from './CashPanel';
 import { FirstSteps } from './FirstSteps';
 import { PositionCard } from './PositionCard';
@@ -48,8 +48,7 @@ function Holdings({ summary }) {
       renderRow={renderPosition}
       ListEmptyComponent={null}
       initialNumToRender={4}
-      maxToRenderPerBatch={3}
-      windowSize={3}
+      {...LIVE_LIST_PROPS}
     />
   );
 }

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { G, Line, Rect, Svg } from 'react-native-svg';
 import { instrumentPath } from '../../hooks/markets';
 import { useApi } from '../../hooks/useApi';
-import { useMarketStatus } from '../../hooks/useQuote';
+import { useMarketStatus } from '../../hooks/useMarketStatus';
 import { colors } from '../../theme';
 import { changeColor } from '../../utils/colors';
 import { Label } from '../charts/marks';

@@ -4,7 +4,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { instrumentPath, useDrifting } from '../../hooks/markets';
 import { useApi } from '../../hooks/useApi';
 import { useAccount, useIsPro } from '../../hooks/useCustomer';
-import { useMarketStatus } from '../../hooks/useQuote';
+import { useMarketStatus } from '../../hooks/useMarketStatus';
 import { usePreferences } from '../../store/preferences';
 import { useQuotes } from '../../store/quotes';
 import { colors } from '../../theme';

@@ -4,7 +4,7 @@ import { isGrey } from '@aliquot/core/instruments';
 import { instrumentPath } from '../../hooks/markets';
 import { useApi } from '../../hooks/useApi';
 import { useIsPro } from '../../hooks/useCustomer';
-import { useMarketStatus } from '../../hooks/useQuote';
+import { useMarketStatus } from '../../hooks/useMarketStatus';
 import { Notice } from '../kit';
 
 function lastDayWords({ lastTradingDate }, today) {

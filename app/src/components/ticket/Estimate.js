@@ -2,6 +2,7 @@ import { ZERO } from '@aliquot/core/decimal';
 import { formatAmount } from '@aliquot/core/format';
 import { currencyOf } from '@aliquot/core/instruments';
 import { warningsFor } from '@aliquot/core/orders/warnings';
+import { memo, useDeferredValue } from 'react';
 import { useEstimate } from '../../hooks/ticket/useEstimate';
 import { FigureColumns, Panel } from '../kit';
 import { Cautions } from './Cautions';
@@ -12,8 +13,7 @@ function cashFigure(left) {
     : { label: 'Cash after', value: formatAmount(left) };
 }
 
-/** The charges and cautions of the form as it stands, on the live quote. */
-export function Estimate({ form }) {
+const EstimatePanel = memo(function EstimatePanel({ form }) {
   const { ticket, context } = form;
   const { instrument } = context;
   const estimate = useEstimate(form);
@@ -32,4 +32,9 @@ export function Estimate({ form }) {
       </Panel>
     </>
   );
+});
+
+/** The charges and cautions of the form on the live quote, rendered after the keystroke's own paint. */
+export function Estimate({ form }) {
+  return <EstimatePanel form={useDeferredValue(form)} />;
 }

@@ -5,9 +5,9 @@ import { SignUpScreen } from './SignUpScreen';
 import { WelcomeScreen } from './WelcomeScreen';
 
 export const routes = [
-  { name: 'Welcome', path: 'welcome', component: WelcomeScreen },
-  { name: 'SignIn', path: 'sign-in', component: SignInScreen },
-  { name: 'SignUp', path: 'sign-up', component: SignUpScreen },
-  { name: 'PhoneSignIn', path: 'phone-sign-in', component: PhoneSignInScreen },
-  { name: 'ForgotPassword', path: 'forgot-password', component: ForgotPasswordScreen },
+  { name: 'Welcome', path: 'welcome', getComponent: () => WelcomeScreen },
+  { name: 'SignIn', path: 'sign-in', getComponent: () => SignInScreen },
+  { name: 'SignUp', path: 'sign-up', getComponent: () => SignUpScreen },
+  { name: 'PhoneSignIn', path: 'phone-sign-in', getComponent: () => PhoneSignInScreen },
+  { name: 'ForgotPassword', path: 'forgot-password', getComponent: () => ForgotPasswordScreen },
 ];

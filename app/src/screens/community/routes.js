@@ -9,18 +9,18 @@ export const tab = {
   name: 'Community',
   path: 'community',
   icon: 'people',
-  component: CommunityScreen,
+  getComponent: () => CommunityScreen,
 };
 
 export const routes = [
-  { name: 'Post', path: 'post/:postId', component: PostScreen },
+  { name: 'Post', path: 'post/:postId', getComponent: () => PostScreen },
   {
     name: 'Compose',
     path: 'compose',
-    component: ComposeScreen,
+    getComponent: () => ComposeScreen,
     options: { animation: 'slide_from_bottom' },
   },
-  { name: 'Profile', path: 'people/:userId', component: ProfileScreen },
-  { name: 'Follows', path: 'following', component: FollowsScreen },
-  { name: 'BlockedPeople', path: 'blocked', component: BlockedPeopleScreen },
+  { name: 'Profile', path: 'people/:userId', getComponent: () => ProfileScreen },
+  { name: 'Follows', path: 'following', getComponent: () => FollowsScreen },
+  { name: 'BlockedPeople', path: 'blocked', getComponent: () => BlockedPeopleScreen },
 ];

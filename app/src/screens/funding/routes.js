@@ -6,10 +6,10 @@ import { TransferScreen } from './TransferScreen';
 import { WithdrawScreen } from './WithdrawScreen';
 
 export const routes = [
-  { name: 'Deposit', path: 'deposit', component: DepositScreen },
-  { name: 'Withdraw', path: 'withdraw', component: WithdrawScreen },
-  { name: 'Convert', path: 'convert', component: ConvertScreen },
-  { name: 'Transfer', path: 'transfer/:transferId', component: TransferScreen },
-  { name: 'BankAccounts', path: 'bank-accounts', component: BankAccountsScreen },
-  { name: 'NewBankAccount', path: 'bank-accounts/new', component: NewBankAccountScreen },
+  { name: 'Deposit', path: 'deposit', getComponent: () => DepositScreen },
+  { name: 'Withdraw', path: 'withdraw', getComponent: () => WithdrawScreen },
+  { name: 'Convert', path: 'convert', getComponent: () => ConvertScreen },
+  { name: 'Transfer', path: 'transfer/:transferId', getComponent: () => TransferScreen },
+  { name: 'BankAccounts', path: 'bank-accounts', getComponent: () => BankAccountsScreen },
+  { name: 'NewBankAccount', path: 'bank-accounts/new', getComponent: () => NewBankAccountScreen },
 ];

@@ -5,6 +5,10 @@ export { InboxButton as HeaderButton } from '../../components/inbox/InboxButton'
 export { NotificationListener as Listener } from '../../components/inbox/NotificationListener';
 
 export const routes = [
-  { name: 'Inbox', path: 'inbox', component: InboxScreen },
-  { name: 'NotificationSettings', path: 'inbox/settings', component: NotificationSettingsScreen },
+  { name: 'Inbox', path: 'inbox', getComponent: () => InboxScreen },
+  {
+    name: 'NotificationSettings',
+    path: 'inbox/settings',
+    getComponent: () => NotificationSettingsScreen,
+  },
 ];

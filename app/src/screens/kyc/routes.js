@@ -7,7 +7,7 @@ export const routes = [
   {
     name: 'AccountOpening',
     path: 'live-account',
-    component: AccountOpeningScreen,
+    getComponent: () => AccountOpeningScreen,
     needsNoAccount: true,
   },
 ];

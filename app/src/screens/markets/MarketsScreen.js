@@ -1,7 +1,7 @@
 import { MARKET_NAMES } from '@aliquot/core/instruments';
 import { StyleSheet } from 'react-native';
 import { BriefCard } from '../../components/assistant/BriefCard';
-import { Column, Loaded, Pills, Scroll, optionsFrom } from '../../components/kit';
+import { Column, Deferred, Loaded, Pills, Scroll, optionsFrom } from '../../components/kit';
 import { GreyMarket } from '../../components/markets/GreyMarket';
 import { IndexCards } from '../../components/markets/IndexCards';
 import { MarketHours } from '../../components/markets/MarketHours';
@@ -44,9 +44,11 @@ export function MarketsScreen() {
             <IndexCards indices={overview.indices} sparklines={sparklines} />
             <Shortcuts shortcuts={TOOLS} />
             {isPro && market === 'HK' && <GreyMarket />}
-            <Movers overview={overview} sparklines={sparklines} />
-            <BriefCard market={market} />
-            <NewsSection market={market} />
+            <Deferred>
+              <Movers overview={overview} sparklines={sparklines} />
+              <BriefCard market={market} />
+              <NewsSection market={market} />
+            </Deferred>
           </>
         )}
       </Loaded>

@@ -2,7 +2,7 @@ import { currencyOf, isGrey } from '@aliquot/core/instruments';
 import { useNavigation } from '@react-navigation/native';
 import { BriefCard } from '../../components/assistant/BriefCard';
 import { TickerPosts } from '../../components/community/TickerPosts';
-import { Button, Column, Loaded, Row, Screen } from '../../components/kit';
+import { Button, Column, Deferred, Loaded, Row, Screen } from '../../components/kit';
 import { MarketHours } from '../../components/markets/MarketHours';
 import { NewsSection } from '../../components/markets/NewsSection';
 import { Shortcuts } from '../../components/markets/Shortcuts';
@@ -55,13 +55,15 @@ function StockPage({ instrument }) {
       </Column>
       <PriceChart instrument={instrument} />
       <Shortcuts shortcuts={shortcutsFor(instrument, isPro)} />
-      <HeldPosition symbol={symbol} />
-      <BriefCard symbol={symbol} />
-      <KeyFigures instrument={instrument} />
-      {type === 'stock' && <EarningsCard instrument={instrument} />}
-      <NewsSection symbol={symbol} />
-      {type !== 'index' && <Filings symbol={symbol} />}
-      <TickerPosts symbol={symbol} />
+      <Deferred>
+        <HeldPosition symbol={symbol} />
+        <BriefCard symbol={symbol} />
+        <KeyFigures instrument={instrument} />
+        {type === 'stock' && <EarningsCard instrument={instrument} />}
+        <NewsSection symbol={symbol} />
+        {type !== 'index' && <Filings symbol={symbol} />}
+        <TickerPosts symbol={symbol} />
+      </Deferred>
     </>
   );
 }

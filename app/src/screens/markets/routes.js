@@ -9,13 +9,13 @@ export const tab = {
   name: 'Markets',
   path: 'markets',
   icon: 'stats-chart',
-  component: MarketsScreen,
+  getComponent: () => MarketsScreen,
 };
 
 export const routes = [
-  { name: 'Search', path: 'search', component: SearchScreen },
-  { name: 'Stock', path: 'stock/:symbol', component: StockScreen },
-  { name: 'Screener', path: 'screener', component: ScreenerScreen },
-  { name: 'Compare', path: 'compare', component: CompareScreen },
-  { name: 'Article', path: 'news/:id', component: ArticleScreen },
+  { name: 'Search', path: 'search', getComponent: () => SearchScreen },
+  { name: 'Stock', path: 'stock/:symbol', getComponent: () => StockScreen },
+  { name: 'Screener', path: 'screener', getComponent: () => ScreenerScreen },
+  { name: 'Compare', path: 'compare', getComponent: () => CompareScreen },
+  { name: 'Article', path: 'news/:id', getComponent: () => ArticleScreen },
 ];

@@ -7,14 +7,14 @@ import { FeeScheduleScreen } from './FeeScheduleScreen';
 import { MeScreen } from './MeScreen';
 import { PhoneNumberScreen } from './PhoneNumberScreen';
 
-export const tab = { name: 'Me', path: 'me', icon: 'person', component: MeScreen };
+export const tab = { name: 'Me', path: 'me', icon: 'person', getComponent: () => MeScreen };
 
 export const routes = [
-  { name: 'DisplayName', path: 'me/name', component: DisplayNameScreen },
-  { name: 'EmailAddress', path: 'me/email', component: EmailAddressScreen },
-  { name: 'PhoneNumber', path: 'me/phone', component: PhoneNumberScreen },
-  { name: 'ChangePassword', path: 'me/password', component: ChangePasswordScreen },
-  { name: 'CloseAccount', path: 'me/close', component: CloseAccountScreen },
-  { name: 'FeeSchedule', path: 'fees', component: FeeScheduleScreen },
-  { name: 'Disclosures', path: 'disclosures', component: DisclosuresScreen },
+  { name: 'DisplayName', path: 'me/name', getComponent: () => DisplayNameScreen },
+  { name: 'EmailAddress', path: 'me/email', getComponent: () => EmailAddressScreen },
+  { name: 'PhoneNumber', path: 'me/phone', getComponent: () => PhoneNumberScreen },
+  { name: 'ChangePassword', path: 'me/password', getComponent: () => ChangePasswordScreen },
+  { name: 'CloseAccount', path: 'me/close', getComponent: () => CloseAccountScreen },
+  { name: 'FeeSchedule', path: 'fees', getComponent: () => FeeScheduleScreen },
+  { name: 'Disclosures', path: 'disclosures', getComponent: () => DisclosuresScreen },
 ];

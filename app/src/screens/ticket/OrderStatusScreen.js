@@ -2,8 +2,7 @@ import { ZERO } from '@aliquot/core/decimal';
 import { isWorking } from '@aliquot/core/orders/states';
 import { remainderOf } from '@aliquot/core/ticket/draft';
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue } from 'react';
-import { Button, Card, Column, Icon, Loaded, Row, Screen } from '../../components/kit';
+import { Button, Card, Column, Deferred, Icon, Loaded, Row, Screen } from '../../components/kit';
 import { OrderButtons } from '../../components/orders/OrderButtons';
 import { OrderCharges } from '../../components/orders/OrderCharges';
 import { OrderFills } from '../../components/orders/OrderFills';
@@ -35,10 +34,6 @@ function AskAssistant({ order, instrument }) {
 
 function Details({ order, instrument }) {
   const navigation = useNavigation();
-  // The outcome is drawn first, since the customer is waiting for it.
-  const isDue = useDeferredValue(true, false);
-  if (!isDue) return null;
-
   return (
     <>
       {(isWorking(order) || order.status === 'rejected') && (
@@ -65,7 +60,9 @@ function Status({ order }) {
       {(instrument) => (
         <>
           <OrderOutcome order={order} instrument={instrument} />
-          <Details order={order} instrument={instrument} />
+          <Deferred>
+            <Details order={order} instrument={instrument} />
+          </Deferred>
         </>
       )}
     </Loaded>

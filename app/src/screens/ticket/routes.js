@@ -6,9 +6,9 @@ export const routes = [
   {
     name: 'Ticket',
     path: 'ticket/:symbol',
-    component: TicketScreen,
+    getComponent: () => TicketScreen,
     options: { animation: 'slide_from_bottom' },
   },
-  { name: 'OrderStatus', path: 'order/:orderId', component: OrderStatusScreen },
-  { name: 'EnableOptions', path: 'enable-options', component: EnableOptionsScreen },
+  { name: 'OrderStatus', path: 'order/:orderId', getComponent: () => OrderStatusScreen },
+  { name: 'EnableOptions', path: 'enable-options', getComponent: () => EnableOptionsScreen },
 ];

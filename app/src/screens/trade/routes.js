@@ -4,5 +4,5 @@ export const tab = {
   name: 'Trade',
   path: 'trade',
   icon: 'swap-horizontal',
-  component: TradeScreen,
+  getComponent: () => TradeScreen,
 };

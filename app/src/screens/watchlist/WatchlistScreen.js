@@ -6,6 +6,7 @@ import {
   Chips,
   Column,
   FloatingButton,
+  LIVE_LIST_PROPS,
   List,
   Row,
   optionsFrom,
@@ -91,9 +92,7 @@ export function WatchlistScreen({ navigation }) {
             onRemove={unwatch.mutate}
           />
         )}
-        // Each mounted row takes live quotes, so few are kept beyond the screen.
-        windowSize={3}
-        maxToRenderPerBatch={3}
+        {...LIVE_LIST_PROPS}
         empty={{
           icon: 'star-outline',
           title: 'Nothing on your watchlist',

@@ -4,5 +4,5 @@ export const tab = {
   name: 'Watchlist',
   path: 'watchlist',
   icon: 'star',
-  component: WatchlistScreen,
+  getComponent: () => WatchlistScreen,
 };
