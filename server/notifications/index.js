@@ -2,7 +2,7 @@ import { DAY_MS } from '@aliquot/core/dates';
 import { createAlertSettings } from './alert-settings.js';
 import { createInbox } from './inbox.js';
 import { Device, MutedTopic, Notification } from './models.js';
-import { createNotify } from './notify.js';
+import { createNotifier } from './notify.js';
 import { notificationRoutes } from './routes.js';
 
 export const models = { Notification, Device, MutedTopic };
@@ -22,7 +22,7 @@ export function create(context) {
   });
 
   return {
-    service: { notify: createNotify(context), inbox },
+    service: { ...createNotifier(context), inbox },
     routes: notificationRoutes(context, { inbox, alertSettings }),
   };
 }

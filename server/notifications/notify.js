@@ -13,10 +13,16 @@ export function notifyOwner(book, notice) {
 }
 
 /** The same, for work that moves no money. */
-export function createNotify({ db, bus, clock }) {
-  return async (userId, notice, transaction) => {
-    const data = rowOf(userId, notice, toInstant(clock.now()));
-    await db.saveAll(db.models.Notification, [data], transaction);
-    transaction.afterCommit(() => bus.publish('events', [{ userId, type: 'notification', data }]));
-  };
+export function createNotifier({ db, bus, clock }) {
+  /** Stores `[{userId, notice}]` with one statement. */
+  async function notifyAll(deliveries, transaction) {
+    const rows = deliveries.map(({ userId, notice }) =>
+      rowOf(userId, notice, toInstant(clock.now())),
+    );
+    await db.saveAll(db.models.Notification, rows, transaction);
+    const events = rows.map((data) => ({ userId: data.userId, type: 'notification', data }));
+    transaction.afterCommit(() => bus.publish('events', events));
+  }
+  const notify = (userId, notice, transaction) => notifyAll([{ userId, notice }], transaction);
+  return { notify, notifyAll };
 }

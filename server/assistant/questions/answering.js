@@ -6,8 +6,9 @@ const ANSWER_JOB = 'assistant.answer';
 const MOST_ATTEMPTS = 3;
 const PREVIEW_LENGTH = 140;
 
-function noticeOf({ id, question, answer, status }) {
-  const letters = [...(answer ?? question).replace(/\s+/g, ' ')];
+function noticeOf({ id, question, answer, extras, status }) {
+  const text = answer?.replace(`\n\n${extras.reading}`, '') ?? question;
+  const letters = [...text.replace(/\s+/g, ' ')];
   const body = letters.slice(0, PREVIEW_LENGTH).join('');
   return {
     kind: 'ai_answer',
@@ -36,17 +37,26 @@ export function createAnswering(context, answer, { perJob, concurrency, deadline
     }
   }
 
-  async function finish(row, transaction) {
-    const { id, userId, status, answer: text, outcome, extras, topic } = row;
-    const [changed] = await AiQuestion.update(
-      { status, answer: text, outcome, extras, topic },
-      { where: { id, status: 'generating' }, validate: false, transaction },
-    );
-    // Another server took over the lease and answered first.
-    if (!changed) return;
-    const event = { userId, type: 'ai.done', data: presentQuestion(row) };
-    transaction.afterCommit(() => bus.publish('events', [event]));
-    await notifications.notify(userId, noticeOf(row), transaction);
+  async function saveAnswers(rows, transaction) {
+    // Another server may have taken over the lease and answered first.
+    const unanswered = await db.find(AiQuestion, {
+      attributes: ['id'],
+      where: { id: rows.map(({ id }) => id), status: 'generating' },
+      order: ['id'],
+      lock: true,
+      transaction,
+    });
+    const saved = rows.filter((row) => unanswered.some(({ id }) => id === row.id));
+    if (saved.length === 0) return;
+    await db.saveAll(AiQuestion, saved, transaction);
+    const events = saved.map((row) => ({
+      userId: row.userId,
+      type: 'ai.done',
+      data: presentQuestion(row),
+    }));
+    transaction.afterCommit(() => bus.publish('events', events));
+    const deliveries = saved.map((row) => ({ userId: row.userId, notice: noticeOf(row) }));
+    await notifications.notifyAll(deliveries, transaction);
   }
 
   async function answerAll({ ids }, job) {
@@ -61,9 +71,7 @@ export function createAnswering(context, answer, { perJob, concurrency, deadline
         : await attempt(row, job.attempt === MOST_ATTEMPTS);
       if (result) finished.push(result);
     }
-    await db.write(async (transaction) => {
-      for (const row of finished) await finish(row, transaction);
-    });
+    await db.write((transaction) => saveAnswers(finished, transaction));
     if (finished.length < rows.length) throw new Error('Some questions need another attempt');
   }
 

@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 
-const MOST_AT_ONCE = 50;
+const MAX_BATCH_SIZE = 25;
 
 /**
  * Turns `handleAll(items)` into a function of one item. Calls that arrive while it runs travel
@@ -12,7 +12,7 @@ export function gathered(handleAll) {
   const waiting = [];
 
   async function flush() {
-    const calls = waiting.splice(0, MOST_AT_ONCE);
+    const calls = waiting.splice(0, MAX_BATCH_SIZE);
     if (calls.length === 0) return;
     const items = calls.map(({ item }) => item);
     const results = await handleAll(items).catch((error) => items.map(() => error));
