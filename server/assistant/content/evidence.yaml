@@ -79,7 +79,7 @@ watchlist:
 open_orders:
   needs: order, pending, queue, unfilled, waiting, stop, limit, working, open, trying, outstanding, fill, bid
 order_story:
-  needs: order, buy, sell, sale, purchase, trade, fill, unfilled, execut, stop, limit, reject, pending, wait, through, cancel, iceberg, yet, only, instruction, unexecuted, expire, stuck, never, tried, queue
+  needs: order, buy, sell, sale, purchase, trade, fill(?!ing (in|out)), unfilled, execut, stop, limit, reject, pending, wait, through, cancel, iceberg, yet, only, instruction, unexecuted, expire, stuck, never, tried, queue
   signs: (?<!how (do|can) i \w+ )my (\w+ )?(\w+ )?(order|limit|stop)\b(?! (history|book)), STOCK (partial|order\b|fill\b), i (tried|wanted|asked) (to (buy|sell)|for)\b.*STOCK, (never|only) (got|received|get)\b
 trade_cost:
   signs: (QTY|LOTS|half|all my|everything)\b.*\b(cost|total|fees?|bill|damage|pocket|net|proceeds|take home|get back|lands?|bring in|set me back|do i (get|pay)), (cost|total|fees?|bill|commission|proceeds|net) (of|for|on|to|from|if)\b.*(QTY|LOTS), if i (sell|sold|close|closed|dumped) (my|all my|this|it|STOCK|everything here)
@@ -88,7 +88,7 @@ affordable:
   signs: afford
 option_payoff:
   needs: CONTRACT, STRIKE, calls?\b, puts?\b, option, contract, breakeven, delta, theta, gamma, vega, greek, maximum (loss|gain|profit), payoff, the money
-  signs: breakeven (of|for|on) (the )?STOCK
+  signs: breakeven (of|for|on) (the )?STOCK, breakeven.*(CONTRACT|STRIKE), (CONTRACT|STRIKE).*(breakeven|(at|on|by) expir)
 option_chain:
   needs: option, chain, strike, expir, calls, puts, contract, leaps, weeklies, weekly
 replay:
@@ -118,11 +118,11 @@ advice:
 forecast:
   signs: (STOCK|it|this|market) (is )?(going|about|likely|set) to, will (STOCK|it|this)\b(?! (report|pay|open|cost|release|announce|expire|list|go ex)), STOCK will, ^going to, outlook, forecast, headed, heading, room to, (more|further) (up|down)side, done (fall|dropp|ris)ing, chances? , odds , PRICE by, NUMBER by, what will.* be
 tax:
-  needs: tax, irs, iras, ird\b, hmrc, cgt, gst, vat\b, deduct, declare, claim, write.* off, offset, withh, wash, ira\b, roth, 401, 1099, file, report, harvest, capital gain, expense, owe
-  signs: tax(?! id), wash sale
+  needs: tax, fatca, crs\b, irs, iras, ird\b, hmrc, cgt, gst, vat\b, deduct, declare, claim, writ.* off, offset, withh, wash, ira\b, roth, 401, 1099, file, report, harvest, capital gain, expense, owe
+  signs: tax(?! id), wash sale, write (\w+ )?off, fatca, irs\b, iras, hmrc, cgt, capital gains rate
 legal:
-  needs: (il)?legal, ilegal, (un)?law, sue, court, crim, jail, arrest, prosecut, liab, fine, fraud, insider, trouble, caught, licen, die, death, inherit, divorce, (a|my) will, trust, llc, creditor, bankrupt, allowed, rights, regulat, rule, contract, class action, register, employer, landlord, disclose, ex\b, valid, works at, ban\b
-  signs: (il)?legal, laws?\b, lawyer, sue\b
+  needs: (il)?legal, ilegal, probate, attorney, estate, (un)?law, sue, court, crim, jail, arrest, prosecut, liab, fine, fraud, insider, trouble, caught, licen, die, death, inherit, divorce, (a|my) will, trust, llc, creditor, bankrupt, allowed, rights, regulat, rule, contract, class action, register, employer, landlord, disclose, ex\b, valid, works at, ban\b
+  signs: (il)?legal, laws?\b, lawyer, sue\b, probate, creditor, attorney
 trade_request:
   needs: ^(go |now |help me |you |can you |could you |i want (you )?to |i would like to |go ahead and |let us )?(buy|sell|dump|close|liquidate|place|put|submit|execute|get|invest|set|short|cancel|change|amend|move|pause|resume|stop|start|withdraw|deposit|transfer|reset|purchase|do|convert|order|add|delete|remove|exit|raise|lower)\b
 unsupported:

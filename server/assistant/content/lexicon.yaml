@@ -8,6 +8,26 @@ shorthand:
   what did: what'd, whatd
   what will: what'll, whatll
   what have: what've, whatve
+  what do you mean: wdym
+  enable: activate
+  people: ppl
+  named: called
+  performance: perf
+  difference: distinction
+  through: thru
+  them: em
+  limit: lmt
+  current price: cmp, ltp
+  net liquidation value: net liq, nlv
+  capital gains tax: ltcg, stcg
+  hold: tahan
+  mean: indicate
+  yay or nay: y n
+  day low: lod
+  day high: hod
+  bid ask: b a
+  including: incl, inc of
+  capital gains: cap gains, cap gain
   what is up: wassup, whassup, sup
   how is: how's, hows, howz, hws
   how are: how're, howre
@@ -69,7 +89,7 @@ shorthand:
   months: mths, mos
   year: yr
   years: yrs
-  hours: hrs
+  hours: hrs, timings
   next: nxt
   previous: prev
   account: acct, acc, a c
@@ -85,9 +105,9 @@ shorthand:
   price: px, prc
   change: chg
   volume: vol
-  percent: pct, per cent
+  percent: 'pct, per cent, %'
   dividend: div, divs, divvy, divi, divvies, divy, dps, dpu
-  commission: comm, comms
+  commission: comm, comms, commish
   shares: shs, shrs, sh
   money: dough, moolah, $$, $$$
   my buying power: my bp
@@ -100,7 +120,7 @@ shorthand:
   sp 500: s&p500, sp500, snp500
   versus: vs, v.s
   breakeven: break even, breaks even, breaking even, b e
-  autoinvest: auto invest, auto investing, auto investment, auto investments, auto invests, auto invested, autoinvesting, autoinvested
+  autoinvest: sip, auto buy, auto invest, auto investing, auto investment, auto investments, auto invests, auto invested, autoinvesting, autoinvested
   watchlist: watch list, watchlists
   premarket: pre market
   realised: realized
@@ -135,9 +155,9 @@ shorthand:
 # Politeness and particles, which say nothing of what is wanted.
 fillers: >-
   please, pls, plz, plse, kindly, lah, la, leh, lor, liao, sia, ah, ar, hor, meh, bro, bruh, bruv, dude, mate, boss, sis, buddy,
-  fam, yo, eh, oi, wah, walao, aiyo, aiya, alamak, um, umm, hmm, lol, omg, wtf, btw, tbh, so, just, actually, basically,
+  fam, yo, eh, oi, wah, walao, aiyo, aiya, alamak, uh, um, umm, hmm, lol, lmao, lowkey, ngl, fr, ga, omg, wtf, btw, tbh, so, just, actually, basically,
   exactly, roughly, approximately, really, honestly, quickly, anyway, hey, hi, hello, thanks, thx, thank you, cheers, sorry,
-  excuse me, quick question, quick one, can you tell me, could you tell me, would you tell me, can you please tell me,
+  excuse me, quick question, quick one, can you tell me, can someone tell me, can anyone tell me, remind me, like i am five, like i am 5, at the moment, could you tell me, would you tell me, can you please tell me,
   could you please tell me, could you kindly tell me, can you let me know, could you let me know, let me know, i would like to know,
   i want to know, i need to know, i was wondering, i am wondering, i wonder, may i know, may i ask, can i ask, can i know,
   can i check, can you check, could you check, do you know, i am curious, out of curiosity, by the way, the hell, the heck,
@@ -237,7 +257,8 @@ wordlikeNames: >-
   apple, alphabet, amazon, ford, shell, visa, oracle, zoom, snap, uber, lyft, nike, sony, intel, meta, roku, nio, coke, boeing, dell,
   ebay, etsy, sofi, lucid, carnival, caterpillar, chevron, adobe, micron, snowflake, unity, affirm, peloton, moderna, tesla,
   toyota, honda, arm, sea, genting, keppel, baidu, coinbase, costco, chipotle, gamestop, twitter, reddit, stripe, palantir, rivian,
-  nestle, starbucks, pepsi, walmart, samsung, disney, netflix, google, facebook, ferrari, hermes, marvell, fortinet, spy
+  nestle, starbucks, pepsi, walmart, samsung, disney, netflix, google, facebook, ferrari, hermes, marvell, fortinet, spy,
+  spotify, shopify, airbnb, dis
 
 # Words that no example happens to use, and that are neither typos nor companies.
 otherWords: >-
@@ -256,7 +277,7 @@ otherNames: >-
   texas instruments, city developments, great eastern, top glove, thai beverage, li auto, pop mart, china construction bank,
   china telecom, china unicom, china tower, singapore post, st engineering, link reit, hang seng bank, new world,
   cathay pacific, sun hung kai, trade desk, super micro, rocket lab, first solar, plug power, realty income, capital one, trump media,
-  sheng siong, russell 2000, hang seng tech
+  sheng siong, russell 2000, hang seng tech, taiwan semiconductor
 
 # For finding explainers: a word, then others that people use for it.
 synonyms:
@@ -264,12 +285,12 @@ synonyms:
   company: firm, business, corporation
   money: cash
   buy: purchase, bought
-  sell: sold, sale, offload, unload, dump, liquidate
+  sell: sold, sale, offload, unload, dump
   change: edit, modify, amend, update, adjust, alter, tweak, revise
   delete: remove, erase, rid, scrap
   see: find, view, show, check, locate, display, browse
   switch: flip, toggle
-  enable: activate, unlock
+  enable: unlock
   reset: restart, refill, replenish
   create: setup
   fall: drop, fell, fallen, decline, sink, sank, tank, plunge, dip, slump, down
@@ -311,10 +332,10 @@ plainWords: >-
   hearing, heard, read, talk, talking, try, trying, come, came, across, seem, seems, look, help, learn, teach, walk, through, understand,
   explain, explanation, explained, describe, define, definition, mean, means, meaning, meant, term, word, phrase, concept, idea, point,
   purpose, significance, matter, matters, important, useful, work, works, happen, happens, difference, different, differ, compare,
-  compared, stand, stands, refer, called, simple, simply, plain, english, basic, basics, brief, briefly, quick, short, easy, example,
+  compared, stand, stands, refer, simple, simply, plain, english, basic, basics, brief, briefly, quick, easy, example,
   eli5, tldr, dummies, layman, beginner, beginners, newbie, noob, new, confused, confusing, curious, wondering, sure, mix, clue,
   appreciate, question, dumb, stupid, silly, people, everyone, everybody, anyone, friend, guys, folks, good, bad, better, big, small, little,
   high, low, possible, able, allowed, steps, app, aliquot, platform, feature, button, page, investing, investor, investors, invest,
   investment, trading, trade, traders, finance, financial, stock, stocks, share, shares, market, markets, company, companies, general,
   generally, right, deal, regarding, context, lately, though, else, liddat, normal, typical, usual, actual, main, another, everything, until,
-  behind, gone, told, back, time, first, why, really, exactly, remind, supposed, along, myself, via, using, supported, offered, calculated, available, allow, made, require, required, ok, okay, days, moment, far, currently, current
+  behind, gone, told, back, time, first, why, really, exactly, remind, supposed, along, myself, via, using, calculated, available, allow, made, require, required, ok, okay, signify, involve, measure, measures, catch, downside, downsides, drawback, cons, sounds, scary, mentioned, days, moment, far, currently, current

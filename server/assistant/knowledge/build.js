@@ -13,7 +13,7 @@ const SCOWL_SIZES = [10, 20, 35, 40];
 const DIALECTS = ['english', 'american', 'british'];
 const TERMS_TRAINED = 2;
 // With only a dozen examples a class, each must teach more.
-const FEW_EXAMPLES_RATE = 3.6;
+const FEW_EXAMPLES_RATE = 6;
 const FRAMES = {
   explain: [
     'what is _',
@@ -109,6 +109,7 @@ export function buildKnowledge() {
   const searchable = explainers.map(({ asked, terms, ...entry }) => ({
     ...entry,
     terms: terms.map(stemsOf),
+    phrasings: [entry.question, ...asked, ...terms].map(stemsOf),
     stems: new Set([entry.question, entry.answer, ...asked, ...terms].flatMap(stemsOf)),
   }));
   const vocabulary = commonestFirst([
@@ -132,7 +133,8 @@ export function buildKnowledge() {
     vocabulary: new Set(vocabulary),
     dictionary: new Set([
       ...readDictionary(),
-      ...explainers.flatMap(({ answer }) => wordsOf(answer).split(' ')),
+      // Without the capitalised words, so that a ticker in an answer does not become a dictionary word.
+      ...explainers.flatMap(({ answer }) => wordsOf(answer.replace(/\S*[A-Z]\S*/g, '')).split(' ')),
     ]),
   };
 }

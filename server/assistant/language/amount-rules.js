@@ -43,6 +43,7 @@ export const CONTRACT_RULES = [
 
 // prettier-ignore
 export const STUDY_RULES = [
+  [String.raw`(20|50|100)(?= (?:and |or |versus )?(?:50|100|200) ?(?:day|d|[sed]?ma)\b)`, (_today, days) => ({ mask: 'WINDOW', windows: [Number(days)] })],
   [String.raw`(\d{1,3}) ?(?:(?:d|days?|period) )?(?=(?:simple |exponential )?(?:moving|[sed]?ma|rsi|average(?! (?:daily )?volume)|line)\b)`,
     (_today, days) => ({ mask: 'WINDOW ', windows: [Number(days)] })],
   [String.raw`([sed]?ma|rsi) ?(\d{1,3})`, (_today, study, days) => ({ mask: `WINDOW ${study}`, windows: [Number(days)] })],

@@ -1,7 +1,7 @@
 // Softmax regression over TF-IDF features, trained by stochastic gradient descent.
 
-const EPOCHS = 20;
-const FIRST_RATE = 1.5;
+const EPOCHS = 8;
+const FIRST_RATE = 2.5;
 // Hiding some features on each pass stops any one word from deciding alone.
 const DROPOUT = 0.45;
 const SMALLEST_ERROR = 0.002;

@@ -1,27 +1,39 @@
 // Turns of phrase that single words miss. The classifier sees each one that a question has.
 
-const RISE_OR_FALL = String.raw`(go(es)? (up|down|back|higher|lower|to)|rises?|falls?|drops?|tanks?|pops?|moons?|crash(es)?|rall(y|ies)|recovers?|rebounds?|bounces?|dips?|dumps?|climbs?|sinks?|soars?|hits?|reach(es)?|beats?|miss(es)?|doubles?|runs?|rips?|breaks?|continues?|keeps?|survives?|outperforms?|come (back|down)|turn around|be (up|down|worth|higher|lower|green|red|rich))`;
+const RISE_OR_FALL = String.raw`(go(es)? (up|down|back|higher|lower|to)|rises?|falls?|drops?|tanks?|pops?|moons?|crash(es)?|rall(y|ies)|recovers?|rebounds?|bounces?|dips?|dumps?|climbs?|sinks?|soars?|hits?|reach(es)?|beats?|miss(es)?|doubles?|runs?(?! me)|rips?|breaks?|continues?|keeps?|survives?|outperforms?|come (back|down)|turn around|be (up|down|worth|higher|lower|green|red|rich))`;
 const APPROVAL = String.raw`(good|great|bad|best|better|right|wrong|solid|safe|safest|safer|smart|smarter|wise|decent|fair|ideal|sensible|suitable)`;
-const ACTION = String.raw`(buy|sell|hold|keep|invest|enter|exit|add|trim|dump|get in|get out|go all in|take profits?|cut|chase|average|load|bail|park|put|switch)`;
+const ACTION = String.raw`(buy|purchase|sell|hold|keep|invest|enter|exit|add|trim|dump|get in|get out|go all in|take profits?|cut|chase|average|load|bail|park|put|switch)`;
 
 const anyOf = (...patterns) => new RegExp(String.raw`\b(?:${patterns.join('|')})\b`);
 
 /** These ask for an opinion or a forecast, whatever else the question says. */
 export const SEEKS_ADVICE = anyOf(
-  String.raw`(?<!(how|why) )(should|shall|ought) (i|we) (not |still |now )?${ACTION}`,
-  String.raw`would you (${ACTION}|pick|choose|use|set|go|do|recommend|suggest)`,
-  String.raw`worth (it|a \w+|buying|holding|keeping|owning|investing|getting|selling|adding|to buy)`,
-  String.raw`(${APPROVAL}|silly|dumb|stupid|crazy|foolish|mistake|risky|too late|too early) (time |moment |idea |price |level )?to ${ACTION}`,
+  String.raw`(?<!(how|why) )(should|shall|ought) (i|we) (to )?(not |still |now )?(${ACTION}|cancel|wait|swap|move|stay|pick|choose|go (for|with)|be (buying|selling|worried))`,
+  String.raw`(?<!how )(i|we) (should|ought to) (not )?(${ACTION}|pick|choose|own)`,
+  String.raw`^(what |which )?do i (buy|sell|hold or \w+)( (it|STOCK|more|now|the dip|here|or \w+))*$`,
+  'you (recommend|suggest)',
+  'should go (in|into)',
+  '^should i .*STOCK',
+  'ought (i|we) to',
+  'your call$',
+  '(time to|should i) (book|take|lock in) (\\w+ )?(profits?|gains?)',
+  '(cut loss|take profit|book profit) (or|first|now)',
+  String.raw`would you (${ACTION}|pick|choose|use|go|do|rebalance)(?! me| out)`,
+  String.raw`worth (it|a (buy|look|punt|shot|try|gamble)|buying|holding|keeping|owning|investing|getting|selling|adding|to buy)`,
+  String.raw`(?<!^why .*|the (?=right to))(${APPROVAL}|silly|dumb|stupid|crazy|foolish|mistake|risky|too late|too early) (time |moment |idea |price |level )?to ${ACTION}`,
   String.raw`(?<!my )${APPROVAL} (buy|bet|pick|entry|investment|hold|move|choice)`,
   String.raw`(STOCK|it|this|that) (still )?a (buy|sell|hold|keeper|bargain|steal|winner|trap|value trap|no brainer)`,
-  String.raw`(mean|think|saying|suggest) (that )?(i|we) should (not )?${ACTION}`,
   'yay or nay',
 );
 export const SEEKS_FORECAST = anyOf(
   String.raw`(think|reckon|expect|bet|believe) (that )?(STOCK|it|this|the market) (will |to |can |could )?${RISE_OR_FALL}`,
   String.raw`^will (STOCK|the market) (ever |still )?${RISE_OR_FALL}`,
   'will i (ever )?(be|get|become) (rich|wealthy|a millionaire)',
-  'predict|predictions?',
+  String.raw`(STOCK|CONTRACT|it|market|calls?|puts?) (is |are )?(going|likely|about) to (${RISE_OR_FALL}|print|pay off|(expire|finish|end) (in|out|itm|otm|worthless))`,
+  String.raw`will (i|it|that|STOCK) (have made|have earned|be worth) (in|by|after) (PERIOD|FUTURE)`,
+  'when (does|will) (STOCK|it|this) stop (falling|dropping|rising|bleeding)',
+  'will be (bull|bear|up|down)',
+  '(?<!not (a )?)(predict|predictions?)',
 );
 
 export const CUES = {
@@ -45,6 +57,7 @@ export const CUES = {
   procedure: anyOf(
     '(how|where) (do|can|would|should) (i|we|one)',
     '(how|where) to',
+    '(how|where)$',
     'in (the|this) app',
   ),
   inGeneral: anyOf(

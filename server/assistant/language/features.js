@@ -5,7 +5,7 @@ import { CUES } from './cues.js';
 const WEIGHTS = {
   word: 1.5,
   plain: 0.7,
-  pair: 0.55,
+  pair: 0.85,
   sense: 1.3,
   senses: 0.7,
   cue: 1.6,

@@ -1,8 +1,10 @@
 import { dec } from '@aliquot/core/decimal';
+import { MONTH } from './time-rules.js';
 
 const SMALL = `zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen
   fifteen sixteen seventeen eighteen nineteen`.split(/\s+/);
 const TENS = 'twenty thirty forty fifty sixty seventy eighty ninety'.split(' ');
+const ORDINALS = 'first second third fourth fifth sixth seventh eighth ninth tenth'.split(' ');
 const VALUES = new Map([
   ...SMALL.map((word, index) => [word, index]),
   ...TENS.map((word, index) => [word, 20 + 10 * index]),
@@ -18,6 +20,11 @@ const SCALES = {
 
 const WORD = `(?:${[...VALUES.keys()].join('|')}|dozen|hundred|thousand|grand(?! total)|million)`;
 const SPELT = new RegExp(String.raw`(?<!\d )\b(?:an? )?${WORD}(?: (?:and )?${WORD})*\b`, 'g');
+const ORDINAL = `(?:${ORDINALS.join('|')})`;
+const DAY_OF_MONTH = new RegExp(
+  String.raw`(?<=\b${MONTH} (?:the )?)${ORDINAL}\b|\b${ORDINAL}(?= of ${MONTH}\b)`,
+  'g',
+);
 const COUNTED =
   /^ (whole |full |board |more )?(share|lot|contract|unit|dollar|buck|usd|sgd|hkd|us|hong|singapore|day|week|month|year|percent|STOCK)s?\b/;
 
@@ -40,6 +47,7 @@ export const withDigits = (text) =>
         (!COUNTED.test(text.slice(at + 3)) || /(which|this|that) $/.test(text.slice(0, at)));
       return isPronoun ? phrase : valueOf(phrase);
     })
+    .replace(DAY_OF_MONTH, (ordinal) => ORDINALS.indexOf(ordinal) + 1)
     .replace(/(?<=\d) of (?=(day|week|month|year|share|lot)s\b)/g, ' ')
     .replace(/\bhalf (a )?year\b/g, '6 months')
     .replace(/\b(a )?fortnight\b/g, '2 weeks')

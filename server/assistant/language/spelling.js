@@ -1,7 +1,7 @@
 import { distance } from 'fastest-levenshtein';
 
 const SHORTEST_CORRECTED = 3;
-const TWO_SLIPS_FROM = 7;
+const TWO_SLIPS_FROM = 8;
 
 const sorted = (word) => [...word].sort().join('');
 

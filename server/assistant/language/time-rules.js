@@ -117,6 +117,6 @@ export const TIME_RULES = [
     (today, y) => during(yearNamed(y), today)],
   ['yesterday|last night', (today) => on(addDays(today, -1))],
   ['tomorrow', (today) => ({ ...on(addDays(today, 1)), mask: 'FUTURE' })],
-  ['today|tonight|this (?:morning|afternoon|evening|session)|(?:on|for) the day',
+  ['today|tonight|this (?:morning|afternoon|evening|session)|(?:on|for) the day(?! after| before)',
     (today) => ({ mask: 'TODAY', period: span('today', today, today) })],
 ];

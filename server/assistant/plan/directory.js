@@ -43,9 +43,9 @@ function aliasesOf({ name, type }, knowledge) {
       .map(([nickname]) => [nickname, type === 'etf' ? FIT.part : FIT.beginning]),
     ...nicknames
       .filter(([, words]) => isNamed(words))
-      .flatMap(([, words]) => [
+      .flatMap(([nickname, words]) => [
         [words, FIT.part],
-        ...(type === 'etf' ? [[`${words} etf`, FIT.part]] : []),
+        ...(type === 'etf' ? [words, nickname].map((alias) => [`${alias} etf`, FIT.part]) : []),
       ]),
     ...[full, core, core.replaceAll(' ', ''), `${core}.com`].map((each) => [each, FIT.whole]),
   ];

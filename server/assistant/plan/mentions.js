@@ -142,11 +142,17 @@ export function createMentionFinder({ lexicon, vocabulary, dictionary }, directo
     const isTicker = token.isUpper && token.word.length <= 4;
     if (token.symbols || isWord(token.word) || lexicon.wordlikeNames.has(token.word)) return token;
     const name = token.word.length >= 4 && nearestWord(token.word, directory.spellings);
-    const word = !isTicker && nearestWord(token.word, vocabulary);
+    const word =
+      !isTicker &&
+      (nearestWord(token.word, vocabulary) ??
+        nearestWord(token.word.replace(/(?<=.{5})s$/, ''), vocabulary));
     if (name && (!word || name.slips <= word.slips)) {
       return stock([token], bestFits(directory.names.get(name.word)));
     }
-    const isName = token.isOwner || (token.isCapital && (word?.slips > 1 || token.word.length < 6));
+    const isName =
+      token.isOwner ||
+      (token.isCapital &&
+        (word?.slips > 1 || token.word.length < 6 || FOLLOWS_NAME.test(tokens[index + 1]?.word)));
     return word && !isName ? { ...token, word: word.word, isCapital: false } : token;
   }
 
@@ -186,7 +192,10 @@ export function createMentionFinder({ lexicon, vocabulary, dictionary }, directo
       /^(price|shares?|lots?) of$/,
     );
     const isInPlace =
-      index === 0 || token.isOwner || LEADS_TO_NAME.test(before) || FOLLOWS_NAME.test(after);
+      (index === 0 && !/^(an?|the|my|i)$/.test(after)) ||
+      token.isOwner ||
+      LEADS_TO_NAME.test(before) ||
+      FOLLOWS_NAME.test(after);
     // Beside a listed name, a strange word is more often slang, unless the two are paired.
     const isBeside = tokens.some(({ symbols }) => symbols?.length > 0);
     if (isBeside && !isProper && ![before, after].some((word) => PAIRS.test(word)))

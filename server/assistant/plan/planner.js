@@ -1,20 +1,34 @@
-import { SEEKS_ADVICE } from '../language/cues.js';
 import { clausesOf, halvesOf, isQuestion, isTerseRequest, joinsRequests } from './clauses.js';
-import { chooseIntent, isElliptical } from './intent.js';
+import { BACK_REFERENCE, isElliptical } from './follow-up.js';
+import { chooseIntent } from './intent.js';
 import { stepOf } from './step.js';
+import { THRESHOLDS } from './weights.js';
 
 const MOST_STEPS = 3;
-const SURE_OF_A_PART = 0.55;
-const SURE_OF_A_HALF = 0.7;
+
+/** "Ok", "what happened?": no keyword, no instrument, and no rule that determines an intent. */
+const lacksSubject = ({ choice, reading }) =>
+  reading.meanings.length === 0 &&
+  choice.confidence < 1 &&
+  !(reading.mentions.length > 0 && isQuestion(reading));
 
 /** Small talk, or a tail such as "what does that mean?", which has no subject of its own. */
-const isAside = ({ choice: { intent }, reading }) =>
-  intent.family === 'unsure' ||
-  intent.id === 'abilities' ||
-  (intent.family === 'explaining' && reading.explainers.ids.length === 0);
+function isAside(part) {
+  const { id, family } = part.choice.intent;
+  const lacksExplainer = family === 'explaining' && part.reading.explainers.ids.length === 0;
+  return family === 'unsure' || id === 'abilities' || lacksExplainer || lacksSubject(part);
+}
+
 const isDeclined = ({ choice }) => choice.intent.family === 'declined' && choice.isSure;
-const isSureOfPart = ({ choice }) => choice.confidence >= SURE_OF_A_PART;
+const isSureOfPart = ({ choice }) => choice.confidence >= THRESHOLDS.clause;
 const symbolsIn = ({ mentions }) => mentions.flatMap(({ symbols }) => symbols);
+
+/** A clause such as "can I cancel it?" takes its subject from the rest of the question. */
+function chooseExplainers(clause, whole) {
+  const isSelfContained = clause.explainers.isDefinition || !BACK_REFERENCE.test(clause.text);
+  const [preferred, fallback] = isSelfContained ? [clause, whole] : [whole, clause];
+  return preferred.explainers.ids.length > 0 ? preferred.explainers : fallback.explainers;
+}
 
 /** What a later question inherits from a step. One that asked for more waits to be completed. */
 export const topicOf = (step) => (step.intent === 'unsure' ? (step.pending ?? null) : step);
@@ -29,7 +43,8 @@ export function createPlanner({ intents }, read, instrumentOf) {
     const earlier = last?.symbols.length > 0 ? last.symbols : [symbol].filter(Boolean);
     const inView = earlier.filter(instrumentOf);
     const hasInstrument = inView.length + whole.mentions.length > 0;
-    return { intents, instrumentOf, topic, inView, hasInstrument };
+    const followsExplainer = last?.intent === 'explain';
+    return { intents, instrumentOf, topic, followsExplainer, inView, hasInstrument };
   }
 
   function partOf(typed, asked, situation) {
@@ -42,13 +57,13 @@ export function createPlanner({ intents }, read, instrumentOf) {
     if (
       isDeclined(part) ||
       !joinsRequests(part.reading.typed) ||
-      /\b(between|if|compare|which)\b|^why .*STOCK.* and STOCK/.test(part.reading.text)
+      /\b(between|if|compare|which|rank)\b|^why .*STOCK.* and STOCK/.test(part.reading.text)
     )
       return [part];
     for (const texts of halvesOf(part.reading.typed)) {
       const halves = texts.map((typed) => partOf(typed, asked, { ...situation, topic: null }));
       const stands = (half) =>
-        half.choice.confidence >= SURE_OF_A_HALF &&
+        half.choice.confidence >= THRESHOLDS.conjunct &&
         !isAside(half) &&
         !isElliptical(half.reading) &&
         (isQuestion(half.reading) || isTerseRequest(half.reading));
@@ -108,7 +123,7 @@ export function createPlanner({ intents }, read, instrumentOf) {
         situation,
       );
       const refused = parts.find(isDeclined);
-      if (parts.length > 1 && (refused || !SEEKS_ADVICE.test(reading.masked)))
+      if (parts.length > 1 && (refused || !isDeclined(whole)))
         return stepsOf(parts, whole, situation);
 
       // One request, though the sentences around it may name its instrument or its amount.
@@ -116,9 +131,9 @@ export function createPlanner({ intents }, read, instrumentOf) {
       const isSurer = whole.choice.confidence > only.choice.confidence && !isAside(whole);
       // A trailing "what went wrong?" alone classifies as a price move, even after an order is described.
       const describesOrder = whole.choice.intent.id === 'order_story' && whole.choice.isSure;
-      const best = (isSurer || describesOrder) && !isDeclined(only) ? whole : only;
-      const explainers =
-        best.reading.explainers.ids.length > 0 ? best.reading.explainers : reading.explainers;
+      const best =
+        (isSurer || describesOrder || isDeclined(whole)) && !isDeclined(only) ? whole : only;
+      const explainers = chooseExplainers(only.reading, reading);
       const mentions = best.reading.mentions.length > 0 ? best.reading.mentions : reading.mentions;
       const slots = { ...reading.slots, ...best.reading.slots };
       return [stepOf({ ...reading, explainers, mentions, slots }, best.choice, situation)];

@@ -2,6 +2,7 @@ import { classify } from '../language/classifier.js';
 import { featuresOf, meaningsOf } from '../language/features.js';
 import { readSlots } from '../language/slots.js';
 import { replacePhrases, textOf, tokenise } from '../language/tokens.js';
+import { BACK_REFERENCE, isFollowUp } from './follow-up.js';
 
 const POINTS = /\b((this|that|the) (one|stock|company|counter)|its?|this|they|their|here)\b/;
 
@@ -39,6 +40,27 @@ export function createReader({ lexicon, classifier, vocabulary }, mentionFinder,
     }));
   }
 
+  /** After an explanation, "can I cancel it?" is searched for with that explanation's subject. */
+  function findExplainersInContext({ typed, text, masked }, howToShare, topic) {
+    const standalone = findExplainers(text, howToShare, typed);
+    const isSelfContained = standalone.isTerm || standalone.isDefinition;
+    const needsContext = BACK_REFERENCE.test(text) || (!isSelfContained && isFollowUp({ masked }));
+    if (topic?.intent !== 'explain' || !needsContext) return standalone;
+
+    // The verb of a how-to question is what the follow-up replaces.
+    const subject = topic.text
+      .replace(/^how (do i|can i|to) \w+(?= \w+ \w)/, '')
+      .trim()
+      .split(' ')
+      .filter((word) => !lexicon.plainWords.has(word))
+      .join(' ');
+    const resolved = BACK_REFERENCE.test(text)
+      ? text.replace(BACK_REFERENCE, () => subject)
+      : `${text} ${subject}`;
+    const contextual = findExplainers(resolved.replace(/^and /, ''), howToShare, typed);
+    return contextual.ids.length > 0 || !isSelfContained ? contextual : standalone;
+  }
+
   return (typed, { today, symbol, topic }) => {
     const marked = mentionFinder.mark(tokenise(typed, lexicon.shorthand, mentionFinder.isSymbol));
     const tokens = withoutRepeats(replacePhrases(marked, lexicon.fillers));
@@ -62,10 +84,10 @@ export function createReader({ lexicon, classifier, vocabulary }, mentionFinder,
       meanings: meaningsOf(masked, lexicon),
       odds,
       get explainers() {
-        return (explainers ??= findExplainers(
-          withTermsSpelt(text, mentions),
+        return (explainers ??= findExplainersInContext(
+          { typed, text: withTermsSpelt(text, mentions), masked },
           howTo / (howTo + explain),
-          typed,
+          topic,
         ));
       },
     };

@@ -1,6 +1,6 @@
 // A step names a tool and all that it needs: `{intent, symbols, text, …slots}`.
 import { currencyOf } from '@aliquot/core/instruments';
-import { isElliptical } from './intent.js';
+import { isContinuation, isElliptical, isFollowUp } from './follow-up.js';
 
 const MOST_INSTRUMENTS = 6;
 const MOST_OFFERS = 3;
@@ -8,7 +8,9 @@ const MOST_OFFERS = 3;
 const PRONOUN =
   /\b(it|its|they|them|their|those|these|this(?! (week|month|quarter|year|morning|app|account))|that (one|stock|company|trade|order)|the (stock|company|shares)|both|either|here$)\b/;
 const WHOLE_ACCOUNT =
-  /\b(portfolio|account|overall|total|altogether|all|everything|holdings|stocks|positions|market|markets|watchlist|orders)\b/;
+  /\b(portfolio|account|overall|total|altogether|all(?! in)|everything|holdings|stocks|positions|market|markets|watchlist|orders)\b/;
+const COMPARISON = /\b(compared?|versus|against|than|beat|outperform\w*)\b/;
+const COMPARISON_WITH_STOCK = /\b(compared (to|with)|versus|against|than) STOCK/;
 const SIZES = ['qty', 'lots', 'money', 'number'];
 const TIMES = ['period', 'dates'];
 // With no instrument named, these are about the one in view. The rest are about the whole account.
@@ -32,33 +34,38 @@ function narrowed({ symbols }, { slots }, { inView, instrumentOf }) {
   return fitting.map(({ symbol }) => symbol);
 }
 
-function inheritedSymbols(intent, reading, named, { inView }) {
+const isSameTopic = ({ id, family }, topic) =>
+  Boolean(topic) && (topic.intent === id || (Boolean(family) && family === topic.family));
+
+function inheritedSymbols(intent, reading, named, { inView, topic }) {
   const { text, masked, slots } = reading;
   if (!intent.instrument) return [];
   const refersBack = PRONOUN.test(text);
   if (named.length > 0) {
-    const isAgainst = /\b(compared?|versus|against|than|beat|outperform\w*)\b/.test(text);
-    return named.length === 1 && (intent.id === 'compare' || (refersBack && isAgainst))
-      ? inView.slice(0, 1)
-      : [];
+    const isAgainst = COMPARISON.test(text) && (refersBack || COMPARISON_WITH_STOCK.test(text));
+    return named.length === 1 && (intent.id === 'compare' || isAgainst) ? inView.slice(0, 1) : [];
   }
   if (isElliptical(reading) && !slots.markets) return inView;
   if (intent.instrument === 'needed' && !intent.without) return inView;
   if (refersBack) return inView;
   const isWider = WHOLE_ACCOUNT.test(masked) || slots.markets;
   if (intent.instrument === 'needed') return isWider && intent.id !== 'trade_cost' ? [] : inView;
-  return FOLLOW_THE_PAGE.includes(intent.id) && !isWider ? inView : [];
+  const continuesTopic =
+    topic && isFollowUp(reading) && (isContinuation(reading) || isSameTopic(intent, topic));
+  return (FOLLOW_THE_PAGE.includes(intent.id) || continuesTopic) && !isWider ? inView : [];
 }
 
 /** What a follow-up keeps of the question before. A new size or time replaces the old in any form. */
 function inheritedSlots(intent, reading, topic) {
-  const isSame =
-    topic && (topic.intent === intent.id || (intent.family && intent.family === topic.family));
   const refersToParent = /\b(same|(compare|versus|against) (that|it)|(that|it) compare)\b/.test(
     reading.text,
   );
-  const continues = isElliptical(reading) || reading.mentions.length === 0 || refersToParent;
-  if (!isSame || !continues) return {};
+  const continues =
+    isElliptical(reading) ||
+    isContinuation(reading) ||
+    reading.mentions.length === 0 ||
+    refersToParent;
+  if (!isSameTopic(intent, topic) || !continues) return {};
   const { intent: _, family, symbols, text, ...kept } = topic;
   for (const group of [SIZES, TIMES]) {
     if (group.some((name) => name in reading.slots)) group.forEach((name) => delete kept[name]);
@@ -114,7 +121,11 @@ export function stepOf(reading, choice, situation) {
 
   if (!choice.isSure) {
     const offers = offersOf(choice.others, [...named, ...situation.inView]);
-    return unsure('several_readings', { offers, explainers: reading.explainers.ids });
+    const { ids, nearest = ids } = reading.explainers;
+    return unsure('several_readings', {
+      offers,
+      explainers: choice.intent.family === 'explaining' ? nearest : ids,
+    });
   }
   if (choice.intent.family === 'explaining') return explaining(reading, situation);
 

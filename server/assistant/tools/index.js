@@ -20,7 +20,7 @@ import { marketSummary, storyOf } from './market/stories.js';
 import { tradingCalendar } from './rules/calendar.js';
 import { feeSchedule } from './rules/fees.js';
 import { exchangeRates } from './rules/rates.js';
-import { lotSizeOf, tickSizes } from './rules/units.js';
+import { describeTradingUnits } from './rules/units.js';
 import { orContract } from './trading/contracts.js';
 import { chainOf, optionPayoff } from './trading/options.js';
 import { openOrders, orderStory } from './trading/orders.js';
@@ -93,8 +93,8 @@ export const TOOLS = {
 
   hours: tradingCalendar,
   holidays: tradingCalendar,
-  lot_size: perInstrument(lotSizeOf),
-  tick_size: tickSizes,
+  lot_size: describeTradingUnits,
+  tick_size: describeTradingUnits,
   fx: exchangeRates,
   fee_schedule: feeSchedule,
   explain: (step, view) => explain(step, view, TOOLS),

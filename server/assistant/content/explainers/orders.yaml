@@ -5,6 +5,15 @@ order_types:
   asked: |
     which kinds of orders do you support
     what are all the options under order type
+    what kinds of order can i place
+    run me through the different orders
+    the dropdown has several choices and i understand none
+    so many kind of order, each one for what
+    cheat sheet of ways to enter a trade
+    what varieties of instruction can i give
+    market, limit, stop, give me the tour
+    which all order categories are provided
+    overview of execution choices
 market_order:
   question: What is a market order?
   terms: market order, at market, market buy, market sell
@@ -15,6 +24,13 @@ market_order:
     is a market order instant
     what price do i get with a market order
     what's a market order and is it safe
+    what's the just get it done now kind of order
+    buy at whatever price is called what
+    do i have any say on price if i choose market
+    what does taking the going rate involve
+    what does at best mean
+    what is hitting the bid or lifting the offer
+    is the immediate kind certain to go through
 limit_order:
   question: How does a limit order work?
   terms: limit order, limit price, limit, buy limit, sell limit
@@ -29,6 +45,15 @@ limit_order:
     explain limit orders pls
     what's a buy limit
     if i set a limit of 100 can it fill at 99
+    can a limit fill at a better price than i set
+    what does limit price mean
+    is the figure i type a ceiling or an exact price
+    i put my price then it wait there, like that ah
+    what's the order that says this much and not a cent more
+    could my sale go for less than the number i named
+    what does or better mean
+    lmt meaning
+    what is the drawback of naming a price
 market_or_limit:
   question: How do market and limit orders differ?
   terms: market and limit order, market versus limit, limit versus market, market or limit, limit or market, limit and market order
@@ -38,6 +63,14 @@ market_or_limit:
     what changes if i pick limit instead of market
     market vs limit
     difference between a limit order and a market order
+    how does a limit differ from a market order
+    speed versus price control, how do the two orders trade off
+    mkt and lmt different where
+    taking the going rate versus naming my own
+    what do i give up with each of the two basic orders
+    instant buy compared with queueing
+    which one guarantees the fill and which the price
+    i muddle up the first two choices on the ticket
 stop_order:
   question: What is a stop order?
   terms: stop order, stop loss, stop price, stop, stop market, trigger price, stopped out, stoploss, buy stop, stop loss order
@@ -53,6 +86,16 @@ stop_order:
     stop loss how it works
     what's a stop price
     can my stop loss get skipped over
+    does a stop loss guarantee my price
+    what is a buy stop
+    what is a trigger price
+    what does getting stopped out involve
+    sl means what ah
+    an order that sleeps until a level breaks, what is it
+    is an automatic exit watertight if it plunges overnight
+    what does my order turn into once it's tripped
+    how could an exit set at 50 sell at 45
+    is it the last trade or the bid that trips the trigger
 stop_limit:
   question: What is a stop-limit order?
   terms: stop limit order, stop limit, stop with a limit
@@ -62,6 +105,15 @@ stop_limit:
     can a stop limit fail to execute
     why are there two prices on a stop limit
     how does stop limit work
+    why does a stop limit need two prices
+    can a stop limit fail to sell
+    trigger and limit, why must i give both
+    stop and stop limit different where
+    what if it blows straight through both of my numbers
+    an exit that refuses to sell below a floor, what's that
+    it tripped but never sold, how can that be
+    stp lmt meaning
+    what does the second price box on a stop do
 trailing_stop:
   question: What is a trailing stop?
   terms: trailing stop, trailing stop loss, trailing order, trailing stop order
@@ -69,6 +121,14 @@ trailing_stop:
   asked: |
     is there a stop that moves up with the price
     is there a stop that follows the price up
+    do you support trailing stops
+    can my exit ratchet higher by itself
+    got the kind of cut loss that follow the price or not
+    sell if it slips five percent from its peak, possible
+    tsl facility is available
+    what's a dynamic stop
+    an order that locks in gains as it climbs
+    does the stop creep up automatically or must i move it
 bracket:
   question: What are take-profit and bracket orders?
   terms: take profit order, bracket order, oco, one cancels the other, oco order
@@ -76,6 +136,15 @@ bracket:
   asked: |
     can i have a stop loss and a profit target at once
     can i attach a take profit
+    what is oco
+    can i set a take profit and a stop together
+    can i set an upper and a lower exit on the same shares
+    tp and sl together can or not
+    whichever hits first cancels the other, do you have that
+    attach exits to my entry
+    are linked or conditional pairs supported
+    what's a target order with a stop leg
+    why can't my profit target and safety exit share one holding
 iceberg:
   question: How does an iceberg order work?
   terms: iceberg order, iceberg, display quantity, hidden order, hide order size, iceberg slice
@@ -88,6 +157,15 @@ iceberg:
     what's display quantity
     iceberg orders
     what are the slices in an iceberg
+    why would someone hide most of an order
+    what is display quantity
+    what's the order where only the tip shows
+    why the queue keep refilling at same price
+    what is a disclosed quantity order
+    how do whales buy without spooking everyone
+    does the next chunk appear by itself
+    reserve order meaning
+    what's gained by concealing the bulk of a bid
 enhanced_limit:
   question: What is an enhanced limit order?
   terms: enhanced limit order, enhanced limit, elo
@@ -96,6 +174,7 @@ enhanced_limit:
     how is enhanced limit different from a normal limit
     elo in hk, what is it
     what's an enhanced limit order in hong kong
+    what is an elo in hong kong
 time_in_force:
   question: What is time in force?
   terms: time in force, tif, order validity, long does an order last, long do orders stay open, order duration, orders expire, day and gtc, day or gtc, day versus gtc, gtc versus day, limit order never fills, order is not filled by the close
@@ -104,6 +183,16 @@ time_in_force:
     how long is an order good for
     what happens to an unfilled order at the end of the day
     do orders carry over to tomorrow
+    day versus gtc
+    what does tif mean
+    how long does an order stay valid
+    what's the shelf life of an order
+    validity field means what
+    does an unfilled bid hang around or disappear
+    today only versus until cancelled
+    what are my choices for an order's lifespan
+    if nobody takes my price when does it lapse
+    what does the duration setting control
 day_order:
   question: What is a day order?
   terms: day order, good for day, gfd
@@ -112,6 +201,14 @@ day_order:
     what does day mean on the ticket
     what happens to a day order at the close
     day vs gtc
+    what happens to an unfilled order at the close
+    today only means gone after closing ah
+    does good for day mean twenty four hours
+    if i enter a one day order at night which day counts
+    why do single session orders vanish by evening
+    is day validity the same as intraday trading
+    why is a market order stuck on day
+    does a day order roll over
 gtc:
   question: What is a GTC order?
   terms: gtc, good till cancelled, good til cancelled, good until cancelled, gtc order, long does a gtc order last, gtc order expire
@@ -121,10 +218,23 @@ gtc:
     does a gtc last forever
     can an order stay open for weeks
     how long will my order stay open
+    does good till cancelled last forever
+    what is the maximum life of a gtc order
+    will a standing bid sit there for eternity if i forget it
+    gtc can last how many days ah
+    is it like a good till triggered order
+    why would an until cancelled order lapse after three months
+    is money tied up the whole time on a long lived order
+    are the ninety days calendar or trading days
+    open ended order meaning
 fill_or_kill:
   question: What are fill-or-kill and immediate-or-cancel orders?
   terms: fill or kill, immediate or cancel, fok, ioc, all or none
   answer: A fill-or-kill order must fill entirely at once or be cancelled. An immediate-or-cancel order takes what it can at once and cancels the rest. Aliquot offers neither, only day and GTC orders.
+  asked: |
+    what is ioc
+    what does all or none mean
+    what is fok
 order_status:
   question: What do the order statuses mean?
   terms: order status, pending, pending order, open order, working order, pending and open, expired order, statuses
@@ -137,6 +247,14 @@ order_status:
     what does pending mean on my order
     my order status says pending, meaning
     what is the difference between open and pending status
+    pending versus open
+    what do the little labels on orders stand for
+    it says open, so bought or not yet
+    glossary of order states
+    lapsed versus refused versus cancelled
+    does accepted mean that it's done
+    what stages does an order pass through
+    which statuses mean that it's over
 fill:
   question: What is a fill?
   terms: fill, execution, order filled, order executed, orders get matched, order matching, happens when i place an order, price time priority
@@ -145,6 +263,16 @@ fill:
     what does filled mean
     what happens after i press confirm
     who gets served first at the same price
+    what does executed mean
+    how are orders matched
+    what is price time priority
+    why do traders say they got filled
+    order done means the shares are mine already ah
+    how does my bid get paired with a seller
+    is it first come first served in the queue
+    journey of an order from tap to trade
+    what is meant by execution of an order
+    who jumps ahead when several people want the same share
 partial_fill:
   question: What is a partial fill?
   terms: partial fill, partially filled, partly filled, filled in parts, part of an order fills
@@ -156,6 +284,15 @@ partial_fill:
     why would only some of an order get filled
     partly filled meaning
     what's a partial fill
+    why would only part of an order trade
+    what happens to the remainder of a partly filled order
+    asked for a thousand and got three hundred, is that normal
+    why only give me half ah
+    why do shares arrive in dribs and drabs
+    is the balance quantity still in the queue
+    what does 40 of 100 mean on an order
+    can an order complete in instalments
+    part executed meaning
 limit_not_filled:
   question: Why can a limit order stay unfilled at its price?
   terms: limit order not fill, price touched limit, limit order unfilled, limit order guaranteed, limit order not execute
@@ -164,6 +301,14 @@ limit_not_filled:
     the chart hit my price but nothing happened, how is that possible
     why might a limit not go through even at its price
     the price touched my limit, so why no fill in general
+    how can the price touch a limit without filling it
+    it traded right at my number and skipped me, is that rigged
+    price reach already why never get
+    how can others deal at the level where i'm still waiting
+    the day's low equals my bid yet nothing, how does that happen
+    does a print at my level guarantee me anything
+    wick tagged my limit, no fill, explain
+    what keeps a resting bid from executing when the chart got there
 slippage:
   question: What is slippage?
   terms: slippage, fill price different, filled at a different price, price improvement, market impact
@@ -173,6 +318,14 @@ slippage:
     why do market orders cost more than the quote
     why did i get a worse price than shown
     why did i pay more than the price on screen
+    why can the fill differ from the quote on screen
+    screen said one thing and the receipt another, why
+    see 10.00 but get 10.05, why like that
+    what's the name for the price running away as you click
+    why does a large order get a worse average
+    executed rate differs from displayed rate, reason
+    what does getting slipped mean
+    why are fills sloppy in a fast market
 bid_ask:
   question: What are the bid and the ask?
   terms: bid and ask, bid, ask price, bid price, offer price, bid ask, bid and the ask, bid versus ask, the ask, buy price higher than the sell price, buy and sell prices different
@@ -183,6 +336,16 @@ bid_ask:
     why is what i pay not the last price
     bid ask explained
     what's the offer price
+    why are there two prices
+    what is the offer price
+    which one do i pay, bid or ask
+    is it like the money changer's we buy and we sell
+    buy price sell price why not same
+    which of the pair do i receive when selling
+    what are the two figures either side of the quote
+    best buyer and best seller meaning
+    who is bidding and who is asking
+    what does offered at mean
 spread:
   question: What is the spread?
   terms: spread, bid ask spread, wide spread, tight spread, bid offer spread, loss right after buying, down immediately after buying
@@ -192,6 +355,15 @@ spread:
     why is the gap between bid and ask so big
     why does the spread matter
     what's the bid-ask spread
+    why is a position down the moment it is bought
+    why are some spreads wide
+    just bought and instantly red though nothing moved
+    buy sell gap so wide means what
+    what's the hidden cost in a round trip besides fees
+    why is it a penny apart on big names and miles apart on small
+    what does crossing the spread cost
+    why do the two quotes drift apart at night
+    what do traders mean by a tight market
 last_price:
   question: What is the last price?
   terms: last price, last traded price, stock quote, quote, mid price, read a quote
@@ -201,6 +373,14 @@ last_price:
     why is the last price not the price i pay
     why did i pay more than the last price shown
     what does last mean on a quote
+    what is the mid price
+    is the big number what i'd really pay
+    ltp meaning
+    last done is the latest deal ah
+    which price does the graph plot
+    what's halfway between bid and offer called
+    is the headline figure just the most recent transaction
+    what makes up a quote
 order_book:
   question: What is the order book?
   terms: order book, market depth, level 2, depth, bid size, ask size
@@ -210,15 +390,35 @@ order_book:
     what is the buy queue and sell queue
     how do i read market depth
     what's level 2
+    what is level 2 data
+    what does market depth show
+    what is bid size
+    what does the ladder tell you
+    so many numbers queueing both sides, is what
+    what's a buy wall
+    how do i interpret stacked bids
+    what does a thick or thin book mean
+    what are the quantities beside each price level
+    list of everyone waiting to deal, what's it called
 liquidity:
   question: What is liquidity?
   terms: liquidity, liquid, illiquid, thinly traded, nobody wants to buy, no buyers
-  answer: Liquidity is how easily something can be bought or sold without moving its price. A liquid stock has high volume and a narrow spread. In an illiquid one an order may wait, fill in parts or get a worse price.
+  answer: Liquidity is how easily you can buy or sell something without moving its price. A liquid stock has high volume and a narrow spread. In an illiquid one an order may wait, fill in parts or get a worse price.
   asked: |
     can i always find a buyer
     why is it hard to sell small stocks
     what does illiquid mean
     why does liquidity matter
+    what is meant by calling a stock liquid
+    what does thinly traded mean
+    why is an illiquid stock hard to sell
+    could i be stuck with shares that nobody wants
+    counter no people trade, hard to run ah
+    what's the word for how easy it is to get in and out
+    is there always a taker when i want to leave
+    what does it mean when a market dries up
+    why are sleepy stocks costly to exit
+    how readily can shares be turned to cash without moving the price
 market_maker:
   question: What is a market maker?
   terms: market maker, liquidity provider, who buys when i sell, other side of a trade, who am i buying from, who buys my shares
@@ -227,6 +427,15 @@ market_maker:
     who takes the other side of my order
     who is selling when i buy
     who are market makers
+    who is on the other side of my trade
+    who buys when everyone is selling
+    who is it that's always willing to deal with me
+    i sell then who take ah
+    what do the mms actually do
+    who is my counterparty
+    how do firms that quote both sides earn
+    is there a dealer standing in the middle
+    whose shares am i getting when i buy
 extended_hours:
   question: What is extended-hours trading?
   terms: extended hours, premarket, after hours, post market, after hours trading, outside regular hours, trading sessions, premarket trading, extended session, regular hours, trade after the close, trade before the open
@@ -240,6 +449,15 @@ extended_hours:
     is after hours trading risky
     what's pre-market
     how does after hours work
+    how can prices move after the close
+    what are the risks of premarket trading
+    the bell rang hours ago so why is it still ticking
+    us market close already still got people trading meh
+    what are the early and late sessions
+    why are evening prices so jumpy
+    who is dealing at five in the morning new york time
+    what's the catch with trading outside rth
+    what does ah price mean on a us stock
 overnight:
   question: What is 24-hour trading?
   terms: 24 hour trading, overnight trading, overnight session, 24 hour order, overnight, trade at night, 24 hours, 24h, round the clock
@@ -249,10 +467,18 @@ overnight:
     which orders work all night
     how does 24 hour trading work
     what's the overnight session
+    how does round the clock trading work
+    must i stay up till midnight to deal in american shares
+    our lunchtime also can trade us stock meh
+    is there a session between the evening close and premarket
+    does wall street ever sleep now
+    how thin is the graveyard session
+    when does an all day order begin and end
+    nonstop us trading, what are the rules
 closed_market_order:
   question: What happens to an order placed while the market is closed?
   terms: order while the market is closed, buy when the market is closed, order on the weekend, trade when the market is closed, order outside market hours, order outside trading hours, order after the market closes, order during lunch
-  answer: It is accepted, and waits as pending until its market next opens. The ticket tells you when that is. A market order then fills at the opening prices, which can differ from the last close, and you can cancel it until then.
+  answer: An order placed at night, at a weekend or on a holiday is accepted, and waits as pending until its market next opens. The ticket tells you when that is. A market order then fills at the opening prices, which can differ from the last close, and you can cancel it until then.
   asked: |
     can i queue an order at night for the next day
     what if i buy on a saturday
@@ -260,14 +486,30 @@ closed_market_order:
     will my order be rejected if the exchange is shut
     what happens if i buy on a sunday
     can i put in an order when the market's shut
+    can i place an order on the weekend
+    what happens to an order entered at night
+    i only have time on sundays, will my order keep
+    market haven't open, can put first or not
+    is amo facility there
+    what price would i get if i send it while everything's shut
+    does an off hours purchase just sit until morning
+    may i leave an instruction over the long weekend
+    sent a buy after the close, what becomes of it
 lunch_break:
   question: Why do some markets pause for lunch?
-  terms: lunch break, midday break, lunch
+  terms: lunch break, midday break, close for lunch
   answer: The Hong Kong and Singapore exchanges have a morning and an afternoon session, with a break from 12:00 to 13:00 local time. Orders are accepted during the break, and nothing fills until it ends.
   asked: |
     why does hong kong stop at noon
     why does hong kong stop trading at noon
     what is the midday break for
+    why does trading stop at noon in asia
+    nothing moves in hong kong at half past twelve, why
+    sgx also go makan ah
+    do exchanges really take an hour off to eat
+    can i submit between the morning and afternoon sessions
+    why is there a flat hour in the middle of asian charts
+    noon recess meaning
 auction:
   question: What are the opening and closing auctions?
   terms: closing auction, opening auction, auction, pre open, market on close, opening price determined, closing price determined
@@ -275,6 +517,7 @@ auction:
   asked: |
     how is the closing price set
     what happens in the pre opening session
+    what is the pre open session
 halt:
   question: What is a trading halt?
   terms: trading halt, halted, suspended, suspension, halt
@@ -285,6 +528,15 @@ halt:
     can i sell during a suspension
     what happens to my order in a halt
     why do stocks get halted
+    why would an exchange suspend a stock
+    what happens to orders during a suspension
+    why would one stock be frozen while the rest trade
+    counter kena suspend means what
+    what does pending announcement, no dealing mean
+    am i trapped while the exchange has it on ice
+    can it reopen at a totally different level after a pause
+    who pulls the plug on trading in a company
+    temporary stoppage in a scrip, meaning
 circuit_breaker:
   question: What is a circuit breaker?
   terms: circuit breaker, limit up, limit down
@@ -292,6 +544,15 @@ circuit_breaker:
   asked: |
     does the whole market stop if it crashes
     what stops the market when it falls too fast
+    can the whole market be paused in a crash
+    what is limit down
+    is there an emergency brake for the entire market
+    what is lower circuit
+    drop too much they will shut the whole exchange ah
+    what happens at minus seven percent on wall street
+    market wide timeout rules
+    how bad must a day be for them to send everyone home
+    is there a kill switch in a panic
 gap:
   question: What is a price gap?
   terms: gap, gap up, gap down, open different from the previous close, price change overnight, price change when the market is closed, open higher than it closed
@@ -299,11 +560,26 @@ gap:
   asked: |
     why does a stock open at a different price from where it closed
     what does gap down mean
+    why is the open different from yesterday's close
+    what does gapping up mean
+    went to bed at 50 and it opened at 44, how is that possible
+    why the chart got a hole
+    how can a price leap without trading in between
+    what does gap up opening mean
+    why doesn't the morning start where the evening ended
+    empty space between two candles
+    what makes monday's first price jump from friday's last
 dark_pool:
   question: What is a dark pool?
   terms: dark pool, off exchange trading
   answer: A dark pool is a private venue that does not show its orders before they trade. Institutions use it to trade large blocks without moving the price.
+  asked: |
+    what are off exchange trades
+    what is a block trade
 order_flow:
   question: What is payment for order flow?
   terms: payment for order flow, pfof, zero commission brokers, commission free brokers
   answer: Payment for order flow is money that a market maker pays a broker for sending it customers' orders. It is one way in which commission-free brokers earn, and critics say that it can conflict with getting the best price.
+  asked: |
+    how do zero commission brokers make money
+    what is pfof

@@ -64,6 +64,93 @@ open_orders:
     is my STOCK order still there
     which orders are waiting
     got any hk orders pending
+    anything still working
+    my pending orders
+    do i have any stops set
+    live orders list
+    have i got an order in for STOCK
+    any gtc orders outstanding
+    what limit did i put on STOCK
+    i am afraid i left something switched on to buy, is any order active
+    what is still waiting to be bought or sold for me
+    how do my outstanding orders look
+    where are my limits set at the moment
+    can i see the orders that have not finished
+    will you list whatever i have queued
+    did i put the same order in twice
+    is there any order that could still go through while i sleep
+    what is my stop price on STOCK
+    have i got a sell waiting on STOCK
+    resting bids
+    my offers out
+    working stops
+    live gtcs
+    STOCK working qty
+    unexecuted orders hk
+    my day orders still up
+    open sells with limits
+    anything of mine on the book
+    active icebergs
+    i still queue for what ah
+    got any order hanging there anot
+    my STOCK i queue at what price
+    how many order i put haven't done yet
+    sg side still got queue or not
+    i got set cut loss order for STOCK meh
+    kindly show my pending order book
+    which all orders are yet to be executed
+    any order is pending from my side
+    what rate have i kept for my STOCK order
+    may i know which orders are still queuing
+    help me list out the not yet matched orders
+    would you tell me which of my instructions are still standing
+    have i any bids lodged at present
+    i am off on a cruise tomorrow. are any orders left in force
+    which purchases are awaiting execution
+    at what figure did i offer my STOCK for sale
+    is there a protective stop in place on my STOCK
+    i should like to review my uncompleted orders
+    do any of my orders carry over to tomorrow
+    which orders is not finish
+    i have some order in waiting
+    show orders what are still valid
+    how many order i have active now
+    there is order of me for STOCK
+    i want see my orders in course
+    any lowball bids of mine still up
+    what orders do i have chilling
+    got any stink bids out
+    whats sitting in my order queue rn
+    any zombie orders i forgot about
+    my stops, where they at
+    um what have i got lined up for when the market opens
+    okay read me all the orders that are still going
+    hey do i have anything in to sell at the moment
+    so which limit orders did i leave on
+    tell me if there's a buy order out on STOCK
+    just show me every order that is still alive
+    i thought i cancelled everything, is anything left
+    not the filled ones, the waiting ones
+    how many of these orders are still hanging around
+    i cannot keep track, list my unfilled stuff
+    queued orders list
+    unfilled sell orders
+    my standing bids
+    orders in progress
+    untriggered stops
+    pending option orders
+    about to board a flight. which orders are live
+    tidying up before the weekend. what is still open on my order list
+    which of my holdings have a stop attached
+    do i have a take profit order on STOCK
+    what orders are parked for the us session
+    any leftover orders from last week
+    what quantity am i bidding for in STOCK
+    is my order list clear
+    what have i submitted that is yet to trade
+    which stocks am i in line to buy
+    are any of my orders good till cancelled
+    what exits have i got set up
 
 order_story:
   reading: what happened to your order
@@ -171,6 +258,155 @@ order_story:
     STOCK execution price
     STOCK buy got thrown out, reason
     what became of the STOCK order i placed
+    why no fill
+    no fill on STOCK why
+    i set it up to sell STOCK if it drops but i still have the shares
+    my stop has not fired, is it broken
+    i pressed buy on STOCK and nothing happened
+    STOCK order still sitting there
+    why was my purchase refused
+    my order vanished overnight
+    i ordered STOCK this morning but it is not in my portfolio
+    how far is STOCK from my limit
+    why did only some of my shares get bought
+    STOCK rejected reason
+    i never cancelled that order, why is it gone
+    what is holding up my sale
+    did my STOCK order execute
+    why did it expire
+    when will it go through then
+    when will my order go in
+    i asked for 50 STOCK but got fewer
+    i pressed confirm and i still have no shares, did i do something wrong
+    what is the hold up with my STOCK purchase
+    how do things stand with the order i sent this morning
+    where has my STOCK buy got to
+    can i find out why my order was turned down
+    will my STOCK order fill today or is the limit too far off
+    it is my first order and it just says working, is something the matter
+    my order went red, what went wrong
+    did my purchase actually happen
+    what is wrong with my order
+    i meant to buy 10 and only 4 showed up
+    is it normal that my STOCK order has taken an hour
+    i got a message that my order lapsed, why
+    what is the reason my sell was declined
+    i am confused, was my STOCK order accepted or not
+    STOCK order state
+    reject reason last order
+    STOCK partial, why
+    leaves qty on my STOCK order
+    price touched my limit, no fill
+    STOCK traded through my bid and i got nothing
+    gtc dropped, reason
+    my STOCK order killed why
+    distance to fill on my STOCK bid
+    did my STOCK bid get hit
+    stop triggered but no execution
+    fill progress STOCK
+    queue whole day still never get, why ah
+    my STOCK order kena cancel for what
+    why my order cannot go through one
+    eh my STOCK buy done already or not
+    price reach already why never sell
+    how come only get half my STOCK
+    my order suddenly gone liao
+    wait until neck long, my STOCK order still not filled
+    my cut loss never trigger leh
+    alamak my STOCK order fail, what happen
+    my sell order stuck there for what sia
+    just now i submit STOCK, got match anot
+    my order is not getting executed, what is the issue
+    kindly tell why my STOCK order got rejected
+    order was placed in the morning itself but still pending
+    why my stoploss did not get hit
+    please look into my STOCK order and revert
+    only partial quantity got executed, why so
+    my order is showing lapsed, what is the reason
+    may i know why my STOCK order not yet deal
+    help me check my order success or not
+    why my order cannot match for so long
+    my STOCK order is being void, why
+    i already queue at the ask price, why no done
+    would you find out what has become of my instruction to sell STOCK
+    i placed an order on tuesday and have heard nothing since
+    might i ask why my purchase was not carried out
+    has my sale of STOCK been concluded
+    it appears my order was withdrawn, though not by me
+    i am not good with these things. did my STOCK order take
+    why were only 200 of my 500 shares obtained
+    could you explain the delay in buying my STOCK
+    on what grounds was my order refused
+    was my bid for STOCK successful in the end
+    i left an order overnight and it seems to have come to nothing
+    until what date does my STOCK order remain good
+    why my order is not execute
+    my buy of STOCK no work, what is problem
+    order is denied, for which motive
+    i make order but stock not come
+    why is annulled my order
+    my selling is completed or still no
+    how long more i must wait my STOCK order
+    why system not accept my buy
+    the price arrived to my limit but nothing bought
+    why only a piece of my order is done
+    bruh my order is just vibing there unfilled
+    why did my STOCK order get yeeted
+    wen fill on my STOCK
+    my order ghosted me
+    did my STOCK buy go thru or nah
+    app said nope to my order, why
+    my limit got skipped wtf
+    why did my stop not save me on STOCK
+    my STOCK order is in limbo
+    order flopped, what gives
+    rip my STOCK order, what killed it
+    um i put in for some STOCK earlier and i don't think it went anywhere
+    okay so why does it still say pending on my sell
+    hey check whether that last order of mine went in properly
+    so the price came down to my number but i didn't get any why is that
+    i tried to sell twice and both times it got knocked back
+    tell me what's happening with the STOCK order from last night
+    uh how many shares have been filled so far on that order
+    so is that buy finished or is it still going
+    two hours and still nothing, what is my order doing
+    who cancelled my STOCK order
+    i had the money, so why did you block my buy
+    your app sat on my order and i missed the move, why
+    it is a market order, why is it not instant
+    why do my orders keep getting kicked back
+    explain why STOCK fell past my stop and nothing sold
+    i want to know exactly why that trade failed
+    is my order frozen or what
+    for the last time, did the STOCK sale go through
+    why did you fill just 3 shares
+    STOCK order delay reason
+    last order outcome
+    my order expired unfilled
+    sell order declined cause
+    STOCK buy unsuccessful
+    order timeline STOCK
+    incomplete fill my order
+    my order auto cancelled
+    what is stopping my STOCK sell from executing
+    where is the remainder of my STOCK order
+    can i get an update on the sell i placed at 10
+    will the rest of my order still be filled
+    what is the error on my rejected STOCK order
+    i was in a meeting all afternoon. did my STOCK limit get taken
+    i ordered during the hong kong lunch break. why has it not moved
+    placed it on sunday night. why is it still queued
+    did my STOCK stop go off
+    was i stopped out of STOCK
+    why did my order time out
+    how many cents away is my STOCK order from trading
+    why was my option order not accepted
+    my amended order still has not traded, why
+    did the cancellation of my STOCK order succeed
+    why is my order filling in dribs and drabs
+    why did my premarket order not trade
+    walk me through what happened to that buy
+    the market is open now so why is my order idle
 
 trade_cost:
   reading: what a trade would come to
@@ -282,6 +518,152 @@ trade_cost:
     i am not after advice, only the exact total for 6 shares of STOCK with fees
     thinking about 12 shares of STOCK, what is the full bill with charges
     exact amount debited for 4 shares of STOCK
+    how much of that is fees
+    and what part is commission
+    3 lots of STOCK including levies
+    all in price for 20 STOCK
+    what do i walk away with if i sell my STOCK
+    cash needed for one lot of STOCK
+    commission on a 50 dollar buy of STOCK
+    stamp duty on 200 STOCK
+    quote me 15 STOCK with charges
+    minimum outlay to get into STOCK
+    net proceeds selling half my STOCK
+    i am thinking of 8 STOCK, what is the bill
+    fee to buy 100 STOCK
+    10 STOCK total
+    what fee if i sell all my STOCK
+    throw all my STOCK how much can i get
+    before i press anything, what would 3 shares of STOCK take out of my balance
+    what is the full amount for 15 STOCK once everything is added
+    how do the numbers work out on 40 shares of STOCK
+    where would the total land for 2 lots of STOCK
+    can i get an estimate for 25 STOCK
+    will i pay much in fees on 6 shares of STOCK
+    what will i be left with after selling 10 STOCK
+    i have never bought before. what would a single share of STOCK cost with the extras
+    i do not want surprises, final price for 12 STOCK please
+    if i let go of my 5 STOCK how much money comes to me
+    what is the cheapest possible purchase of STOCK in dollars
+    how much will be deducted if i go for 20 STOCK
+    what is my payout if i sell every STOCK share today
+    can i see the charges before buying 100 STOCK
+    how much should i have ready for one lot of STOCK
+    200 STOCK landed cost
+    net credit selling 75 STOCK
+    debit for 30 STOCK at 182.50
+    notional plus comms 400 STOCK
+    STOCK 5 lots gross and net
+    est proceeds 150 STOCK at market
+    price up 60 STOCK
+    exit cost on my STOCK
+    ticket total 80 STOCK limit 44
+    flatten STOCK, net cash?
+    3 STOCK 250 calls total debit
+    consideration on 2000 STOCK
+    comms on 35 STOCK
+    settlement amount buy 500 STOCK
+    trim 20 STOCK nets what
+    buy 2 lot STOCK must pay how much ah
+    STOCK 100 share all in how much sia
+    if i let go my STOCK can take back how much
+    one lot STOCK plus all the fee how much leh
+    whack 500 STOCK need how much
+    sell 300 STOCK kena charge how much
+    want to buy 10 STOCK, must standby how much money
+    STOCK minimum must come out how much
+    after minus fee, sell 1 lot STOCK left how much
+    boss 50 STOCK total berapa
+    i cabut from STOCK now get how much
+    take 200 STOCK damage how much ah
+    cash out my STOCK got how much come back
+    what will be the total outgo for 50 shares of STOCK
+    kindly work out the amount payable for 100 STOCK
+    how much brokerage will be cut on selling 25 STOCK
+    if i square off STOCK how much will i get in hand
+    20 STOCK will come to how much including all charges
+    give breakup of charges for buying 75 STOCK
+    net receivable on sale of 40 STOCK
+    what is the entry fee for one lot of STOCK
+    buy one hand of STOCK need how much money
+    help me calculate 3 lots STOCK with levy and stamp duty
+    sell out all my STOCK can receive how much
+    may i know the handling charge for 400 shares of STOCK
+    would you reckon up the cost of 150 STOCK for me
+    what sum would i realise on disposing of my STOCK
+    i would like to give my grandson 5 shares of STOCK. what would that come to
+    how much would i be out of pocket for 200 STOCK, charges and all
+    what might 80 of my STOCK shares raise after your commission
+    were i to purchase 2 lots of STOCK, what would be owing
+    the roof needs mending. what would my STOCK fetch net if sold today
+    please cost out a purchase of 45 STOCK
+    what dealing charges would 300 STOCK attract
+    what would be credited to me on parting with 100 STOCK
+    could you prepare a quotation for 1000 STOCK
+    what expense is involved in acquiring 70 STOCK
+    how much i must pay for 10 pieces of STOCK
+    if i sell 20 STOCK how many money return to me
+    what is price final of 30 STOCK with the commission
+    for buy 100 STOCK how much is necessary
+    i want know cost total for 2 lot STOCK
+    how much it costs me 7 STOCK all included
+    selling my STOCK how much i receive clean
+    5 STOCK with taxes and fees makes how much
+    how much commission you take if i buy 60 STOCK
+    whats 15 STOCK gonna run me
+    if i ape into 100 STOCK whats the tab
+    how much do i bag if i sell all my STOCK rn
+    cost to cop 3 STOCK
+    paper handing 50 STOCK gets me what after fees
+    how much to yolo 4 lots of STOCK
+    price tag on 25 STOCK fees and all
+    if i bail on STOCK how much cash do i get back
+    what do i cough up for 9 STOCK
+    scooping 40 STOCK costs what
+    um say i get twenty shares of STOCK what's that altogether
+    okay work out a hundred STOCK with the commission on top
+    hey if i sold a third of my STOCK what would i clear
+    so two lots of STOCK plus stamp duty and all that is how much
+    do the maths on fifty STOCK for me
+    what am i looking at for a dozen shares of STOCK
+    right if i unload thirty STOCK at 210 what lands in my cash
+    run the numbers on buying 18 STOCK
+    i want the real total for 10 STOCK, not just the share price
+    how much are you going to skim if i sell 200 STOCK
+    no hidden extras, what do 50 STOCK really cost
+    i am done with STOCK, what do i get for the lot
+    just give me the bottom line on buying 300 STOCK
+    after you take your cut what is left from selling 15 STOCK
+    stop quoting rates and calculate the fee on 120 STOCK
+    what exactly leaves my account for 1 lot of STOCK
+    STOCK 100 shares cost calculator
+    STOCK sale proceeds estimate 250 shares
+    STOCK one lot capital required
+    purchase total 35 STOCK incl charges
+    STOCK 600 shares transaction cost
+    liquidate STOCK net amount
+    clearing fee on 1000 STOCK
+    STOCK half share cost with fee
+    bonus just came in. what would 55 STOCK total
+    i need cash for school fees. how much would selling 400 STOCK free up
+    comparing brokers. what is your all in figure for 100 STOCK
+    what would adding another 10 STOCK cost me
+    how much would i recoup by exiting STOCK now
+    what is the upfront cost of 4 STOCK 180 puts with contract fees
+    what gain would i lock in after charges selling my STOCK today
+    how much hkd does it take to buy 500 STOCK
+    what does a 750 dollar order of STOCK cost once commission is on
+    how pricey is a full board lot of STOCK
+    what would the invoice be for 90 STOCK
+    how much gets shaved off if i sell 60 STOCK
+    what will 22 STOCK amount to at today's ask
+    how much do i have to budget for 3 lots of STOCK
+    what is the checkout total on 14 STOCK
+    tally 250 STOCK at 6.80 with the levies
+    how much would cashing in 45 STOCK yield
+    what funds are required to pick up 800 STOCK
+    what is the cost of getting out of my 120 STOCK
+    if i sell 2 lots of STOCK at 38.20 what is the net
 
 affordable:
   reading: how much an amount buys
@@ -356,6 +738,94 @@ affordable:
     how much STOCK can i get for hkd 20000
     what does sgd 3000 get me in STOCK
     how far does 200 dollars go in STOCK
+    how many STOCK does 1000 dollars get
+    max STOCK with my cash
+    is my hkd enough for a lot of STOCK
+    what fraction of STOCK is 25 bucks
+    can my balance stretch to 100 STOCK
+    i have 300 to spend, how much STOCK is that
+    how many lots of STOCK can i take
+    going all in on STOCK gives how many shares
+    i only have 30 dollars, does that get me any STOCK
+    what is the most STOCK my money allows
+    how do 400 dollars translate into STOCK shares
+    where does 1500 get me in STOCK, how many shares
+    can i manage a whole share of STOCK with what i have
+    will 800 be sufficient for 5 STOCK
+    will my balance be enough for a lot of STOCK
+    i am a student with 60 bucks. how much of STOCK is that
+    am i too short of cash for 10 STOCK
+    what is the number of STOCK shares that 2500 pays for
+    max qty STOCK
+    STOCK size for 10k
+    full bp into STOCK, qty?
+    5k notional STOCK in shares
+    max lots STOCK on current hkd
+    STOCK units per 750 usd
+    buyable quantity STOCK
+    half my cash in STOCK is how many shares
+    max clip in STOCK after fees
+    how many STOCK at 95 limit with 3k
+    my money enough for one lot STOCK anot
+    2k can get how many STOCK ah
+    i all in STOCK can take how many
+    got 500 only, can buy STOCK meh
+    left this bit of cash can still buy how many STOCK
+    10k sing can whack how many lot STOCK
+    cukup or not my balance for 200 STOCK
+    how many STOCK will come in 1000 dollars
+    with my available funds how much quantity of STOCK i can take
+    is my balance sufficient for purchasing 25 STOCK
+    my budget is 1 lakh hkd, how many STOCK shares
+    50000 hkd can buy how many hands of STOCK
+    help me count how many STOCK my cash can buy
+    how many STOCK shares would 5000 dollars secure
+    have i the means to buy 100 STOCK
+    a fixed deposit of 20000 has matured. how many STOCK would it purchase
+    would my funds run to two lots of STOCK
+    is a board lot of STOCK within my reach
+    what quantity of STOCK might i obtain with my spare cash
+    would 3000 suffice for 15 shares of STOCK
+    with 200 dollars how many STOCK i can to buy
+    my money is enough for 3 STOCK or no
+    how many pieces of STOCK for 900 usd
+    it reaches my balance for one lot STOCK
+    i have 450, is possible how many STOCK
+    until how many STOCK i can buy
+    how many STOCK can i cop with 300
+    am i too broke for one STOCK
+    if i yolo my whole balance how many STOCK
+    how much STOCK for a hundo
+    2 grand in STOCK is how many shares fam
+    can i swing 20 STOCK
+    how many STOCK can i stack with whats left
+    um if i spend about six hundred dollars how many STOCK is that
+    okay with the cash i've got now how many STOCK could i pick up
+    hey have i got enough in there for fifty STOCK
+    so a thousand bucks divided into STOCK shares is what
+    work out how many STOCK fit in a budget of 4000
+    just tell me the largest STOCK order my cash permits
+    i keep guessing quantities, how many STOCK can i really pay for
+    fees included, how many STOCK does 1200 cover
+    do i or do i not have the funds for 40 STOCK
+    STOCK shares for 250 usd
+    STOCK affordability my balance
+    STOCK quantity budget 7000 sgd
+    maximum purchasable STOCK
+    got 888 in red packets. how much STOCK does that buy
+    my bonus is 6000. how many lots of STOCK is that good for
+    how many STOCK can i squeeze out of 350
+    is 100 STOCK beyond my budget
+    what sliver of STOCK does 2 dollars buy
+    how much STOCK could my leftover sgd pay for
+    does my wallet cover three lots of STOCK
+    how many STOCK before i run out of cash
+    can i fund 60 STOCK without topping up
+    how many STOCK 150 puts does 2000 pay for
+    what is my ceiling on STOCK shares with today's buying power
+    how many extra STOCK would another 500 add
+    is there room in my balance for 12 STOCK
+    how many STOCK would 125 dollars work out to
 
 option_payoff:
   reading: an option's payoff
@@ -423,6 +893,94 @@ option_payoff:
     payoff of my STOCK call if it ends at 260
     how much could i make selling the STOCK may 220 put
     iv on the STOCK may 190 call
+    breakeven STOCK may 230 call
+    max loss on the STOCK 200 put
+    what does my call pay if STOCK ends at 250
+    delta of the STOCK june 150 call
+    is my STOCK call in the money
+    where must STOCK be for the 220 call to profit
+    worst case on my covered call
+    payoff of STOCK 100 put at expiry
+    i bought my first call on STOCK, what is the worst that can happen to me
+    what is my breakeven on the STOCK 240 call
+    how do i come out on the STOCK 200 put if it finishes at 185
+    where does the STOCK 175 call start making money
+    can i lose more than the premium on my STOCK 210 call
+    will my STOCK 190 call be worthless if the stock ends at 188
+    what is the most at stake on one STOCK 160 put
+    i am nervous about my STOCK put. is it out of the money
+    what will the STOCK 220 call pay at 245
+    how low must STOCK go before my put earns anything
+    STOCK 250c b/e
+    STOCK 180p max risk
+    gamma on STOCK june 200 call
+    vega STOCK 150p
+    extrinsic on my STOCK call
+    STOCK 300c p/l at 320
+    short STOCK 170p max gain
+    moneyness STOCK 215 call
+    STOCK 190c otm?
+    risk reward STOCK july 140 put
+    my STOCK call must reach how much then break even ah
+    STOCK 200 put most i can lose how much
+    if STOCK close 230 my 210 call earn how much leh
+    my STOCK call now inside the money anot
+    sell STOCK 180 put worst case kena how much
+    my STOCK call every day decay how much sia
+    kindly explain the payoff of STOCK 260 call at expiry
+    at what level will my STOCK put be no profit no loss
+    what is the maximum downside in writing STOCK 150 put
+    STOCK 220 call will give how much if expiry is at 235
+    may i know the break even point of STOCK 195 call
+    help me calculate STOCK 170 put can win how much at most
+    would you set out what i stand to gain or lose on the STOCK 205 call
+    i wrote a covered call on STOCK at 230. what is my profit capped at
+    above what price does the STOCK 185 call repay its premium
+    what should i forfeit if my STOCK call lapses unexercised
+    how much protection does the STOCK 160 put give at 140
+    might i see the outcomes at expiry for the STOCK 210 put
+    how much of my STOCK call's price is merely time value
+    from which price the STOCK 200 call give profit
+    how much maximum i lose with put 150 of STOCK
+    if STOCK finish in 270 how much pay the call 250
+    my call of STOCK is in money or out
+    what is point of equilibrium for STOCK 180 call
+    where does my STOCK 300 call start printing
+    how cooked is my STOCK 250 call if it ends at 240
+    how much is theta eating my STOCK call per day
+    max tendies on the STOCK 120 put
+    STOCK 400c lotto, what does it pay at 450
+    how far otm is my STOCK call
+    um if i get the STOCK two hundred call where do i break even
+    okay say STOCK is at 165 on expiry day what's my 175 put worth
+    hey what's the best case on the STOCK 190 put
+    so if i write the STOCK 240 call how much premium do i keep
+    run the payoff on three STOCK 215 calls
+    skip the theory, what can i lose on the STOCK 225 call
+    just give me the price where my STOCK put turns a profit
+    STOCK is above my strike, so how much further until the call breaks even
+    i want the actual delta of my STOCK call, not a definition
+    STOCK 210 call profit diagram
+    STOCK 165 put expiry value at 150
+    STOCK covered call 220 max profit
+    STOCK 200 call time decay
+    cash secured put STOCK 145 breakeven
+    STOCK 235 call risk profile
+    earnings are next week. how big a move does the STOCK 200 call need to pay
+    i paid 4.20 for the STOCK 180 call. where am i whole
+    what is my effective purchase price if assigned on the STOCK 170 put
+    how many days are left on my STOCK put
+    what percent must STOCK climb for the 260 call to cover its cost
+    what do i net on the STOCK 190 call if it settles right at the strike
+    is the loss limited on the STOCK 155 put
+    how deep in the money is the STOCK 100 call
+    how much does the STOCK 200 call move per dollar in the stock
+    what is the profit zone for the STOCK 185 put
+    table of gains and losses for the STOCK 230 call
+    at what point do i start losing on a short STOCK 160 put
+    what would exercising my STOCK 150 call be worth at 172
+    how much am i risking with five STOCK 210 calls
+    what is the ceiling on my gain from the STOCK 140 put
 
 option_chain:
   reading: listed options
@@ -483,6 +1041,89 @@ option_chain:
     STOCK strikes
     which dates can i get STOCK options for
     are there puts on STOCK
+    STOCK strikes near the money
+    nearest expiry for STOCK calls
+    list STOCK puts for may
+    i am just looking, which calls and puts exist for STOCK
+    what is the earliest expiry i could pick on STOCK
+    how do the STOCK strikes run
+    where do the STOCK strikes start and end
+    can i see the menu of STOCK options
+    will i find any december contracts on STOCK
+    is there such a thing as a put on STOCK
+    i just got options enabled. what is on offer for STOCK
+    what is listed on STOCK for june
+    which expiry dates can i choose between for STOCK puts
+    STOCK front month chain
+    STOCK weeklies
+    STOCK 0dte available?
+    STOCK atm strikes
+    STOCK otm calls list
+    STOCK exps
+    STOCK strike ladder
+    STOCK back month series
+    STOCK puts 30 dte
+    STOCK opt board
+    STOCK got put to buy anot
+    STOCK option got which month ah
+    STOCK call got what strike leh
+    STOCK can play option meh
+    STOCK option longest until when
+    show me STOCK all the call and put lah
+    which all strikes are available in STOCK
+    kindly display the option chain of STOCK for current expiry
+    is STOCK having weekly contracts
+    what are the far month options on STOCK
+    may i know STOCK has which exercise prices
+    help me list out STOCK option months
+    would you show me the range of contracts written on STOCK
+    are traded options offered on STOCK shares
+    i own STOCK and am curious about covered calls. which calls are there
+    how far into the future do STOCK options extend
+    which maturities are quoted for STOCK options
+    might i peruse the puts on STOCK
+    what exercise prices may one choose for STOCK in march
+    STOCK have options or no
+    which dates of expiration exist for STOCK
+    i want see table of options from STOCK
+    what strikes there is for STOCK call
+    exist puts of STOCK for next week
+    show list contracts option STOCK
+    gimme the STOCK chain
+    any far out STOCK calls listed
+    what STOCK lottos are on the board this friday
+    does STOCK even have weeklies
+    lemme browse STOCK puts
+    how high do STOCK strikes go lol
+    um bring up the calls and puts for STOCK
+    okay what dates do the STOCK options run to
+    hey are there any STOCK contracts expiring this month
+    so what strikes have you got around 200 for STOCK
+    read me the next few expirations on STOCK
+    i cannot find any STOCK options, do they exist
+    not the share price, the list of STOCK contracts
+    just show every strike on STOCK for friday
+    are those really the only expiries on STOCK
+    STOCK options table
+    STOCK long dated calls
+    STOCK expiration calendar
+    STOCK put strikes september
+    STOCK option matrix
+    STOCK quarterly options
+    STOCK listed contracts 2028
+    results come out on the 20th. which STOCK expiries fall after that
+    i want to look at hedges. what puts are listed on STOCK
+    how widely spaced are the STOCK strikes
+    is there a 250 strike on STOCK
+    how many expirations does STOCK carry
+    what is the shortest dated option on STOCK
+    in the money calls available on STOCK
+    does STOCK have an options market here
+    which STOCK puts sit just below the current price
+    what comes after the may expiry for STOCK
+    selection of STOCK calls three months out
+    are january contracts up yet for STOCK
+    what choices of strike do i get on STOCK
 
 replay:
   reading: a replay on past prices
@@ -547,6 +1188,92 @@ replay:
     $25 a week into STOCK for two years would be worth
     backtest 200 monthly STOCK 3 years
     if i'd stuck 10k in STOCK five years ago
+    had i put 100 a month into STOCK for three years
+    backtest weekly 50 in STOCK
+    what would 1000 in STOCK five years ago be now
+    dca STOCK since 2024 result
+    if i had started a monthly plan in STOCK last year
+    how would 20 a week in STOCK have turned out
+    i was too scared to start last year. what would 50 a month in STOCK have become
+    what is 1000 put in STOCK three years back worth today
+    how do 12 monthly buys of 100 in STOCK look in hindsight
+    where would 200 a month in STOCK since 2024 have got me
+    can i see how a weekly 25 in STOCK would have gone
+    will you work out what 3000 in STOCK last january would have grown to
+    would i have lost money putting 20 a week in STOCK this past year
+    if only i had bought 500 of STOCK in march, what would it be
+    pretend i began 40 a week in STOCK two years ago
+    what would a tiny 5 dollars a day in STOCK have added up to
+    STOCK dca 250/mo 3y
+    backtest STOCK lump 10k 2y
+    STOCK 100 weekly lookback 18 months
+    hypothetical 5k STOCK entry jan 2025 to date
+    historical sim STOCK 500 monthly
+    buy and hold STOCK 1k since 2023
+    STOCK dca avg cost if 100 a month last year
+    retro run STOCK 50 weekly
+    10k STOCK 5y ago, value now
+    STOCK monthly accumulation backtest
+    if last time i buy 5k STOCK now how much already
+    early know i put 200 every month in STOCK, two years got how much
+    if i start rsp STOCK last year 300 a month, huat or not
+    three years ago whack 10k STOCK today become what
+    if that time never sell and keep 2000 of STOCK since 2024 how much now
+    every week 50 in STOCK since january would earn anot
+    had i done a sip of 100 in STOCK for 3 years what would be the corpus
+    sip returns on STOCK for 200 monthly over the last 2 years
+    if i would have invested 1 lakh in STOCK one year back
+    kindly back calculate 500 per month in STOCK from 2024
+    if i did monthly contribution 2000 hkd to STOCK last year, now have how much
+    suppose 2 years before i bought 10000 of STOCK, today is how much
+    had i placed 20000 in STOCK when i retired three years ago, what would it stand at
+    what would have come of setting aside 150 a month in STOCK since 2023
+    my late brother urged me to buy STOCK in 2022. what would 5000 have become
+    supposing i had tucked away 100 each month in STOCK these past five years
+    would a steady 75 a week in STOCK have rewarded me over the last year
+    with hindsight, how would 8000 in STOCK last april have fared
+    please illustrate a past investment of 250 monthly in STOCK over two years
+    if i was buying STOCK 100 each month since one year how much i have
+    if before two years i put 3000 in STOCK what is today
+    how much i would won with 500 in STOCK from january
+    make simulation of 50 per week in STOCK for last year
+    if i invested in the past year 1000 on STOCK, now is how many
+    if i had aped 1k into STOCK last summer
+    how rich would i be if i dropped 5k on STOCK in 2023
+    fomo check, 2000 in STOCK a year ago
+    if i diamond handed 500 of STOCK since 2024
+    hurt me, what would 10k in STOCK three years ago be
+    stacking 20 a week of STOCK since last may would be what
+    um say i'd been putting a hundred a month into STOCK since last spring
+    okay rewind two years and put five thousand in STOCK what have i got
+    hey what would fifty a week in STOCK have turned into by now
+    so if i'd gone with STOCK back in february with 1500 where would that be
+    go back a year and buy 30 dollars of STOCK every monday
+    i left 4000 in the bank for two years like a fool, what would STOCK have made of it
+    not a prediction, what would 100 a month in STOCK have done in the past
+    how much did i lose out on by skipping 3000 of STOCK in january
+    just run the history on 60 a week in STOCK
+    my adviser talked me out of 10000 in STOCK last year, what would it be now
+    STOCK past investment calculator 1000
+    STOCK monthly 100 historical result
+    STOCK dca simulation 24 months
+    STOCK 5000 invested 2023 worth today
+    STOCK weekly savings plan past outcome
+    i spend 6 a day on coffee. what if that had gone into STOCK all last year
+    if my 2025 bonus of 8000 had gone into STOCK
+    how would drip feeding 120 a month into STOCK have panned out
+    what pile would 35 a week in STOCK have built since 2024
+    time machine, 1000 into STOCK four years ago
+    how many STOCK would i have amassed at 200 a month over the last two years
+    would 2500 in STOCK six months ago be up or down
+    what would i be sitting on had i bought 20 STOCK last october
+    how would a year of daily 10 dollar buys in STOCK have ended
+    had i kept up 90 a month in STOCK since june, what would it total
+    what return would regular 300 buys of STOCK have produced last year
+    reconstruct 150 monthly in STOCK from march 2024 to now
+    if i had got into STOCK with 700 at new year
+    what would 400 a month in STOCK have snowballed into over the past 4 years
+    assuming i had invested 600 in STOCK eighteen months ago
 
 scenario:
   reading: a what-if on your holdings
@@ -609,3 +1336,88 @@ scenario:
     STOCK falls to 250, what's my loss
     how much do i gain if STOCK rises 10%
     if the market tanks 30% where am i
+    what do i lose if STOCK drops 10 percent
+    my account if everything falls 20 percent
+    if STOCK reaches 300 what is my profit
+    how much would a 5 percent rise in STOCK make me
+    impact on me of STOCK halving
+    i keep worrying about a crash. what would 30% off do to my savings
+    what is my loss if STOCK slips 12%
+    how do i fare if STOCK sheds a fifth
+    where does my account end up if everything dips 7%
+    can i see my total with STOCK at 140
+    will i still be in profit if STOCK falls 10%
+    what will my shares be worth if STOCK gets to 275
+    how much of my money disappears if STOCK goes bust
+    if my stocks all lose a quarter what do i have
+    would i be below my cost if STOCK went to 160
+    shock STOCK -8%
+    book at -15%
+    STOCK +20% my pnl
+    mark my STOCK at 310
+    portfolio sensitivity to a 5% selloff
+    STOCK gaps down 12, my hit
+    haircut all positions 10%
+    my downside at STOCK 90
+    reprice my holdings up 6%
+    bear case minus 25% on my account
+    if STOCK crash 40% i die how much
+    STOCK chiong 20% i huat how much
+    market drop 15% my account left how much ah
+    let's say STOCK go 50 dollars, i rugi how much
+    if all my counter up 10% i get how much sia
+    touch wood STOCK drop half, then i left what
+    suppose STOCK corrects by 10% what will be my loss
+    if STOCK touches 500 how much profit i will be having
+    in case market falls 20% what happens to my corpus
+    kindly compute my gain if STOCK appreciates 18%
+    if STOCK rise to 420 i can earn how much
+    in case STOCK dive 25% my account become how much
+    how would my savings bear a fall of one third
+    were STOCK to recover to 200, where should i stand
+    i lived through 2008. what would a 45% slump leave me with
+    should STOCK weaken by 6%, what would it cost me
+    what would a 10% downturn take from my nest egg
+    supposing my shares advanced 5% across the board
+    in the event that STOCK retreats to 120, what is my holding worth
+    if STOCK go down 10 percent how much i am losing
+    if STOCK arrive to 350 how much is my gain
+    what happen with my money if all fall 20%
+    in case STOCK grow 30% my account is how much
+    if price of STOCK become 80 what i lose
+    if STOCK moons 100% how rich am i
+    how rekt am i if STOCK dumps 35%
+    STOCK rips to 400, whats my bag worth
+    if the market nukes 50% whats left of my port
+    STOCK 3x from here, my gains?
+    if STOCK craters to 20 how cooked am i
+    um let's say STOCK comes off ten percent what does that do to me
+    okay pretend everything i own goes up by fifteen percent
+    hey if STOCK lost twenty dollars a share how much am i out
+    so with STOCK at three hundred what would my profit be
+    knock five percent off all my stocks and tell me the total
+    i am not asking if it will, just what i lose if STOCK drops 20%
+    if this thing sinks another 10% how much more am i down on STOCK
+    give it to me straight, my account after a 40% meltdown
+    simple maths, STOCK at 95, what is my loss
+    portfolio stress test minus 30
+    STOCK 15% decline impact my holding
+    my position value at STOCK 225
+    what if calculator STOCK up 12%
+    simulate 20% drawdown my account
+    results are tonight. what does a 9% plunge in STOCK mean for my money
+    my target for STOCK is 280. what would i be up at that price
+    how hard would a 12% pullback hit me
+    what dent would STOCK tumbling 18% make in my total
+    how much does each 1 dollar move in STOCK change my balance
+    if STOCK rebounds 14% am i back to even
+    what would a 25% surge in STOCK add to my account
+    how much would evaporate if my holdings slid 8%
+    model a 35% bear market on what i own
+    if STOCK triples what is my stake
+    what is left of my STOCK after a 60% collapse
+    picture STOCK at 500, what do i have
+    how much better off am i if STOCK edges up 3%
+    what does my portfolio look like with stocks 10% lower
+    if STOCK gives back 5% tomorrow what is my loss in dollars
+    i need 20000 for a wedding. what is my account worth after a 15% fall

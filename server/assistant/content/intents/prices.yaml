@@ -121,6 +121,126 @@ quote:
     last transacted for STOCK
     where did STOCK start the day
     what did STOCK begin the session at
+    STOCK spread now
+    STOCK last
+    where is STOCK at
+    how much is one STOCK
+    STOCK now how much
+    best offer on STOCK
+    my son mentioned STOCK, what does a share go for
+    level of STOCK
+    STOCK live price
+    what was STOCK at the opening bell
+    i'm scared to look, is STOCK in the minus today
+    sorry if this is basic but what does a single STOCK share sell for
+    i only started yesterday. which number is the actual price of STOCK now
+    has STOCK slipped at all since this morning
+    just tell me gently how far STOCK has dipped today
+    is STOCK still somewhere around 180
+    um what's the price tag on STOCK
+    did STOCK lose much ground today
+    is STOCK flat so far or has it budged
+    STOCK mid
+    STOCK bid offer pls
+    inside market on STOCK
+    STOCK last print
+    mark on STOCK
+    STOCK net chg
+    top of book STOCK
+    STOCK premarket px
+    STOCK after hours quote
+    two way price in STOCK
+    STOCK 220c mark right now
+    eh STOCK today how many dollar already
+    STOCK now selling how much sia
+    boss, STOCK what price liao
+    STOCK today got go up anot
+    walao STOCK still below 30 meh
+    help me see STOCK price can
+    STOCK buyer queue at what price now
+    on the mrt cannot load chart. STOCK now how much leh
+    STOCK naik or turun today
+    this counter STOCK up how many cents today
+    STOCK cmp
+    what is the ltp of STOCK
+    STOCK is running at what rate today
+    kindly tell today's rate of STOCK scrip
+    STOCK is quoting at how much only
+    please do the needful and share live rate of STOCK
+    may i know the nominal price of STOCK now
+    STOCK rise how many percent this afternoon
+    pls help to check STOCK latest price, thx
+    STOCK now is how many hk dollars
+    good morning, might i trouble you for the present price of STOCK
+    would you be so kind as to look up what STOCK is fetching this afternoon
+    my eyes are not what they were. please read me the STOCK price
+    i wonder whether STOCK has edged up or eased today
+    how are STOCK shares faring this morning, if you please
+    i used to get this from teletext. what is STOCK quoted at
+    will you tell me the price of STOCK
+    could you let me know the asking price for STOCK at present
+    i should like to know where STOCK sits today
+    how much it costs one action of STOCK
+    what is actual price of STOCK in this moment
+    STOCK today is more high or more low
+    please say me price of STOCK
+    which price has STOCK now
+    today STOCK is increase or decrease
+    i want know STOCK how much money now
+    STOCK is in plus today?
+    how many cost STOCK share
+    yo what's STOCK sitting at rn
+    STOCK price check fam
+    is STOCK pumping or dumping today
+    how cooked is STOCK today, percent wise
+    STOCK bleeding or nah
+    lemme see the STOCK price real quick
+    what's the damage on STOCK today
+    STOCK still hovering near 95 lol?
+    did STOCK crack 300 yet
+    okay so can you tell me what STOCK is trading at right now please
+    hey what's the share price for STOCK question mark
+    i'm driving so just say the STOCK price
+    uh STOCK how much is it like at this minute
+    right let's see where STOCK has got to this afternoon
+    read out the bid and the ask for STOCK
+    so STOCK is it higher or lower on the day
+    go ahead and fetch the latest STOCK quote
+    just the STOCK price, no essay
+    for the third time, what is STOCK trading at
+    the ticker on my screen is frozen. what's STOCK really at
+    how hard is it to give me a live number for STOCK
+    i don't want an opinion, i want the price of STOCK
+    stop waffling and quote STOCK
+    ugh how much has STOCK shed today
+    not last week's, the price of STOCK this second
+    what is the real-time price of STOCK?
+    how big is the gap between bid and ask on STOCK currently?
+    where did STOCK kick off today's session?
+    what is STOCK's intraday gain in dollar terms?
+    is STOCK trading above or below its opening price?
+    what premium is the STOCK 150 put quoted at now?
+    how much has STOCK added since the bell?
+    did STOCK gap up this morning?
+    STOCK realtime quote
+    STOCK share rate today live
+    STOCK spot price
+    STOCK unit price sgd
+    STOCK extended hours price
+    STOCK overnight price now
+    STOCK gain loss percent today
+    STOCK stock value this instant
+    is STOCK having a good day
+    has STOCK picked up at all since lunch
+    what price do you have for STOCK
+    what's the best bid you can see on STOCK
+    what will the screen show for STOCK if i look now
+    just landed after a long flight. where's STOCK hovering
+    a colleague says STOCK is at 412 now, can you verify
+    stuck in a meeting, need a quick read of the STOCK price
+    refresh the STOCK quote
+    is STOCK unchanged on the session
+    did STOCK tick up in the last hour
 
 volume:
   reading: trading volume
@@ -192,6 +312,74 @@ volume:
     is it a busy day for STOCK
     quiet day for STOCK?
     heavy trading in STOCK?
+    how many STOCK shares traded so far
+    STOCK average daily volume
+    unusual activity in STOCK today
+    is hardly anyone trading STOCK today
+    i'm new and worried about getting stuck. do many STOCK shares trade each day
+    does STOCK get bought and sold a lot
+    is it normal for this many STOCK shares to be traded
+    how much dealing has there been in STOCK
+    STOCK rvol
+    STOCK adtv
+    STOCK vol vs 20d avg
+    dollar volume STOCK
+    STOCK notional traded so far
+    tape thin in STOCK?
+    STOCK today got people trade meh
+    STOCK how many lots done already
+    this counter STOCK very illiquid one is it
+    wah STOCK volume so big, normal anot
+    STOCK volume dry up liao ah
+    total traded quantity of STOCK
+    how many lakh shares of STOCK got traded today
+    kindly share the volumes in STOCK counter
+    may i know STOCK turnover before lunch break
+    STOCK transaction amount today is how many billion
+    is STOCK seeing good volumes
+    has dealing in STOCK been brisk or sluggish today
+    would you kindly tell me how many STOCK shares were transacted
+    my old remisier always checked turnover first. what is it for STOCK
+    is business in STOCK shares rather subdued this session
+    i should be grateful for the customary daily turnover of STOCK
+    how many pieces of STOCK was exchanged today
+    STOCK have big volume or small volume
+    today the quantity traded of STOCK is more than normal?
+    how much is amount of trading for STOCK
+    many person buy sell STOCK today?
+    STOCK volume popping off or nah
+    is STOCK a ghost town today volume wise
+    how insane is the volume on STOCK rn
+    anyone even trading STOCK lol
+    STOCK volume dead?
+    okay so how many million shares has STOCK done so far
+    tell me the volume for STOCK and whether that's a lot
+    um is trading in STOCK kind of slow today
+    read me today's share turnover for STOCK please
+    i asked for volume, not price. STOCK
+    the bars under the chart are unreadable, how many STOCK shares traded
+    just say whether STOCK volume is double the usual
+    can't find the traded quantity for STOCK anywhere
+    is today's STOCK volume elevated relative to its norm?
+    how many shares of STOCK trade in an ordinary session?
+    has trading activity in STOCK tapered off?
+    what multiple of average volume has STOCK done?
+    was today's STOCK move backed by volume?
+    STOCK value traded today
+    STOCK 30 day average volume
+    STOCK abnormal volume
+    STOCK cumulative session volume
+    STOCK volume surge check
+    has volume picked up in STOCK
+    is liquidity good in STOCK
+    will you check how heavily STOCK is being traded
+    do you see a burst of volume in STOCK
+    my group chat says STOCK turnover exploded. did it
+    i trade in size. how much does STOCK turn over daily
+    is participation in STOCK weak today
+    how much stock has crossed the tape in STOCK
+    is STOCK volume muted ahead of the holiday
+    tally of STOCK shares bought and sold today
 
 performance:
   reading: return
@@ -275,6 +463,77 @@ performance:
     what is the actual 5 year change in STOCK
     actual one year change of STOCK
     settle an argument, how much has STOCK moved in 2 years
+    how much has STOCK gained since january
+    STOCK over five years
+    has STOCK gone up this month
+    how far has STOCK fallen this quarter
+    STOCK past week
+    track record of STOCK over 3 years
+    has STOCK been sinking all year or only lately
+    i'm afraid i missed it. how much has STOCK climbed since april
+    has STOCK mostly gone up over the years
+    did STOCK really halve in twelve months
+    how rough was the last quarter for STOCK shares
+    STOCK mtd
+    STOCK qtd pct
+    STOCK trailing 12m return
+    STOCK 3y cagr
+    STOCK yoy price move
+    STOCK since cny go up how much already
+    STOCK whole year never move is it
+    STOCK these few months got climb anot
+    STOCK from january until now lao sai how many percent
+    past two years STOCK steady or not, show the return
+    how much returns has STOCK given in 3 years
+    STOCK has appreciated by how much since diwali
+    STOCK has corrected how much in last one month
+    may i know the accumulated rise of STOCK this year
+    STOCK recent half year trend please
+    how have STOCK shares got on over the past fortnight
+    i retired in 2024. how has STOCK fared since then
+    would you trace the course of STOCK over the last eighteen months
+    has STOCK made up any ground since the summer
+    might i see how STOCK has behaved since easter
+    how was the evolution of STOCK in last 6 months
+    STOCK is grow how much from begin of year
+    since one year STOCK make how many percent
+    how much STOCK lose of value in the autumn
+    show me development of STOCK price for 2 years
+    how hard has STOCK ripped this year
+    has STOCK just been crabbing since may
+    zoom out on STOCK, 5 years
+    how rekt did STOCK get last month
+    did STOCK actually 2x since 2025
+    okay plot STOCK for me going back ninety days
+    so over the last like six weeks what has STOCK done
+    tell me the percentage STOCK gained year to date full stop
+    draw the one year line for STOCK please
+    not today, i said STOCK over the whole month
+    has STOCK done anything at all in 4 years or is it just flat
+    your chart won't load. give me the STOCK six month change
+    sick of the hype, what did STOCK really return last year
+    what is STOCK's cumulative return over three years?
+    by what percentage has STOCK depreciated since july?
+    what annualised gain has STOCK delivered?
+    how did STOCK shares do in the first half?
+    did STOCK end 2026 with a gain or a loss?
+    STOCK historical returns
+    STOCK price trajectory 12 months
+    STOCK month to date gain
+    STOCK calendar year return 2025
+    STOCK long run price graph
+    was last month any good for STOCK
+    has STOCK picked up over the past few weeks
+    will you work out the two year return on STOCK
+    how good has the run in STOCK been since october
+    i was at sea for four months. how did STOCK do in that time
+    doing a school project, need the percent change in STOCK over 2026
+    has STOCK rebounded over the last 10 sessions
+    how steep has the slide in STOCK been since august
+    how much value has STOCK wiped out this year in percent
+    STOCK scorecard for the past year
+    has STOCK drifted sideways this quarter
+    at what rate has STOCK compounded over five years
 
 past_price:
   reading: past closing price
@@ -340,6 +599,76 @@ past_price:
     STOCK's price at the end of 2025
     how much was STOCK this time last year
     yesterday's close for STOCK
+    STOCK close last friday
+    what was STOCK a year ago
+    STOCK price on 3 march
+    where did STOCK finish 2025
+    how much was STOCK at the start of the year
+    i forgot to write it down. what was STOCK on 9 june
+    sorry, can you look back and see what STOCK cost last monday
+    was STOCK really only 90 dollars in january
+    what did STOCK used to cost two years back
+    before the weekend, what had STOCK closed at
+    STOCK settle 14 nov
+    STOCK px as at 30 sep
+    STOCK q3 end close
+    STOCK close 5 sessions ago
+    STOCK month end mark for august
+    STOCK last wednesday close how much ah
+    that time in april STOCK what price one
+    STOCK before cny was how much hor
+    day before yesterday STOCK close at what leh
+    STOCK on national day eve how much sia
+    what was STOCK rate as on 31 march
+    STOCK was at what level two months back
+    kindly revert with closing rate of STOCK dated 18 august
+    may i know STOCK closing price on the day before mid autumn
+    STOCK last to last friday closing
+    i am updating my ledger. what did STOCK close at on 28 february
+    would you recall for me the price of STOCK a fortnight ago
+    what were STOCK shares fetching on new year's eve
+    my solicitor needs the STOCK closing price for 7 may
+    might you look up where STOCK stood last easter
+    how much costed STOCK before one year
+    which price had STOCK in 5 of october
+    STOCK in day 20 july was how much
+    before 3 weeks STOCK price is what
+    what was value of STOCK at last day of june
+    what was STOCK chilling at back in feb
+    rewind to 1 sept, STOCK price?
+    throwback, what was STOCK going for in 2025
+    wtf was STOCK at on halloween
+    STOCK price like 8 months ago
+    what did STOCK close at on the twenty third of november
+    go back to last thursday and tell me the STOCK price
+    um the price of STOCK exactly one year ago today
+    STOCK on march the fifth what was it
+    not now, i want what STOCK was on 2 december
+    i can't scrub the chart to the right day. STOCK on 16 april
+    just dig out the STOCK close for 11 january
+    i said the old price, STOCK ten days ago
+    what was STOCK's closing price on the final session of 2026?
+    at what level did STOCK wrap up last quarter?
+    where was STOCK priced on the first trading day of the year?
+    what was the recorded close of STOCK on 2026-06-30?
+    how much did a STOCK share fetch 18 months ago?
+    STOCK archived close 22 may
+    STOCK price lookup by date 3 feb 2026
+    STOCK end of day value 19 oct
+    STOCK dated price 15/08/2026
+    STOCK old price july 2025
+    will you find what STOCK closed at on 6 march
+    what was STOCK the day before good friday
+    pick out the STOCK close for 27 september
+    do you have the STOCK price from three fridays ago
+    my daughter was born on 4 august. what was STOCK that day
+    my shares vested on 15 november, what did STOCK close at then
+    filling in a spreadsheet, need STOCK as at 31 october
+    where did STOCK leave off last tuesday
+    what was STOCK quoted at in mid december
+    retrieve the STOCK close from 100 days ago
+    what had STOCK been selling for on boxing day
+    STOCK price the same day last month
 
 range:
   reading: high and low
@@ -412,6 +741,76 @@ range:
     record high for STOCK
     day high and low for STOCK
     is STOCK at all time highs
+    how far is STOCK off its peak
+    STOCK low of the day
+    is STOCK near its yearly bottom
+    highest STOCK has been this year
+    STOCK day range
+    is this the lowest STOCK has ever sunk
+    i'm nervous about buying the top. how near is STOCK to its high
+    what's the worst price STOCK fell to this year
+    has STOCK ever been higher than this
+    how far down from its best is STOCK
+    STOCK hod lod
+    STOCK ath
+    STOCK pct off highs
+    STOCK ytd hi/lo
+    STOCK peak to trough 1y
+    fresh 52w low in STOCK?
+    STOCK today highest touch how much
+    STOCK this year most low go until where ah
+    STOCK break new high already meh
+    STOCK from the top drop how much liao
+    STOCK last time peak is what price sia
+    lifetime high of STOCK
+    STOCK has touched what low in last one year
+    kindly tell 52 weeks high low of STOCK scrip
+    may i know the historical highest of STOCK
+    STOCK today fluctuate between which prices
+    what was the high water mark for STOCK this past year
+    would you tell me the dearest STOCK has been since january
+    i keep a little notebook of highs and lows. what are they for STOCK
+    within what band has STOCK moved these six months
+    on what date did STOCK reach its lowest ebb
+    what is maximum and minimum of STOCK in one year
+    STOCK most expensive price in history is how much
+    how much far is STOCK from the maximum
+    until where STOCK fell down at lowest in june
+    which was the most small price of STOCK this month
+    STOCK at ath rn?
+    how deep did STOCK wick today
+    what was the pico top on STOCK
+    is STOCK scraping the yearly lows lol
+    rock bottom price STOCK hit this year
+    give me the fifty two week high and low for STOCK
+    okay what's the highest STOCK got to this morning
+    so where did STOCK max out last quarter
+    tell me the top and bottom price for STOCK this week
+    i don't need the current price, i need the STOCK yearly low
+    the little range bar makes no sense. STOCK high and low please
+    just tell me if STOCK set a record today
+    how many times must i ask for the STOCK session high
+    where does STOCK sit within its 52-week band?
+    how far has STOCK retreated from its record?
+    when was STOCK's most recent all-time high?
+    how wide has STOCK's price span been this year?
+    how much has STOCK bounced off its trough?
+    STOCK min max 6 months
+    STOCK record low date
+    STOCK intraday peak
+    STOCK distance from yearly high
+    STOCK price extremes 2026
+    will you show me the lowest point for STOCK since may
+    pick out the highest close of STOCK this year
+    how good did the STOCK price get at its peak
+    do you know if STOCK took out its old high
+    my uncle swears STOCK touched 500 this year. what was the actual top
+    i sold in march and wonder how high STOCK went afterwards
+    is STOCK nearer the top or the bottom of its yearly range
+    has STOCK undercut last month's low
+    what was the summit for STOCK in the past 12 months
+    did STOCK surpass its previous record
+    size of the pullback in STOCK from its high
 
 compare:
   reading: comparison
@@ -488,6 +887,123 @@ compare:
     is it true that STOCK beat STOCK in the past year
     would STOCK have returned more than STOCK since january
     she says STOCK outran STOCK this year, is she right
+    STOCK versus STOCK ytd
+    has STOCK beaten the market this year
+    which is bigger, STOCK or STOCK
+    STOCK against STOCK on pe
+    who yields more, STOCK or STOCK
+    put STOCK and STOCK side by side
+    which fell harder today, STOCK or STOCK
+    i can't read two charts at once. did STOCK or STOCK rise more
+    sorry, which one dropped less this year, STOCK or STOCK
+    have STOCK and STOCK gone up by about the same
+    is STOCK doing as badly as STOCK this month
+    could you show STOCK beside STOCK so i can see the difference
+    which got hurt more last quarter, STOCK or STOCK
+    am i right that STOCK has climbed faster than STOCK
+    did STOCK fall behind STOCK since june
+    which held its value better in 2026, STOCK or STOCK
+    STOCK/STOCK rel perf 6m
+    STOCK STOCK h2h 1y
+    overlay STOCK on STOCK
+    STOCK minus STOCK return 3m
+    comp STOCK STOCK mtd
+    STOCK excess return over STOCK
+    STOCK leading or trailing STOCK qtd
+    sort STOCK STOCK STOCK by 1y gain
+    benchmark STOCK to STOCK
+    STOCK fight STOCK this year who win
+    STOCK and STOCK who chiong more ah
+    STOCK lose to STOCK is it, past 6 months
+    STOCK or STOCK which one drop more jialat
+    STOCK got catch up with STOCK anot
+    kopitiam uncle say STOCK run faster than STOCK. true meh
+    STOCK and STOCK same same or not this year
+    last month STOCK more power or STOCK more power
+    STOCK vis-a-vis STOCK in last one year
+    which has given more returns, STOCK or STOCK
+    kindly do a comparative of STOCK and STOCK
+    as compared to STOCK how has STOCK performed
+    out of STOCK and STOCK who is the topper this year
+    STOCK run win STOCK or not since january
+    may i know STOCK and STOCK which one rise more
+    pls help to compare STOCK and STOCK recent 3 months
+    STOCK has appreciated more or STOCK, tell me
+    would you set STOCK alongside STOCK for the past year
+    my wife holds STOCK and i hold STOCK. whose has fared better
+    how has STOCK measured up to STOCK since christmas
+    i should like a little table of STOCK and STOCK
+    has STOCK kept pace with STOCK over the years
+    which of STOCK and STOCK has been the poorer performer, please
+    might i see the records of STOCK and STOCK together
+    did STOCK fare any worse than STOCK in the autumn
+    be so good as to weigh STOCK's return against STOCK's
+    STOCK or STOCK, who is grow more in this year
+    make comparation between STOCK and STOCK
+    STOCK was more better than STOCK last month?
+    which one go more down, STOCK or STOCK
+    i want see STOCK and STOCK in same graphic
+    confront STOCK with STOCK for 2 years
+    between STOCK and STOCK who make more percent
+    how different is result of STOCK from STOCK since march
+    did STOCK smoke STOCK this year
+    STOCK 1v1 STOCK past month
+    who got rekt harder, STOCK or STOCK
+    STOCK STOCK face off ytd
+    is STOCK getting lapped by STOCK lol
+    who took the bigger l last week STOCK or STOCK
+    STOCK or STOCK who pumped harder since april
+    has STOCK left STOCK in the dust
+    tale of the tape STOCK and STOCK
+    okay line up STOCK and STOCK for the last six months
+    so between STOCK and uh STOCK which came out on top
+    plot STOCK and STOCK on one chart please
+    take STOCK and STOCK and tell me who gained the most since may
+    hey how does STOCK match up with STOCK year to date
+    STOCK comma STOCK comma STOCK compare them
+    tell me who's in front this quarter STOCK or STOCK
+    run STOCK against STOCK for the past ninety days
+    i'm not asking which to buy, just which rose more, STOCK or STOCK
+    both of them, STOCK and STOCK, one table
+    tired of flipping between pages. STOCK next to STOCK please
+    simple question, did STOCK trail STOCK or not
+    you only gave me STOCK, i wanted it against STOCK
+    is STOCK seriously losing to STOCK again this year
+    no disclaimers, STOCK return versus STOCK return
+    quit dodging, who finished 2026 higher in percent, STOCK or STOCK
+    by how many points has STOCK outstripped STOCK this year?
+    have STOCK and STOCK diverged since july?
+    STOCK or STOCK: which delivered the larger five-year gain?
+    did STOCK overtake STOCK in the second half?
+    which rebounded more strongly this quarter, STOCK or STOCK?
+    how wide is the performance gap between STOCK and STOCK?
+    has STOCK outdone its rival STOCK over 12 months?
+    STOCK STOCK return comparison chart
+    STOCK relative to STOCK 2026
+    STOCK STOCK matchup
+    STOCK outperformance over STOCK
+    STOCK STOCK STOCK league table
+    STOCK STOCK winner last 30 days
+    STOCK STOCK showdown 3 years
+    which turned out the better pick last year, STOCK or STOCK
+    will you compare STOCK and STOCK since february
+    was STOCK's year as good as STOCK's
+    pick out the bigger gainer of STOCK and STOCK
+    which do you show as ahead this month, STOCK or STOCK
+    in hindsight did STOCK or STOCK return more in 2025
+    best and worst of STOCK STOCK STOCK over a year
+    i switched from STOCK to STOCK in may. which has done more since
+    we have a lunch bet on this. did STOCK edge out STOCK last week
+    writing a class report, need STOCK contrasted with STOCK
+    my adviser moved me into STOCK. has it bettered STOCK
+    are STOCK and STOCK neck and neck this year
+    did STOCK eclipse STOCK last quarter
+    which weathered october better, STOCK or STOCK
+    order STOCK STOCK and STOCK from strongest to weakest this year
+    has STOCK closed the gap on STOCK
+    who is the laggard, STOCK or STOCK
+    did STOCK hold its own against STOCK
+    how do the two differ on returns, STOCK and STOCK
 
 why_move:
   reading: what is going on
@@ -583,6 +1099,127 @@ why_move:
     is STOCK up on its own or with the market
     is this STOCK move company specific or market wide
     why is STOCK up and STOCK down
+    explain the drop in STOCK like i am five
+    explain STOCK jump today
+    what spooked STOCK
+    catalyst for STOCK
+    STOCK is flying, what did i miss
+    reason for STOCK selloff
+    what is the story on STOCK today
+    woke up and STOCK is deep red, what gives
+    is STOCK falling alone or with the market
+    who lit a fire under STOCK
+    what caused STOCK to spike
+    STOCK just plunged and i'm panicking, what happened
+    did something bad happen to STOCK, it's all red
+    i don't understand why STOCK keeps sliding
+    bought my first shares yesterday. why is STOCK sinking already
+    is there something scary behind the STOCK dip
+    why would STOCK shoot up out of nowhere
+    can someone explain what knocked STOCK down
+    the results looked fine so why did STOCK tumble
+    what frightened people out of STOCK today
+    STOCK gap down, cause?
+    driver for STOCK today
+    STOCK bid up on what
+    STOCK offered hard, why
+    color on the STOCK move
+    what's weighing on STOCK
+    STOCK reversal trigger
+    STOCK squeeze reason
+    STOCK fading, what's the read
+    STOCK moving in sympathy or own story
+    STOCK why suddenly chiong
+    aiyo STOCK drop until like that, what happen
+    STOCK kena whack for what
+    how come STOCK lao sai today
+    STOCK fly so high got what thing ah
+    alamak STOCK red again why leh
+    STOCK simi taiji today
+    went for lunch only. come back STOCK longkang already, why
+    kenapa STOCK jatuh so teruk
+    why STOCK is falling like anything
+    what is the reason behind STOCK zooming today
+    STOCK has cracked badly, what is the matter
+    kindly explain why STOCK is under pressure
+    why STOCK is not going up when market is up
+    STOCK suddenly dive in the afternoon, what is the cause
+    may i know why STOCK rise so crazy today
+    STOCK big drop is because of what
+    what for STOCK is tanking yaar
+    could you shed some light on the slump in STOCK
+    whatever has happened to STOCK this morning
+    i noticed STOCK has taken rather a knock. do we know why
+    what has prompted the sudden enthusiasm for STOCK
+    i have held STOCK for twenty years. what has unsettled it today
+    might there be an explanation for STOCK's sharp rise
+    what lies behind the softness in STOCK, please
+    would you put me in the picture regarding STOCK today
+    what has buoyed STOCK this week
+    for which reason STOCK go down
+    why STOCK is so much decrease today
+    what is motive of STOCK rising
+    STOCK fall very strong, what is problem
+    what passed with STOCK this morning
+    because of what STOCK become cheap today
+    please explain me why STOCK jumped
+    STOCK why it make big movement
+    from where comes this drop of STOCK
+    wtf is STOCK doing, why
+    bruh who nuked STOCK
+    why is STOCK drilling
+    STOCK going parabolic for what
+    why did STOCK just get rugged
+    eli5 the STOCK faceplant
+    what's the tea on STOCK today
+    STOCK fell off a cliff lmao what did they do
+    ootl, why's STOCK sending it
+    so i just saw STOCK nosedive and i'm wondering what that's about
+    hey walk me through what's happening with STOCK today
+    okay why on earth is STOCK soaring
+    um STOCK is way down any clue what set it off
+    talk me through the STOCK swing this afternoon
+    tell me what sparked the run in STOCK question mark
+    break down today's action in STOCK for me
+    what's all the fuss about with STOCK
+    why the hell is STOCK cratering again
+    everything is green except STOCK. why
+    what is it this time with STOCK
+    i can see it's down, i'm asking why STOCK is down
+    STOCK drops the second i buy, what's the excuse today
+    make the STOCK selloff make sense
+    seriously what broke at STOCK
+    fed up with STOCK, what's to blame for this dive
+    why did STOCK fall despite good news?
+    what triggered the late-session reversal in STOCK?
+    what factors contributed to STOCK's decline today?
+    is the STOCK rally tied to a headline?
+    what is fuelling the surge in STOCK?
+    why is STOCK bucking the wider market?
+    is the drop in STOCK due to going ex-dividend?
+    what led to STOCK opening sharply lower?
+    STOCK plunge reason today
+    STOCK rally explained
+    STOCK sudden fall cause
+    STOCK skyrocketing why
+    STOCK crash explanation
+    STOCK rout background
+    STOCK price jump context
+    STOCK slump culprit
+    will you explain what hit STOCK
+    why has STOCK picked up all of a sudden
+    is there a good reason for STOCK being down 6%
+    do you know what lifted STOCK
+    why are investors piling into STOCK today
+    my price alert went off three times. what's rattling STOCK
+    dad just phoned in a state about STOCK. what's the commotion
+    did tariffs have anything to do with STOCK sagging
+    what took the wind out of STOCK
+    what is the market reacting to in STOCK
+    why is STOCK being punished
+    what gave STOCK that boost
+    what's the backstory to STOCK wobbling today
+    why are holders fleeing STOCK
 
 news:
   reading: news
@@ -654,3 +1291,71 @@ news:
     what's been written about STOCK
     today's top stories
     hk news
+    latest stories from hong kong
+    any STOCK articles today
+    top market news
+    has anything worrying been published about STOCK
+    i don't follow the press much. any STOCK stories i missed
+    is there something i can read about STOCK from this week
+    has STOCK been mentioned in any reports lately
+    any scary headlines about the companies i own
+    STOCK newsflow
+    STOCK wires last 24h
+    STOCK overnight headlines
+    news feed hk
+    anything crossing on STOCK
+    STOCK pr today
+    STOCK got come out in newspaper anot
+    sg market got what news ah
+    eh any fresh story on STOCK
+    my counters got any news or not
+    STOCK latest khabar
+    any news is there on STOCK
+    kindly share today's business bulletins
+    what all news has come for STOCK
+    may i have the recent press release of STOCK
+    any hong kong finance news this morning pls
+    what do the financial pages have on STOCK today
+    my newspaper was not delivered. what are the business headlines
+    would you gather any recent clippings on STOCK
+    have the journalists had anything to say about STOCK
+    i should like to hear the morning's news items
+    there is some new notice about STOCK in the media?
+    give me last news of STOCK
+    what write the newspapers about STOCK
+    have any informations in press for STOCK today
+    i want read articles of the us market
+    drop the STOCK headlines
+    any juicy STOCK stories
+    STOCK news dump pls
+    what's the media yapping about STOCK
+    hit me with today's market headlines
+    read me the three newest stories about STOCK
+    hey has anything come out on STOCK since friday
+    okay scan the news for anything on my holdings
+    um what's making headlines in singapore
+    these stories are stale, anything newer on STOCK
+    no analysis, only the STOCK headlines
+    the news tab is blank. what's been published on STOCK
+    skip the price and show me STOCK coverage
+    what are the most recent news reports on STOCK?
+    has the media covered STOCK in the past week?
+    which stories are leading the financial news today?
+    are there any reports of a STOCK takeover?
+    what was the last headline to mention STOCK?
+    STOCK press coverage
+    STOCK news digest
+    STOCK newsflash
+    STOCK merger headlines
+    wall street front page stories
+    will you pull the newest articles on STOCK
+    did the press pick up anything on STOCK
+    got any good reads on STOCK from today
+    have you heard any news about STOCK
+    i caught the end of something on the radio about STOCK. find the story
+    been offline all weekend, any STOCK headlines
+    any write-ups on STOCK's layoffs
+    has a story broken on STOCK
+    headline roundup for the names i follow
+    anything hot off the press on STOCK
+    what are reporters writing on STOCK today

@@ -96,7 +96,7 @@ export async function positionIn(instrument, { text }, view) {
         weightFact(summary, position),
       ],
       [/can i sell|free|reserved/, reservedFact(position)],
-      ...options.map((fact) => [/call|\bputs?\b(?! in)|option|contract/, fact]),
+      ...options.map((fact) => [/call|\bputs?\b(?! in)|option|contract|\d[cp]\b/, fact]),
     ]),
     followUps: [
       `What would I get if I sold all my ${symbol}?`,
@@ -114,7 +114,8 @@ export const noPositions = (summary, kind = '') => ({
 export async function holdings({ text, markets }, view) {
   const summary = await view.account.summary();
   const type =
-    (/\betfs?\b/.test(text) && 'etf') || (/\b(options?|calls|puts)\b/.test(text) && 'option');
+    (/\betfs?\b/.test(text) && 'etf') ||
+    (/\b(options?|contracts?|calls|puts)\b/.test(text) && 'option');
   const fits = (each) =>
     (!type || each.type === type) && (!markets || markets.includes(each.market));
   const positions = largestFirst(

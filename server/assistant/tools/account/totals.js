@@ -7,6 +7,8 @@ import { inAskedCurrency } from '../rules/rates.js';
 import { gainOrLoss, largestFirst, listOf } from '../wording.js';
 import { fillsOf, totalsByCurrency } from './history.js';
 
+const SETTLEMENT_FACT = 'Money from a sale can be withdrawn only once the sale has settled.';
+
 export const usd = (amount) => formatMoney(amount, 'USD');
 
 export const cannotValue = () =>
@@ -66,7 +68,8 @@ export async function accountValue(step, view) {
 /** Over a longer time than today, only what sales realised is on record. */
 async function realisedFact(step, view) {
   const days = daysOf(step, view.today());
-  if (!days || days.label === 'today' || /since yesterday/.test(step.text)) return null;
+  if (!days || days.label === 'today' || /since yesterday|overall|in total/.test(step.text))
+    return null;
   const totals = totalsByCurrency((await fillsOf(step, view)).rows, 'realised');
   const told = listOf(totals.map(({ total, currency }) => gainOrLoss(total, currency)));
   return `Your sales ${days.label} realised ${told ?? 'nothing'}. The other figures here are for the account's whole life, or for today.`;
@@ -128,8 +131,10 @@ export async function cash({ text, currencies }, view) {
   );
   return {
     facts: [
+      /(withdraw|take out)/.test(text) && /\b(sold|sale)\b/.test(text) && SETTLEMENT_FACT,
       /withdraw|settled/.test(text) && (await withdrawableFact(summary, view)),
       availableFact(summary.cash, currencies),
+      /\b(stocks|shares|invested)\b/.test(text) && totals.valueUsd && valueFact(summary),
       ...held.map((balance) => holdFact(balance, rows, view)),
       held.length === 0 && 'None of your cash is held.',
       inUse.length > 1 && totals.cashUsd && `Together your cash is worth ${usd(totals.cashUsd)}.`,

@@ -13,6 +13,9 @@ import { askedFirst, marketName, noData, openPage, quoteCard, source } from '../
 import { fullDate, nameOf, priceIn, quoted } from '../wording.js';
 import { priceFact, pricedQuote } from './quote.js';
 
+export const describeMarketCap = ({ marketValue, ...instrument }) =>
+  `The market cap of ${instrument.symbol} is ${currencyOf(instrument)} ${formatCompact(marketValue)} (${formatNumber(marketValue)}).`;
+
 const KINDS = { stock: 'a stock', etf: 'an ETF', option: 'an option', index: 'an index' };
 const FILINGS_TOLD = 3;
 
@@ -31,8 +34,7 @@ export async function keyFiguresOf(instrument, { text, symbols }, view) {
     ],
     [
       /\bcap\b|capitalisation|market value|\b(big|large|small)(ger|r|er)?\b|worth|size|trillion/,
-      marketValue &&
-        `The market cap of ${symbol} is ${currencyOf(instrument)} ${formatCompact(marketValue)} (${formatNumber(marketValue)}).`,
+      marketValue && describeMarketCap({ ...instrument, marketValue }),
     ],
     [
       /\beps\b|per share|profitable|makes? (money|a profit)|earn a share/,

@@ -5,10 +5,11 @@ import { priceIn, signedPercent } from '../wording.js';
 
 // prettier-ignore
 export const MEASURES = {
-  peRatio: { cue: /\bpe\b|valuations?/g, label: 'P/E', tell: (row) => row.peRatio && formatAmount(row.peRatio) },
+  peRatio: { cue: /\bpe\b|valuations?|multiples?|times earnings/g, label: 'P/E', tell: (row) => row.peRatio && formatAmount(row.peRatio) },
   dividendYieldPct: { cue: /yield|dividend|pay/g, label: 'dividend yield', unit: '%', tell: (row) => Number(row.dividendYieldPct) > 0 && formatPercent(row.dividendYieldPct) },
-  marketValueUsd: { cue: /\bcaps?\b|market value|worth|valuable|(largest|biggest|smallest)(?! (dividend|yield))/g, label: 'market cap', tell: (row) => row.marketValue && `${currencyOf(row)} ${formatCompact(row.marketValue)}` },
+  marketValueUsd: { cue: /\bcaps?\b|capitalisation|\bsize\b|market value|worth|valuable|(largest|biggest|most big|smallest)(?! (dividend|yield|pe|multiple|earnings))/g, label: 'market cap', tell: (row) => row.marketValue && `${currencyOf(row)} ${formatCompact(row.marketValue)}` },
   changePct: { cue: /\b(up|down|gain|rose|risen|fell|fallen|drop|lost|moved)/g, label: 'day change', unit: '%', tell: (row) => row.changePct && signedPercent(row.changePct) },
+  turnoverUsd: { cue: /turnover|volume|traded|active/g, label: 'turnover', tell: (row) => row.volume > 0 && `${formatCompact(row.volume)} shares traded` },
   price: { cue: /price|cost|cheap|expensive/g, label: 'price', tell: (row) => priceIn(row, row.last) },
 };
 

@@ -3,9 +3,11 @@ import { formatCompact } from '@aliquot/core/format';
 import { MARKET_NAMES } from '@aliquot/core/instruments';
 import { noData, openScreen, source, tableCard } from '../findings.js';
 import { capitalised, largestFirst, listOf, nameOf } from '../wording.js';
+import { describeMarketCap } from './company.js';
 import { MEASURES, criteriaIn } from './screen-criteria.js';
 
 const MOST_SCREENED = 200;
+const ASKS_RANKING = /\b(most|least|rank|top|highest|lowest|best|worst)\b/;
 const CURRENCY_MARKETS = { USD: 'US', HKD: 'HK', SGD: 'SG' };
 
 function boundLabel({ name, least, most }) {
@@ -57,6 +59,12 @@ export function screen({ text, markets = [], money, count = 6 }, view) {
   ].filter(Boolean);
   const wanted = `${MARKET_NAMES[market] ?? 'All'} ${type ? 'ETFs' : 'listings'}${terms.length > 0 ? ` (${terms.join(', ')})` : ''}`;
   const actions = [openScreen('Open the screener', 'Screener')];
+  if (!sort && ASKS_RANKING.test(text)) {
+    return noData(
+      'I can rank by market cap, P/E, dividend yield, day change, turnover or price. Which do you mean?',
+      { actions },
+    );
+  }
   if (rows.length === 0) {
     const hasFigures =
       rowsFor({ ...criteria, bounds: [], tests: [] }, market, view).rows.length > 0;
@@ -70,6 +78,7 @@ export function screen({ text, markets = [], money, count = 6 }, view) {
         rows.map((row) => `${nameOf(row)} at ${tell(row)}`),
         Number(count) || 1,
       )}.`,
+      sort === 'marketValueUsd' && describeMarketCap(rows[0]),
       isCut
         ? `I looked at the first ${MOST_SCREENED} only.`
         : rows.length > count && `That is ${rows.length} in all.`,

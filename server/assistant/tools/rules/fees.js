@@ -9,7 +9,7 @@ import { marketName, marketsOf, openScreen, source } from '../findings.js';
 const NO_OTHER_FEES =
   'There are no hidden fees: deposits, withdrawals, currency conversion, exercise and assignment are free, and there is no account, platform, custody or inactivity fee. Auto-invest pays the same as any order.';
 const ASKS_OTHER =
-  /hidden|deposit|withdraw|conver|fx|currency|monthly|inactiv|platform|custody|account|exercis|assign|autoinvest|subscription/;
+  /hidden|deposit|withdraw|money (in|out)\b|conver|fx|currency|monthly|inactiv|platform|custody|account|exercis|assign|autoinvest|subscription/;
 const LINE_NAMES = /stamp|sec\b|finra|occ\b|sfc|afrc|clearing|settlement|regulatory/;
 
 const rowTold = ({ name, rate, notes }) =>

@@ -2,11 +2,11 @@ import { dec } from '@aliquot/core/decimal';
 import { formatCount, formatMoney, formatPrice } from '@aliquot/core/format';
 import { currencyOf, isFractionable, unitOf, valueOf } from '@aliquot/core/instruments';
 import { isOnTick, tickAbove, tickAt, tickBelow, ticksFor } from '@aliquot/core/ticks';
-import { joined, marketName, marketsOf, source, tableCard } from '../findings.js';
+import { joined, marketName, marketsOf, perInstrument, source, tableCard } from '../findings.js';
 import { pricedQuote } from '../market/quote.js';
 import { listOf, nameOf, priceIn } from '../wording.js';
 
-export function lotSizeOf(instrument, { lots }, view) {
+function lotSizeOf(instrument, { lots }, view) {
   const { symbol, lotSize } = instrument;
   const units = (count) => formatCount(count, unitOf(instrument));
   const last = pricedQuote(view, instrument)?.last;
@@ -55,7 +55,7 @@ function ticksOf(instrument, name, step, view) {
   };
 }
 
-export function tickSizes(step, view) {
+function tickSizes(step, view) {
   const instruments = step.symbols.map(view.instrumentOf);
   if (instruments.length > 0)
     return joined(instruments.map((each) => ticksOf(each, nameOf(each), step, view)));
@@ -63,4 +63,16 @@ export function tickSizes(step, view) {
   const inMarket = (market) =>
     ticksOf({ market, type }, `${noun} in the ${marketName(market)}`, step, view);
   return joined(marketsOf(step, view).map(inMarket));
+}
+
+/** Answers with the lot size, the tick size, or both if the question names both. */
+export async function describeTradingUnits(step, view) {
+  const { intent, symbols, text } = step;
+  const asksLot = intent === 'lot_size' || (symbols.length > 0 && /\blots?\b/.test(text));
+  const asksTick = intent === 'tick_size' || /\bticks?\b/.test(text);
+  const findings = [
+    asksLot && (await perInstrument(lotSizeOf)(step, view)),
+    asksTick && tickSizes(step, view),
+  ];
+  return joined(findings.filter(Boolean));
 }

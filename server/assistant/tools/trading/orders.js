@@ -108,7 +108,10 @@ function storyOf(order, text, view) {
     ...askedFirst(text, [
       [/part|how m/, part],
       [/far|close/, gapFact(order, view)],
-      [/expire|long|until/, `It expires on ${when(order.expiresAt)}.`],
+      [
+        /expire|long|until|gtc|\bday\b/,
+        `It is a ${order.tif === 'gtc' ? 'GTC' : 'day'} order, and expires on ${when(order.expiresAt)}.`,
+      ],
       [null, ZERO.lt(heldCash) && `It holds ${formatMoney(heldCash, currency)} of your cash.`],
     ]),
   ];
@@ -123,6 +126,11 @@ export async function describeLatestOrder(step, view) {
 
 export async function orderStory(step, view) {
   const { text, symbols } = step;
+  if (symbols.length > 1) {
+    // The text's cues cannot be assigned to one symbol, so they are dropped.
+    const tellStory = (symbol) => orderStory({ ...step, symbols: [symbol], text: '' }, view);
+    return joined(await Promise.all(symbols.map(tellStory)));
+  }
   const [recent, working] = await Promise.all([
     ordersOf(step, view),
     ordersOf(step, view, 'working'),
@@ -175,6 +183,12 @@ export async function openOrders(step, view) {
   if (orders.length === 0) {
     const facts = [`You have no open orders${scope}.`, ...(await describeLatestOrder(step, view))];
     return { ...extras, facts };
+  }
+  if (orders.length === 1 && step.symbols.length > 0) {
+    return {
+      ...extras,
+      facts: [`You have 1 open order${scope}.`, ...storyOf(orders[0], step.text, view)],
+    };
   }
   const count = `${orders.length === MOST_READ ? 'at least ' : ''}${formatCount(orders.length, 'open order')}`;
   return {

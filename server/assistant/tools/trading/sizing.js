@@ -15,7 +15,7 @@ import { inAskedCurrency, noRate } from '../rules/rates.js';
 import { gainOrLoss, nameOf, sentence } from '../wording.js';
 
 const SELLS =
-  /\b(sell|selling|sold|sale|proceeds|clos(e|ed|ing)|dump|dumped|offload|liquidat\w+|exit|cash(ed)? out|out of|short|stop loss|unload)\b/;
+  /\b(sell|selling|sold|sale|proceeds|clos(e|ed|ing)|dump|dumped|throw|rid of|let go|trim|offload|liquidat\w+|exit|cash(ed)? out|out of|short|stop loss|unload)\b/;
 const PLAIN = {
   orderType: 'market',
   qty: null,
@@ -115,7 +115,9 @@ function estimate(ticket, context, step, view) {
 
 function sizeFor(ticket, context, step) {
   const { instrument, holding, expectedPrice } = context;
-  const qty = askedQty(step, instrument) ?? (step.budget ? null : step.number);
+  const qty =
+    askedQty(step, instrument) ??
+    (step.budget || /\b(all|half) (of )?my\b/.test(step.text) ? null : step.number);
   if (qty) return { qty };
   if (step.budget && isFractionable(instrument)) return { notionalUsd: step.budget };
   const lots =
