@@ -12,6 +12,7 @@ test('a number that is linked in Me then signs in by code', async ({ phone, harn
   const customer = await harness.trader();
   await phone.open('me', customer);
   await phone.tap(/^Phone number/);
+  await phone.sees('Singapore (+65)');
   await phone.type('Phone number', '9123 4567');
   await phone.type('Your password', 'not the one');
   await phone.tap('Send code');

@@ -1,4 +1,4 @@
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { render, screen, waitFor } from '@testing-library/react-native';
 import { create } from 'axios';
 import { Linking, Platform } from 'react-native';
 import { NotificationService as localService } from '../../dev/app/local-notifications';
@@ -10,7 +10,7 @@ import { navigationRef } from '../src/layout/navigation';
 import { recall } from '../src/services/notifications/memory';
 import { NotificationService } from '../src/services/notifications/service';
 import { dispatch } from '../src/ws/events';
-import { renderSignedIn } from './support/app';
+import { pressControl, renderSignedIn } from './support/app';
 import { centre } from './support/notification-centre';
 
 const feed = create({
@@ -20,7 +20,6 @@ const feed = create({
 const ENDING = usStock('OLDM', 'Old Mills', { lastTradingDate: '2027-01-12' });
 const RESTING = { symbol: 'OLDM', orderType: 'limit', limitPrice: '5', tif: 'gtc' };
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const shownTitles = () => centre.shown.map(({ content }) => content.title);
 const untilShown = (titles) => waitFor(() => expect(shownTitles()).toEqual(titles));
 const untilScheduled = (...orders) =>
@@ -125,15 +124,15 @@ test('permission is asked on leaving an order, and without it the inbox remains'
   await screen.findAllByText(/OLDM/);
   expect(screen.queryByText('Shall we keep you posted?')).toBeNull();
   navigationRef.goBack();
-  await press('Turn on alerts');
+  await pressControl('Turn on alerts');
   await waitFor(() => expect(centre.permission).toBe('denied'));
 
   await buy();
-  await press('Inbox, 1 new');
+  await pressControl('Inbox, 1 new');
   expect(await screen.findByText('AAPL buy order filled')).toBeOnTheScreen();
   await waitFor(() => expect(recall().handledIds).toHaveLength(1));
   expect([centre.shown, centre.scheduled.size]).toEqual([[], 0]);
-  await press('Open settings');
+  await pressControl('Open settings');
   await waitFor(() => expect(Linking.openSettings).toHaveBeenCalled());
 });
 

@@ -3,13 +3,11 @@ import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { api } from '../src/api/client';
 import { navigationRef } from '../src/layout/navigation';
-import { renderSignedIn } from './support/app';
-
-const press = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
+import { pressControl, renderSignedIn } from './support/app';
 
 test('a purchase shows as a position, and its activity goes to the share sheet', async () => {
   const { account } = await renderSignedIn();
-  await press('tab', 'Trade');
+  await pressControl('Trade', 'tab');
   await api.post('/orders', {
     accountId: account.id,
     symbol: 'AAPL',
@@ -19,8 +17,8 @@ test('a purchase shows as a position, and its activity goes to the share sheet',
   });
   expect(await screen.findByText('2 shares')).toBeOnTheScreen();
 
-  await press('radio', 'Activity');
-  await press('button', 'Export CSV');
+  await pressControl('Activity', 'radio');
+  await pressControl('Export CSV');
   await waitFor(() => expect(shareAsync).toHaveBeenCalled());
   const [uri, { mimeType }] = shareAsync.mock.lastCall;
   expect([uri, mimeType]).toEqual(['file:///cache/aliquot-demo-activity.csv', 'text/csv']);
@@ -31,7 +29,7 @@ test('the editor starts a plan at the next open', async () => {
   const { account } = await renderSignedIn();
   navigationRef.navigate('PlanEditor', { symbol: 'AAPL' });
   fireEvent.changeText(await screen.findByLabelText('Amount (USD)'), '12,50');
-  await press('button', 'Start plan');
+  await pressControl('Start plan');
 
   expect(await screen.findByText('Every Friday')).toBeOnTheScreen();
   const plans = await api.get('/autoinvest', { accountId: account.id });

@@ -225,5 +225,4 @@ td {
   padding: 10px 12px 10px 0;
   border-bottom: 1px solid var(--line);
   text-align: left;
-  white-space: nowrap;
 }

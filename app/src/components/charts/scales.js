@@ -32,7 +32,13 @@ export function valueScale(values, top, bottom, leastSpan = 0) {
 
 /** Round values to label a scale with, as `[{value, label}]`, and the width that they need. */
 export function valueTicks(y, format) {
-  const ticks = y.ticks(VALUE_TICKS).map((value) => ({ value, label: format(value) }));
+  const createTicks = (count) => y.ticks(count).map((value) => ({ value, label: format(value) }));
+  const hasDuplicateLabels = (ticks) =>
+    new Set(ticks.map(({ label }) => label)).size < ticks.length;
+  let count = VALUE_TICKS;
+  // In a narrow range, adjacent values can round to the same label.
+  while (count > 1 && hasDuplicateLabels(createTicks(count))) count -= 1;
+  const ticks = createTicks(count);
   const longest = Math.max(0, ...ticks.map(({ label }) => label.length));
   return { ticks, gutter: longest * DIGIT_WIDTH + LABEL_GAP };
 }

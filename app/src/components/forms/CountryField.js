@@ -32,7 +32,7 @@ export function CountryField({ form, label, withCallingCode }) {
   const [isOpen, setOpen] = useState(false);
   const country = form.values.country ? countryOf(form.values.country) : null;
   const nameOf = ({ name, callingCode }) =>
-    withCallingCode && callingCode ? `${name} (+${callingCode})` : name;
+    withCallingCode && callingCode ? `${name} (${callingCode})` : name;
   const shown = country ? nameOf(country) : 'Choose';
 
   function open() {

@@ -1,3 +1,5 @@
+import { NavigationContext } from '@react-navigation/native';
+import { useContext } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors } from '../../theme';
 import { Button } from './Button';
@@ -32,9 +34,22 @@ export function Empty({ icon = 'file-tray-outline', title, message, action }) {
   );
 }
 
+function NotFound({ title }) {
+  // Undefined while the app is starting, before any navigator is mounted.
+  const navigation = useContext(NavigationContext);
+  return (
+    <Empty
+      icon="search-outline"
+      title={title}
+      message="It may have been removed, or the link may be wrong."
+      action={navigation?.canGoBack() && { label: 'Go back', onPress: () => navigation.goBack() }}
+    />
+  );
+}
+
 export function Failure({ error, onRetry }) {
   // Asking again would not find it.
-  if (error.status === NOT_FOUND) return <Empty icon="search-outline" title={error.message} />;
+  if (error.status === NOT_FOUND) return <NotFound title={error.message} />;
   const isOffline = error.code === 'offline';
   return (
     <Empty
