@@ -13,7 +13,7 @@ shorthand:
   people: ppl
   named: called
   performance: perf
-  difference: distinction
+  difference: distinction, diff
   through: thru
   them: em
   limit: lmt
@@ -131,7 +131,7 @@ shorthand:
   ytd: year to date
   mtd: month to date
   all time high: ath
-  usa: u.s, u.s.a, united states
+  usa: the states, u.s, u.s.a, united states
   hong kong: hongkong, h.k
   singapore: s'pore, spore
   email: e mail

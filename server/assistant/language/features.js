@@ -57,7 +57,10 @@ export function featuresOf(masked, { senses: sensesByStem, plainWords }) {
 
 /** A text's stems, with each synonym as the one word that stands for it. */
 export const subjectStemsOf = (text, { synonyms }) =>
-  text.split(' ').map((word) => synonyms.get(stemOf(word)) ?? stemOf(word));
+  text
+    .replace(/\b0\.\d+(?= (of (a )?)?share)/g, 'fraction')
+    .split(' ')
+    .map((word) => synonyms.get(stemOf(word)) ?? stemOf(word));
 
 /** What the classifier of explainers sees. Typos are mended by then, so it needs no letter runs. */
 export function subjectFeaturesOf(text, lexicon) {

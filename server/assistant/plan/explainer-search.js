@@ -11,6 +11,7 @@ const CONTRASTING = /\b(difference|different|differ|versus|or|and|compared?|same
 const JOINT = /^(versus|or|and|from|to|as|than)$/;
 
 const NEAREST_COUNT = 3;
+const MAX_DEFINITION_WORDS = 6;
 
 /** Returns `findExplainers(text, howToShare, typed)`. */
 export function createExplainerSearch(knowledge) {
@@ -52,14 +53,16 @@ export function createExplainerSearch(knowledge) {
     const termIndices = chosen.flatMap((candidate) => candidate.termIndices);
 
     const [{ probability, features }] = chosen;
-    const isSure = probability >= THRESHOLDS.explainer;
+    // "What is a catastrophe bond?" is not answered by defining a bond.
+    const asksOtherTerm =
+      features.hasUnknownQualifier && DEFINING.test(text) && words.length <= MAX_DEFINITION_WORDS;
+    const isSure = probability >= THRESHOLDS.explainer && !asksOtherTerm;
     const isBare = words.every(
       (word, index) => termIndices.includes(index) || AROUND_A_TERM.test(word),
     );
     return {
       ids: isSure ? [...new Set(chosen.map(({ id }) => id))] : [],
       nearest: ranking.slice(0, NEAREST_COUNT).map(({ id }) => id),
-      ranking,
       probability,
       isWhole: isSure && chosen.every((candidate) => candidate.features.coverage === 1),
       isTerm: features.isWholeTerm && probability >= THRESHOLDS.bareTerm,

@@ -21,6 +21,9 @@ function isAside(part) {
 
 const isDeclined = ({ choice }) => choice.intent.family === 'declined' && choice.isSure;
 const isSureOfPart = ({ choice }) => choice.confidence >= THRESHOLDS.clause;
+/** Equal for parts that ask for the same explanation, and unique for any other part. */
+const getExplainerKey = (part) =>
+  part.choice.intent.family === 'explaining' ? part.reading.explainers.ids.join() : part;
 const symbolsIn = ({ mentions }) => mentions.flatMap(({ symbols }) => symbols);
 
 /** A clause such as "can I cancel it?" takes its subject from the rest of the question. */
@@ -85,7 +88,16 @@ export function createPlanner({ intents }, read, instrumentOf) {
       /^(buy|sell|dump|cash out)\b/.test(whole.reading.text);
     if (isSupposed) return [whole];
     return clauses
-      .map((typed) => partOf(typed, asked, situation))
+      .map((typed, index) =>
+        // A later clause refers to the clauses before it, not to the previous question.
+        index === 0
+          ? partOf(typed, asked, situation)
+          : partOf(
+              typed,
+              { ...asked, topic: null },
+              { ...situation, topic: null, followsExplainer: false },
+            ),
+      )
       .filter((part, index) => {
         if (isElliptical(part.reading))
           return index > 0 && /^(and|what about|how about)\b/.test(part.reading.text);
@@ -123,14 +135,15 @@ export function createPlanner({ intents }, read, instrumentOf) {
         situation,
       );
       const refused = parts.find(isDeclined);
-      if (parts.length > 1 && (refused || !isDeclined(whole)))
+      const isOneExplainer = new Set(parts.map(getExplainerKey)).size === 1;
+      if (parts.length > 1 && !isOneExplainer && (refused || !isDeclined(whole)))
         return stepsOf(parts, whole, situation);
 
       // One request, though the sentences around it may name its instrument or its amount.
       const [only = whole] = parts;
       const isSurer = whole.choice.confidence > only.choice.confidence && !isAside(whole);
       // A trailing "what went wrong?" alone classifies as a price move, even after an order is described.
-      const describesOrder = whole.choice.intent.id === 'order_story' && whole.choice.isSure;
+      const describesOrder = whole.choice.intent.family === 'orders' && whole.choice.isSure;
       const best =
         (isSurer || describesOrder || isDeclined(whole)) && !isDeclined(only) ? whole : only;
       const explainers = chooseExplainers(only.reading, reading);

@@ -4,6 +4,7 @@ import { readSlots } from '../language/slots.js';
 import { replacePhrases, textOf, tokenise } from '../language/tokens.js';
 import { BACK_REFERENCE, isFollowUp } from './follow-up.js';
 
+const COMPARES = /\b(differ\w*|same|compare\w*)\b/;
 const POINTS = /\b((this|that|the) (one|stock|company|counter)|its?|this|they|their|here)\b/;
 
 /** "Apple (AAPL)" names one instrument, and the symbol settles which. */
@@ -41,10 +42,12 @@ export function createReader({ lexicon, classifier, vocabulary }, mentionFinder,
   }
 
   /** After an explanation, "can I cancel it?" is searched for with that explanation's subject. */
-  function findExplainersInContext({ typed, text, masked }, howToShare, topic) {
+  function findExplainersInContext({ typed, text, masked, meanings }, howToShare, topic) {
     const standalone = findExplainers(text, howToShare, typed);
-    const isSelfContained = standalone.isTerm || standalone.isDefinition;
-    const needsContext = BACK_REFERENCE.test(text) || (!isSelfContained && isFollowUp({ masked }));
+    const isSelfContained =
+      standalone.isDefinition || (standalone.isTerm && !/\b(it|that|them)\b/.test(text));
+    const needsContext =
+      isFollowUp({ masked, meanings }) && (!isSelfContained || COMPARES.test(text));
     if (topic?.intent !== 'explain' || !needsContext) return standalone;
 
     // The verb of a how-to question is what the follow-up replaces.
@@ -66,7 +69,10 @@ export function createReader({ lexicon, classifier, vocabulary }, mentionFinder,
     const tokens = withoutRepeats(replacePhrases(marked, lexicon.fillers));
     const { text, masked, slots } = readSlots(textOf(tokens), today);
     const mentions = tokens.filter(({ symbols }) => symbols);
-    const isInView = mentions.length === 0 && Boolean(symbol ?? topic?.symbols[0]);
+    const meanings = meaningsOf(masked, lexicon);
+    const refersToTopic =
+      topic?.symbols.length > 0 && (POINTS.test(masked) || isFollowUp({ masked, meanings }));
+    const isInView = mentions.length === 0 && (Boolean(symbol) || refersToTopic);
     const odds = isInView ? oddsInView(masked) : oddsOf(masked);
     const [howTo, explain] = ['how_to', 'explain'].map(
       (id) => odds.find(({ label }) => label === id).odds,
@@ -81,11 +87,11 @@ export function createReader({ lexicon, classifier, vocabulary }, mentionFinder,
       strangeWords: masked
         .split(' ')
         .filter((word) => /^[^A-Z\d]{3,}$/.test(word) && !vocabulary.has(word)),
-      meanings: meaningsOf(masked, lexicon),
+      meanings,
       odds,
       get explainers() {
         return (explainers ??= findExplainersInContext(
-          { typed, text: withTermsSpelt(text, mentions), masked },
+          { typed, text: withTermsSpelt(text, mentions), masked, meanings },
           howTo / (howTo + explain),
           topic,
         ));

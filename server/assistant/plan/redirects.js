@@ -11,6 +11,9 @@ const REDIRECTS = [
   { from: ['open_orders'], to: 'trades', pattern: /^which .*\b(have|were|got) (executed|filled)\b/ },
   { from: ['trades'], to: 'position', pattern: /STOCK.*\bhow many .*\b(left|remain\w*)\b/ },
   { from: ['order_story'], to: 'open_orders', pattern: /^(list|show|display) .*\b(all|every)\b/ },
+  { from: ['open_orders'], to: 'order_story', pattern: /\bmy order\b|\bdid i cancel\b/ },
+  { from: ['quote'], to: 'why_move', pattern: /\b(behind|driving|brief on)\b/ },
+  { from: ['compare'], to: 'performance', pattern: /^(STOCK )?PERIOD( performance)?$/ },
   { from: ['movers'], to: 'screen', pattern: /\b(biggest|largest|smallest) compan/ },
 ];
 

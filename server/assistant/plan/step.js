@@ -10,11 +10,12 @@ const PRONOUN =
 const WHOLE_ACCOUNT =
   /\b(portfolio|account|overall|total|altogether|all(?! in)|everything|holdings|stocks|positions|market|markets|watchlist|orders)\b/;
 const COMPARISON = /\b(compared?|versus|against|than|beat|outperform\w*)\b/;
-const COMPARISON_WITH_STOCK = /\b(compared (to|with)|versus|against|than) STOCK/;
+const COMPARISON_WITH_STOCK = /\b(compared? (to|with)|versus|against|than) STOCK/;
 const SIZES = ['qty', 'lots', 'money', 'number'];
 const TIMES = ['period', 'dates'];
 // With no instrument named, these are about the one in view. The rest are about the whole account.
 const FOLLOW_THE_PAGE = ['news', 'advice', 'forecast', 'trade_request', 'tick_size', 'scenario'];
+const MARKET_LEVEL_INTENTS = ['hours', 'holidays', 'currency_exposure'];
 const NAME_PLACE = String.raw`(^|\b(of|on|for|about|in|is|does|did|has|buy|sell|own|my|and) )`;
 
 /** One company's listings in two markets are told apart by the rest of the question. */
@@ -94,6 +95,9 @@ function offersOf(intents, [symbol]) {
 function unknownNameOf(intent, reading, inherited) {
   const unlisted = reading.mentions.filter(({ symbols }) => symbols.length === 0);
   const matters = intent.instrument || intent.with;
+  // In "I am in Boston. Is the US market open?" the subject is the market.
+  const { markets, currencies } = reading.slots;
+  if (MARKET_LEVEL_INTENTS.includes(intent.id) && (markets || currencies)) return undefined;
   const blocking = unlisted.find(({ isCertain }) => isCertain || matters);
   if (blocking || inherited.length === 0 || PRONOUN.test(reading.text)) return blocking?.raw;
   return reading.strangeWords.find(

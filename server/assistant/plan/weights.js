@@ -1,37 +1,38 @@
-// The weights are maximum-likelihood coefficients, fitted on 1,900 of the `open` questions in
-// bench/questions. A candidate counted as correct if its answer passed that question's label.
+// The weights are maximum-likelihood coefficients, fitted on the `open` questions in bench/questions,
+// some of them asked again after an unrelated question. A candidate counted as correct if its answer
+// passed that question's label.
 
 export const INTENT_WEIGHTS = {
-  bias: 4.14,
-  logProbability: 1.24,
-  sign: 0.36,
-  missingNeed: -1.13,
-  unseenShare: -3.06,
-  explaining: -6.39,
-  explainerProbability: 6.9,
-  explainerIsBareTerm: -0.39,
-  explainerWithInstrument: -0.86,
-  explainerWithOwner: 0.62,
-  declined: 0.42,
-  unsure: 0.15,
-  refusalSign: 1.09,
-  missingInstrument: -1.91,
-  redirectedForInstrument: -1.45,
-  expectedInstrument: 1.16,
-  unexpectedInstrument: -1.6,
-  continuesTopic: 4.53,
+  bias: 4.04,
+  logProbability: 1.18,
+  sign: 0.4,
+  missingNeed: -1.53,
+  unseenShare: -2.69,
+  explaining: -7.81,
+  explainerProbability: 8.47,
+  explainerIsBareTerm: -0.11,
+  explainerWithInstrument: -0.85,
+  explainerWithOwner: 0.67,
+  declined: -0.12,
+  unsure: -0.11,
+  refusalSign: 1.16,
+  missingInstrument: -2.71,
+  redirectedForInstrument: -2.03,
+  expectedInstrument: 0.58,
+  unexpectedInstrument: -1.75,
+  continuesTopic: 2.94,
 };
 
 export const EXPLAINER_WEIGHTS = {
-  bias: -3.98,
-  logProbability: 0.63,
-  isWholeTerm: 1.23,
-  coverage: 1.26,
-  keywordScore: 2.22,
-  hasUnknownQualifier: -1.28,
-  termRarity: 0.79,
-  similarity: 1.54,
-  kindShare: 0.99,
+  bias: -5.36,
+  logProbability: 0.47,
+  isWholeTerm: 0.63,
+  coverage: 2.85,
+  keywordScore: 2.26,
+  hasUnknownQualifier: -1.3,
+  termRarity: 1.1,
+  similarity: 1.71,
+  kindShare: 1.46,
 };
 
 /** The minimum probability for each decision. */

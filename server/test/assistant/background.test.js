@@ -34,6 +34,7 @@ test('an answer comes as ai.done, with an inbox row that opens it', async (t) =>
   const [{ target, body }] = await noticesOf(mei);
   assert.equal(target.questionId, sent.id);
   assert.match(body, /USD 200\.00/);
+  assert.doesNotMatch(body, /Read as/);
   assert.deepEqual(await mei.get('/ai/questions'), [record]);
 });
 

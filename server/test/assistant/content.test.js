@@ -5,6 +5,7 @@ import { readListings } from '../../../dev/simulator/listings/index.js';
 import { createEngine } from '../../assistant/engine.js';
 import { readDictionary, trainingExamples } from '../../assistant/knowledge/build.js';
 import { readContent } from '../../assistant/knowledge/content.js';
+import { SEEKS_ADVICE } from '../../assistant/language/cues.js';
 import { startHarness } from '../support/harness.js';
 import { setScene } from './scene.js';
 
@@ -44,6 +45,14 @@ test('no training example names a popular stock, which would make its name an or
     .filter((word) => exampleWords.has(word) && !englishWords.has(word))
     .filter((word) => !lexicon.wordlikeNames.has(word) && !MARKET_WORDS.includes(word));
   assert.deepEqual(shadowedNames, []);
+});
+
+test('the advice rule matches no example of an answerable intent', () => {
+  const refusedExamples = intents
+    .filter(({ family }) => !['declined', 'unsure'].includes(family))
+    .flatMap(({ examples }) => examples)
+    .filter((example) => SEEKS_ADVICE.test(example));
+  assert.deepEqual(refusedExamples, []);
 });
 
 test('every tool copes with an index, an option, a bare listing and an empty account', async () => {

@@ -341,6 +341,7 @@ fee_fixed:
     is that charge an estimate or a promise
     at which moment is the fee actually taken, placing or filling
     do i get dinged for pulling orders all day
+    is the minimum commission charged on each piece of a fill
 commission:
   question: What is a commission?
   terms: commission, brokerage fee, transaction costs, brokers make money
@@ -619,7 +620,7 @@ kyc:
 custody:
   question: What happens to shares if a broker fails?
   terms: broker fails, custodian, broker goes bankrupt, sipc, custody, street name, nominee account, broker goes bust, investor protection, cdp, segregated account
-  answer: Brokers generally hold customers' shares with a custodian, apart from their own assets, so that they can be returned if the broker fails. Some countries add a compensation scheme, such as SIPC in the US, and none covers a fall in prices. Your customer agreement says what applies to you.
+  answer: Brokers generally hold customers' shares with a custodian, on their behalf and apart from the broker's own assets, so that they can be returned if the broker fails. Some countries add a compensation scheme, such as SIPC in the US, and none covers a fall in prices. Your customer agreement says what applies to you.
   asked: |
     is my money safe here
     what if aliquot shuts down
@@ -683,3 +684,11 @@ plan_or_dca:
     lowest instalment for a sip
     why don't asian shares show up when i pick something for a plan
     which securities are permitted in a standing purchase
+order_limit:
+  question: How many orders can be open at once?
+  terms: maximum working orders, maximum open orders, limit on open orders, maximum number of orders
+  answer: An account can have up to 2,000 working orders at a time.
+  asked: |
+    is there a cap on how many orders an account can have waiting
+    most open orders allowed for one account
+    how many pending orders am i allowed

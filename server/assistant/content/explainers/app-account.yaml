@@ -94,6 +94,7 @@ switch_account:
     how do i leave training mode
     stuck on the fake side, get me across
     is there a slider for paper versus real
+    how can i tell if i am using real money
 reset_demo:
   question: How do I reset my demo account?
   terms: reset my demo account, start over in demo, get more practice money, top up my demo, reset, restart demo, more demo money, refill demo, reset paper account, start over, wipe demo
@@ -348,7 +349,7 @@ change_password:
 phone_sign_in:
   question: How do I sign in with my phone number?
   terms: login with my phone, change my phone number, link my phone, login with a code, phone number, sms code, otp, mobile number, 2 factor authentication, 2fa, login
-  answer: Link or change your number under Me, then Phone number. After that, tap Use a phone code on the sign-in screen, and we text you a code. The code takes the place of your password, and is not a second factor.
+  answer: Link or change your number under Me, then Phone number. After that, tap Use a phone code on the sign-in screen, and we text you a code. The code lasts 10 minutes, takes the place of your password, and is not a second factor.
   opens: { label: Phone number, screen: PhoneNumber }
   asked: |
     can i log in by sms

@@ -373,6 +373,7 @@ report_post:
     my post vanished after people ganged up on it
     i've forgiven someone, how do i see their posts again
     bots are flooding the discussion, what can i do
+    a member leaves rude comments, how can i block them
 delete_post:
   question: How do I delete my post?
   terms: delete my post, edit my post, delete a comment, remove my post
@@ -409,3 +410,4 @@ community_privacy:
     what does a visitor to my profile get to see
     are my purchases broadcast to anyone
     is my phone number exposed on the forum
+    can people in the community see the things i own

@@ -175,6 +175,7 @@ place_gtc:
     leave a bid standing while i'm travelling, which setting
     switch from today only to open ended
     where's the duration choice hiding in lite
+    how to make an order stay beyond one day
 cancel_order:
   question: How do I cancel an order?
   terms: cancel an order, delete an order, withdraw an order, remove a pending order, cancel my order, cancel a limit order, cancel a trade, cancel, cancellation, pull an order
@@ -205,6 +206,7 @@ cancel_order:
     back out before it executes
     take my stop off
     how i annul the order which is waiting
+    i placed an order by accident and want to take it back
 amend_order:
   question: How do I change an order?
   terms: change an order, amend an order, edit an order, modify an order, amend, change my limit price, change the price of an order, change the quantity, adjust my order, update an order, edit limit price
@@ -290,6 +292,7 @@ find_orders:
     audit trail of my buys and sells, which menu
     how do i get to the list of outstanding orders
     where i can look the orders i did before
+    where can i see all the trades i have made
 find_portfolio:
   question: Where do I see my portfolio?
   terms: see my portfolio, find my positions, see my holdings, check my profit, find my portfolio, see my pnl, see my balance, see my positions
@@ -505,6 +508,7 @@ change_plan:
     dial down the automatic amount
     freeze the instalments while i'm between jobs
     how i finish the automatic buying for always
+    how do i start a paused plan again
 plan_history:
   question: Where do I see what a plan has bought?
   terms: plan history, autoinvest history, past runs, see what my plan bought

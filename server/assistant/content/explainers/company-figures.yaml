@@ -2,7 +2,7 @@ market_cap:
   question: What is market cap?
   terms: market cap, market capitalisation, market value, large cap, small cap, mid cap, mega cap
   illustratedBy: key_figures
-  answer: Market capitalisation is the total value of a company's shares, which is the share price times the number of shares outstanding. By a common rule, a large cap is worth over USD 10 billion and a small cap under USD 2 billion.
+  answer: Market capitalisation is the total value of a company's shares, which is the share price times the number of shares outstanding. By a common rule, a large cap is worth over USD 10 billion and a small cap, whose price tends to swing more, under USD 2 billion.
   asked: |
     how is the size of a company measured
     what does it mean that a company is worth a trillion

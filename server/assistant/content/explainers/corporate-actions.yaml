@@ -129,7 +129,7 @@ reinvesting:
 split:
   question: What is a stock split?
   terms: stock split, split, share split, bonus issue, bonus shares, shares in a split, orders after a split
-  answer: A split divides each share into several, and the price falls in proportion, so the value of your holding does not change. After a 2-for-1 split you have twice the shares at half the price. Here your quantity and average cost adjust automatically, and open orders in the stock are cancelled.
+  answer: A split divides each share into several, and the price falls in proportion, so the value of your holding does not change. After a 2-for-1 split you have twice the shares at half the price. Companies do it to make a single share more affordable. Here your quantity and average cost adjust automatically, and open orders in the stock are cancelled.
   asked: |
     do i gain anything when shares split
     what does 10 for 1 mean
@@ -219,7 +219,7 @@ rights_issue:
 ipo:
   question: What is an IPO?
   terms: ipo, initial public offering, go public, going public, lock up period, lockup, direct listing, subscribe to an ipo
-  answer: An initial public offering (IPO) is a company's first sale of shares to the public, after which they are listed on an exchange. Early prices often swing widely, and insiders are usually locked up from selling for some months. Here you can trade from the listing, or in Hong Kong's grey market just before it.
+  answer: An initial public offering (IPO) is a company's first sale of shares to the public, to raise money, after which they are listed on an exchange. Early prices often swing widely, and insiders are usually locked up from selling for some months. Here you can trade from the listing, or in Hong Kong's grey market just before it.
   asked: |
     how does a company get listed
     can i apply for new listings here
@@ -235,6 +235,8 @@ ipo:
     why are first days of trading so wild
     why can't founders sell straight after listing
     how soon can ordinary folk get a freshly listed company
+    why would a company sell shares to the public
+    what is the reason for going public
 oversubscription:
   question: What does oversubscribed mean?
   terms: oversubscribed, oversubscription, undersubscribed, ipo allotment, ipo allocation

@@ -200,6 +200,7 @@ bond_yield:
     who would want an old low coupon when new ones pay more
     ytm meaning
     what measures a bond's rate sensitivity
+    why does a rate hike make an old bond worth less
 treasury:
   question: What are Treasury bills and bonds?
   terms: treasury, t bill, treasury bill, government bond, risk free rate, savings bond, treasury bond
@@ -255,7 +256,7 @@ crypto:
 convertible:
   question: What is a convertible bond?
   terms: convertible bond, convertible notes
-  answer: A convertible bond is a loan to a company that its holder can swap for a set number of shares. It pays less interest in return, and dilutes shareholders if it is converted.
+  answer: A convertible bond is a loan to a company that its holder can swap for shares, at a set ratio. It pays less interest in return, and dilutes shareholders if it is converted.
   asked: |
     what is a convertible note
     how can a bond turn into shares

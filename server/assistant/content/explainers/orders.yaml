@@ -212,7 +212,7 @@ day_order:
 gtc:
   question: What is a GTC order?
   terms: gtc, good till cancelled, good til cancelled, good until cancelled, gtc order, long does a gtc order last, gtc order expire
-  answer: A good-till-cancelled (GTC) order keeps working from day to day until it fills or you cancel it. Here it expires after 90 calendar days at most, or on the instrument's last trading day. A buy holds its cash all that time.
+  answer: A good-till-cancelled (GTC) order keeps working from day to day until it fills or you cancel it. Here it expires after 90 calendar days at most, or on the instrument's last trading day. A buy holds its cash all that time. A market order cannot be GTC.
   asked: |
     what does until cancelled mean
     does a gtc last forever
@@ -556,7 +556,7 @@ circuit_breaker:
 gap:
   question: What is a price gap?
   terms: gap, gap up, gap down, open different from the previous close, price change overnight, price change when the market is closed, open higher than it closed
-  answer: A gap is a jump from one price to another with no trading between, most often from one day's close to the next open. News and orders pile up while the market is shut. A stop order caught by a gap fills at the new price.
+  answer: A gap is a jump from one price to another with no trading between, most often from the previous close to the open. News and orders pile up while the market is shut. A stop order caught by a gap fills at the new price.
   asked: |
     why does a stock open at a different price from where it closed
     what does gap down mean

@@ -1839,6 +1839,7 @@ trades:
     what did i snap up during the dip last week
     when did i open my STOCK position
     how many buys versus sells have i made
+    my STOCK yesterday got done at which price
 
 plans:
   reading: your auto-invest plans

@@ -537,6 +537,8 @@ advice:
     pros and cons for me of dumping STOCK, and your conclusion
     is it overkill to own three index funds
     what's the least stupid thing to do with my STOCK calls
+    average down on STOCK here
+    is this a spot to average down
 
 forecast:
   reading: a request for a forecast
@@ -1831,6 +1833,12 @@ unsupported:
     STOCK altman z score
     activist investors in STOCK
     resale value index for luxury watches
+    when is the next cpi release
+    what weight does STOCK have in the index
+    how long does a cheque take to clear
+    how do i do a bank reconciliation
+    whole life or term insurance
+    how do i book accruals in my ledger
 
 off_topic:
   reading: something outside investing

@@ -664,6 +664,8 @@ trade_cost:
     what funds are required to pick up 800 STOCK
     what is the cost of getting out of my 120 STOCK
     if i sell 2 lots of STOCK at 38.20 what is the net
+    what would 12 STOCK run me
+    what do i receive for 20 of my STOCK
 
 affordable:
   reading: how much an amount buys

@@ -811,6 +811,7 @@ range:
     what was the summit for STOCK in the past 12 months
     did STOCK surpass its previous record
     size of the pullback in STOCK from its high
+    how low did STOCK trade in this session
 
 compare:
   reading: comparison
@@ -985,7 +986,6 @@ compare:
     STOCK STOCK STOCK league table
     STOCK STOCK winner last 30 days
     STOCK STOCK showdown 3 years
-    which turned out the better pick last year, STOCK or STOCK
     will you compare STOCK and STOCK since february
     was STOCK's year as good as STOCK's
     pick out the bigger gainer of STOCK and STOCK
@@ -1004,6 +1004,8 @@ compare:
     who is the laggard, STOCK or STOCK
     did STOCK hold its own against STOCK
     how do the two differ on returns, STOCK and STOCK
+    add STOCK to that comparison
+    throw STOCK in as well
 
 why_move:
   reading: what is going on
@@ -1220,6 +1222,9 @@ why_move:
     what gave STOCK that boost
     what's the backstory to STOCK wobbling today
     why are holders fleeing STOCK
+    my STOCK is all red, did something happen
+    something bad happen to STOCK
+    daily brief on STOCK
 
 news:
   reading: news

@@ -188,6 +188,7 @@ key_figures:
     how steep is the earnings multiple on STOCK
     what pe does today's price put STOCK on
     is STOCK a heavyweight or a minnow by market value
+    at how many times earnings does STOCK sell
 
 technicals:
   reading: indicators
@@ -332,6 +333,7 @@ technicals:
     how turbulent has STOCK been day to day
     is STOCK's macd under the zero line
     has STOCK cooled off on the rsi
+    is the macd on STOCK bullish or bearish now
 
 earnings_next:
   reading: next earnings date

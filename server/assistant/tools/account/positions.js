@@ -10,6 +10,7 @@ import {
 import { MARKET_NAMES, unitOf } from '@aliquot/core/instruments';
 import { toUsd } from '@aliquot/core/portfolio';
 import { accountSource, askedFirst, quoteCard, tableCard } from '../findings.js';
+import { describeLatestOrder } from '../trading/orders.js';
 import {
   gainOrLoss,
   largestFirst,
@@ -73,8 +74,9 @@ export async function positionIn(instrument, { text }, view) {
     `Your sales of ${symbol} have realised ${gainOrLoss(realised, rows[0].currency)}.`;
   const extras = { sources: [accountSource(summary)], cards: [quoteCard(instrument)] };
   if (!position) {
+    const latestOrder = await describeLatestOrder({ symbols: [symbol], text }, view);
     const none = `You do not hold any ${nameOf(instrument)}: your ${summary.kind} account has 0 ${unitOf(instrument)}s of it.`;
-    return { ...extras, facts: [none, ...options, realisedFact] };
+    return { ...extras, facts: [none, ...options, realisedFact, ...latestOrder] };
   }
 
   const { cost, price, dayGain, dayGainPct, currency, title } = position;
@@ -139,7 +141,7 @@ export async function holdings({ text, markets }, view) {
   return {
     ...accountExtras(summary),
     facts: [
-      `You have ${formatCount(positions.length, `${kind}position`)}, largest first: ${listOf([...told, rest > 0 && `${rest} more`])}.`,
+      `You have ${formatCount(positions.length, `${kind}position`)}${positions.length > 1 ? ', largest first' : ''}: ${listOf([...told, rest > 0 && `${rest} more`])}.`,
       valueUsd &&
         `All your positions are worth ${usd(positionsUsd)}, and the account with its cash ${usd(valueUsd)}.`,
     ],

@@ -79,9 +79,7 @@ export function screen({ text, markets = [], money, count = 6 }, view) {
         Number(count) || 1,
       )}.`,
       sort === 'marketValueUsd' && describeMarketCap(rows[0]),
-      isCut
-        ? `I looked at the first ${MOST_SCREENED} only.`
-        : rows.length > count && `That is ${rows.length} in all.`,
+      isCut && `I looked at the first ${MOST_SCREENED} only.`,
       'A screen is a filter, not a recommendation.',
     ],
     sources: [source('Screener', view.now)],

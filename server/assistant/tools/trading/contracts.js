@@ -6,7 +6,7 @@ import { daysOf, isWithin } from '../../language/periods.js';
 import { noData, openScreen } from '../findings.js';
 
 export const rightOf = ({ right, text }) =>
-  right ?? text.match(/\bcall(?=s?\b)|(?<!\b(?:i|to|had|and) |^)\bput(?=s?\b)(?! in)/)?.[0];
+  text.match(/\bcall(?=s?\b)|(?<!\b(?:i|to|had|and) |^)\bput(?=s?\b)(?! in)/)?.[0] ?? right;
 
 export const namesContract = (step) => Boolean(step.strike ?? rightOf(step));
 
@@ -35,7 +35,10 @@ export async function contractOf(step, view) {
   const named = step.symbols.map(view.instrumentOf).find(isOption);
   if (named) return named;
   const asked = daysOf(step, view.today('US'), 'coming');
-  const days = asked?.label === 'today' ? null : (asked?.coming ?? asked);
+  const days =
+    asked?.label === 'today' || /\bi bought\b.*\b(last|ago|yesterday)\b/.test(step.text)
+      ? null
+      : (asked?.coming ?? asked);
   const right = rightOf(step);
   const fits = (each) =>
     (!right || each.right === right) &&

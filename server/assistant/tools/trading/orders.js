@@ -22,7 +22,7 @@ const STORIES_TOLD = 3;
 // What a question may say of the order that it means, most telling first.
 const DESCRIPTIONS = [
   [/reject|refus|fail|declin|denied|insufficient|bounce/, ({ status }) => status === 'rejected'],
-  [/cancelled/, ({ status }) => status === 'cancelled'],
+  [/cancelled|did i cancel/, ({ status }) => status === 'cancelled'],
   [/expired|did .*expire/, ({ status }) => status === 'expired'],
   [/disappear|vanish|gone$|where did/, ({ stage }) => stage === 'ended'],
   [/\bpart/, ({ filledQty, status }) => ZERO.lt(filledQty) && status !== 'filled'],
@@ -32,7 +32,10 @@ const DESCRIPTIONS = [
   [/\b(sell|sale)\b/, ({ side }) => side === 'sell'],
   [/\b(buy|purchase)\b/, ({ side }) => side === 'buy'],
   [/fill price|(fill|filled|executed?) at|what price did/, ({ filledQty }) => ZERO.lt(filledQty)],
-  [/^(?!.*\b(last|latest|recent)\b)|\b(not|never|still)\b/, isWorking],
+  [
+    /^(?!.*\b(last|latest|recent|fill price|(fill|filled|executed?) at)\b)|\b(not|never|still)\b/,
+    isWorking,
+  ],
 ];
 
 const EXPIRIES = {
@@ -145,7 +148,8 @@ export async function orderStory(step, view) {
     return { ...extras, facts: [`You have no orders${scope} in this account.`] };
 
   const described = DESCRIPTIONS.filter(([cue]) => cue.test(text));
-  const isInView = ({ symbol }) => step.inView?.includes(symbol);
+  const isInView = ({ symbol }) =>
+    !/\b(last|latest|recent)\b/.test(text) && step.inView?.includes(symbol);
   const meant = [...described.map(([, fits]) => fits), isInView].reduce(
     (left, fits) => (left.some(fits) ? left.filter(fits) : left),
     all,
