@@ -6,7 +6,7 @@ import { accountView, marketView } from './tools/view.js';
 import { loadUnderstanding } from './understanding.js';
 
 // Orders go first, but a steady stream of them must not starve the questions.
-const LONGEST_COURTESY_MS = 25;
+const MAX_YIELD_MS = 100;
 
 /** The pipeline: question, plan, read-only tools, facts, answer, check. */
 export async function createEngine(context) {
@@ -68,7 +68,7 @@ export async function createEngine(context) {
       const view = await viewFor(row);
       const before = await topicBefore(row, view);
       await nextTurn();
-      if (books.isBusy()) await Promise.race([books.settle(), sleep(LONGEST_COURTESY_MS)]);
+      if (books.isBusy()) await Promise.race([books.settle(), sleep(MAX_YIELD_MS)]);
 
       const steps = plan(row, before, view);
       const written = await (model
