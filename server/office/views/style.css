@@ -226,3 +226,7 @@ td {
   border-bottom: 1px solid var(--line);
   text-align: left;
 }
+/* Wide enough for a date on one line. */
+td:first-child {
+  min-width: 92px;
+}
