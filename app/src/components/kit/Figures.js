@@ -26,10 +26,10 @@ export function FigureRow({ label, value, color, strong }) {
   );
 }
 
-const Figure = memo(function Figure({ label, value, color, isLast, minWidth }) {
+const Figure = memo(function Figure({ label, value, color, isLast, isFlexible, minWidth }) {
   const align = isLast ? 'right' : undefined;
   return (
-    <View accessible style={isLast ? styles.last : { minWidth }}>
+    <View accessible style={isLast || isFlexible ? styles.flexible : { minWidth }}>
       <Text variant="fine" align={align}>
         {label}
       </Text>
@@ -42,6 +42,8 @@ const Figure = memo(function Figure({ label, value, color, isLast, minWidth }) {
 
 // A little more than an even share, since the first figure tends to be the longest.
 const COLUMNS_PERCENT = 110;
+// More fixed-width columns than this would wrap on a small phone.
+const MAX_FIXED_COLUMNS = 3;
 
 /** `figures` are `[{label, value, color?}]`, set side by side with each label over its value. */
 export function FigureColumns({ figures }) {
@@ -54,6 +56,7 @@ export function FigureColumns({ figures }) {
           key={figure.label}
           {...figure}
           isLast={index > 0 && index === figures.length - 1}
+          isFlexible={figures.length > MAX_FIXED_COLUMNS}
           minWidth={index < figures.length - 2 ? minWidth : undefined}
         />
       ))}
@@ -64,5 +67,5 @@ export function FigureColumns({ figures }) {
 const styles = StyleSheet.create({
   shrink: { flexShrink: 1 },
   value: { flexShrink: 0, maxWidth: '68%' },
-  last: { flexGrow: 1 },
+  flexible: { flexGrow: 1 },
 });
