@@ -1,20 +1,20 @@
 /**
- * Quote fields as floats, one array per field, so that ranking a market scans contiguous memory and
+ * Quote fields, one array each with figures as floats, so that ranking a market scans contiguous memory and
  * parses nothing. The values order rows and are never shown. A missing change is NaN.
  */
 export function createQuoteColumns(getQuote) {
   const rowBySymbol = new Map();
-  const [tradeDateMs, last, changePct, turnover] = [[], [], [], []];
+  const [tradeDate, last, changePct, turnover] = [[], [], [], []];
 
   function writeRow(row, quote) {
     last[row] = Number(quote?.last ?? 0);
-    tradeDateMs[row] = last[row] > 0 ? Date.parse(quote.tradeDate) : 0;
+    tradeDate[row] = last[row] > 0 ? quote.tradeDate : '';
     changePct[row] = (100 * (quote?.change ?? NaN)) / quote?.prevClose;
     turnover[row] = last[row] * (quote?.volume ?? 0);
   }
 
   return {
-    tradeDateMs,
+    tradeDate,
     last,
     changePct,
     turnover,

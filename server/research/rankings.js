@@ -71,16 +71,16 @@ export function createRankings(context, { figures }) {
 
     /** Of the market's latest trade date only, so that a suspended stock's last move drops out. */
     movers(market) {
-      const { tradeDateMs, changePct, turnover } = quoteColumns;
+      const { tradeDate, changePct, turnover } = quoteColumns;
       const { candidates } = boards.of(market);
-      const latestMs = candidates.reduce(
-        (latest, { row }) => Math.max(latest, tradeDateMs[row]),
-        0,
+      const latestDate = candidates.reduce(
+        (latest, { row }) => (tradeDate[row] > latest ? tradeDate[row] : latest),
+        '',
       );
       const listLeaders = (column, sign) =>
         best(candidates, MOVERS_SHOWN, ({ row }) => {
           const score = column[row] * sign;
-          return score > 0 && tradeDateMs[row] === latestMs ? score : NaN;
+          return score > 0 && tradeDate[row] === latestDate ? score : NaN;
         });
       return {
         gainers: listLeaders(changePct, 1),

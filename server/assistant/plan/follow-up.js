@@ -27,3 +27,6 @@ export function isFollowUp({ masked, meanings }) {
   const isFragment = masked.split(' ').length <= MAX_FRAGMENT_WORDS && !NEW_SUBJECT.test(masked);
   return isFragment || BACK_REFERENCE.test(masked);
 }
+
+export const isSameTopic = ({ id, family }, topic) =>
+  Boolean(topic) && (topic.intent === id || (Boolean(family) && family === topic.family));

@@ -1,5 +1,5 @@
 // Reranks the classifier's intents by keyword evidence, the page and the previous question.
-import { isFollowUp } from './follow-up.js';
+import { isFollowUp, isSameTopic } from './follow-up.js';
 import { rankCandidates } from './log-linear.js';
 import { INTENT_WEIGHTS } from './weights.js';
 
@@ -47,13 +47,14 @@ const FAMILY_EXTRACTORS = {
   unsure: extractRefusalFeatures,
 };
 
-function extractTopicFeatures({ id, family }, reading, { topic, followsExplainer }) {
+function extractTopicFeatures(intent, reading, { topic, followsExplainer }) {
+  const { family } = intent;
   const isAmongHoldings =
     PORTFOLIO_FAMILIES.includes(topic?.family) && AMONG_THEM.test(reading.masked);
   if (isAmongHoldings) return { continuesTopic: PORTFOLIO_FAMILIES.includes(family) };
   if (!(topic || followsExplainer) || !isFollowUp(reading)) return {};
   if (followsExplainer) return { continuesTopic: family === 'explaining' };
-  return { continuesTopic: id === topic.intent || (Boolean(family) && family === topic.family) };
+  return { continuesTopic: isSameTopic(intent, topic) };
 }
 
 function extractKeywordFeatures({ signs, needs, meanings: seenMeanings }, { masked, meanings }) {

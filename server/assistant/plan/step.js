@@ -1,6 +1,6 @@
 // A step names a tool and all that it needs: `{intent, symbols, text, …slots}`.
 import { currencyOf } from '@aliquot/core/instruments';
-import { isContinuation, isElliptical, isFollowUp } from './follow-up.js';
+import { isContinuation, isElliptical, isFollowUp, isSameTopic } from './follow-up.js';
 
 const MOST_INSTRUMENTS = 6;
 const MOST_OFFERS = 3;
@@ -35,9 +35,6 @@ function narrowed({ symbols }, { slots }, { inView, instrumentOf }) {
   return fitting.map(({ symbol }) => symbol);
 }
 
-const isSameTopic = ({ id, family }, topic) =>
-  Boolean(topic) && (topic.intent === id || (Boolean(family) && family === topic.family));
-
 function inheritedSymbols(intent, reading, named, { inView, topic }) {
   const { text, masked, slots } = reading;
   if (!intent.instrument) return [];
@@ -71,6 +68,7 @@ function inheritedSlots(intent, reading, topic) {
   for (const group of [SIZES, TIMES]) {
     if (group.some((name) => name in reading.slots)) group.forEach((name) => delete kept[name]);
   }
+  if (/\b(call|put)s?\b/.test(reading.text)) delete kept.right;
   if (!isElliptical(reading))
     return intent.instrument && intent.id !== 'quote' ? kept : { markets: kept.markets };
 

@@ -39,6 +39,7 @@ const ANSWERED = {
     ['do i own nvidia', /do not hold any NVIDIA/],
     ['what do i hold', /12 shares of Apple/],
     ['avg cost aapl', /average cost of USD 190\.00/],
+    ['how much profit did i make in total last month', /^Your sales last month/],
     ['my best stock', /best is Apple/],
     ['how concentrated am i', /2\.40% of your account/],
     ['how much of my money is in hkd', /1\.00% in HKD \(USD 1,000\.00\)/],
@@ -59,6 +60,10 @@ const ANSWERED = {
   'costs, sizes, options and replays': [
     ['one lot of 700 all in?', /would cost HKD 42,062\.32/],
     ['sell 5 apple, what do i get', /would bring USD 998\.97/],
+    ['what would it cost to get 10 apple for my portfolio', /^Buying 10 shares/],
+    ['if i throw 500 dollars into apple what is the fee', /^Buying 2\.5 shares/],
+    ['what would i receive after charges for 5 of my apple shares', /^Selling 5 shares/],
+    ['if we put money on the apple may 210 call what is the breakeven', /210 Call.* 219\.00/],
     ['how much apple for 25 bucks', /buys 0\.125 shares/],
     ['3k gets me how many apple', /buys 15 shares/],
     ['can i afford a lot of tencent', /^No, your HKD 7,800\.00 is not enough/],

@@ -68,7 +68,11 @@ export async function accountValue(step, view) {
 /** Over a longer time than today, only what sales realised is on record. */
 async function realisedFact(step, view) {
   const days = daysOf(step, view.today());
-  if (!days || days.label === 'today' || /since yesterday|overall|in total/.test(step.text))
+  if (
+    !days ||
+    days.label === 'today' ||
+    /since yesterday|\bi (opened|started|began|begin|joined)\b/.test(step.text)
+  )
     return null;
   const totals = totalsByCurrency((await fillsOf(step, view)).rows, 'realised');
   const told = listOf(totals.map(({ total, currency }) => gainOrLoss(total, currency)));

@@ -9,7 +9,7 @@ export const MEASURES = {
   dividendYieldPct: { cue: /yield|dividend|pay/g, label: 'dividend yield', unit: '%', tell: (row) => Number(row.dividendYieldPct) > 0 && formatPercent(row.dividendYieldPct) },
   marketValueUsd: { cue: /\bcaps?\b|capitalisation|\bsize\b|market value|worth|valuable|(largest|biggest|most big|smallest)(?! (dividend|yield|pe|multiple|earnings))/g, label: 'market cap', tell: (row) => row.marketValue && `${currencyOf(row)} ${formatCompact(row.marketValue)}` },
   changePct: { cue: /\b(up|down|gain|rose|risen|fell|fallen|drop|lost|moved)/g, label: 'day change', unit: '%', tell: (row) => row.changePct && signedPercent(row.changePct) },
-  turnoverUsd: { cue: /turnover|volume|traded|active/g, label: 'turnover', tell: (row) => row.volume > 0 && `${formatCompact(row.volume)} shares traded` },
+  turnoverUsd: { cue: /turnover|volume|most (traded|active)/g, label: 'turnover', tell: (row) => row.volume > 0 && `${formatCompact(row.volume)} shares traded` },
   price: { cue: /price|cost|cheap|expensive/g, label: 'price', tell: (row) => priceIn(row, row.last) },
 };
 

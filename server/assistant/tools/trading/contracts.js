@@ -6,7 +6,7 @@ import { daysOf, isWithin } from '../../language/periods.js';
 import { noData, openScreen } from '../findings.js';
 
 export const rightOf = ({ right, text }) =>
-  text.match(/\bcall(?=s?\b)|(?<!\b(?:i|to|had|and) |^)\bput(?=s?\b)(?! in)/)?.[0] ?? right;
+  right ?? text.match(/\bcall(?=s?\b)|(?<!\b(?:i|to|had|and) |^)\bput(?=s?\b)(?! in)/)?.[0];
 
 export const namesContract = (step) => Boolean(step.strike ?? rightOf(step));
 

@@ -130,8 +130,7 @@ export async function describeLatestOrder(step, view) {
 export async function orderStory(step, view) {
   const { text, symbols } = step;
   if (symbols.length > 1) {
-    // The text's cues cannot be assigned to one symbol, so they are dropped.
-    const tellStory = (symbol) => orderStory({ ...step, symbols: [symbol], text: '' }, view);
+    const tellStory = (symbol) => orderStory({ ...step, symbols: [symbol] }, view);
     return joined(await Promise.all(symbols.map(tellStory)));
   }
   const [recent, working] = await Promise.all([

@@ -15,7 +15,7 @@ import { inAskedCurrency, noRate } from '../rules/rates.js';
 import { gainOrLoss, nameOf, sentence } from '../wording.js';
 
 const SELLS =
-  /\b(sell|selling|sold|sale|proceeds|clos(e|ed|ing)|dump|dumped|throw|rid of|let go|trim|offload|liquidat\w+|exit|cash(ed)? out|out of|short|stop loss|unload|(receive|get)\b.* for .*\bmy)\b/;
+  /\b(sell|selling|sold|sale|proceeds|clos(e|ed|ing)|dump|dumped|throw (away|(all |half )?my)|rid of|let go|trim|offload|liquidat\w+|exit|cash(ed)? out|out of|short|stop loss|unload|(receive|get)( \w+ (fees|charges))? for (\S+ )?(of )?my)\b/;
 const PLAIN = {
   orderType: 'market',
   qty: null,
